@@ -1,0 +1,70 @@
+import {Logger, run} from 'graphile-worker';
+
+import {enqueueJob} from './enqueueJob.js';
+import {listPeriodicTasks, TASKS} from './tasks.js';
+import {unwrapQueryError} from '../db/errors.js';
+
+const WORKER_CONCURRENCY = 8;
+const PINO_LEVELS = {
+  error: 'error',
+  warning: 'warn',
+  info: 'debug',
+  debug: 'debug',
+};
+
+function bindTask(dependencies, task) {
+  return async (payload, {job}) => {
+    try {
+      await task.run(dependencies, payload, job);
+    } catch (error) {
+      // The worker logs and stores the message, and Drizzle's has parameters.
+      throw unwrapQueryError(error);
+    }
+  };
+}
+
+export function buildWorkerOptions(dependencies) {
+  const {db, logger} = dependencies;
+  return {
+    pgPool: db.$client,
+    noHandleSignals: true,
+    logger: new Logger(
+      () => (level, message) => logger[PINO_LEVELS[level]](message),
+    ),
+    parsedCronItems: [],
+    preset: {worker: {useNodeTime: true}},
+    taskList: Object.fromEntries(
+      Object.entries(TASKS).map(([taskName, task]) => [
+        taskName,
+        bindTask(dependencies, task),
+      ]),
+    ),
+  };
+}
+
+// graphile-worker's cron replays every skipped minute after the clock jumps,
+// so timers enqueue periodic tasks. jobKey merges the jobs of several processes.
+function schedulePeriodicTask({db, logger}, taskName, intervalMs) {
+  const enqueueTask = () =>
+    enqueueJob(db, taskName, {}, {jobKey: taskName, maxAttempts: 1}).catch(
+      error => logger.warn({error, taskName}, 'Periodic task was not enqueued'),
+    );
+  enqueueTask();
+  return setInterval(enqueueTask, intervalMs);
+}
+
+export async function startWorker(dependencies) {
+  const runner = await run({
+    ...buildWorkerOptions(dependencies),
+    concurrency: WORKER_CONCURRENCY,
+  });
+  const timers = listPeriodicTasks().map(([taskName, {intervalMs}]) =>
+    schedulePeriodicTask(dependencies, taskName, intervalMs),
+  );
+  return {
+    async stop() {
+      timers.forEach(clearInterval);
+      await runner.stop();
+    },
+  };
+}
