@@ -1,3 +1,5 @@
+import {CURRENCIES} from './currencies.js';
+
 const MEGABYTE = 1024 * 1024;
 
 /**
@@ -25,6 +27,10 @@ export const LIMITS = {
   maxDurationMin: 600,
   maxPriceCents: 99_999_999,
   maxIntervalsPerDay: 8,
+  maxMinNoticeMinutes: 30 * 24 * 60,
+  maxServiceCount: 300,
+  maxTeamSize: 100,
+  maxBlockDays: 366,
   maxAdvanceDays: 365,
   maxRangeDays: 62,
   minRadiusKm: 1,
@@ -38,4 +44,5 @@ export const LIMITS = {
   maxPostTagCount: 20,
   maxPageSize: 50,
   maxJsonBytes: 100 * 1024,
+  currencies: CURRENCIES,
 };
