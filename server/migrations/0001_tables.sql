@@ -7,6 +7,9 @@ CREATE TYPE "public"."category" AS ENUM('hair', 'barber', 'nails', 'brows_lashes
 CREATE TYPE "public"."media_purpose" AS ENUM('post', 'profile', 'message');--> statement-breakpoint
 CREATE TYPE "public"."media_type" AS ENUM('photo', 'video');--> statement-breakpoint
 CREATE TYPE "public"."notification_type" AS ENUM('booked', 'rescheduled', 'cancelled', 'refunded', 'reminder', 'team_invite', 'tag', 'comment', 'follow', 'review');--> statement-breakpoint
+CREATE TYPE "public"."report_reason" AS ENUM('spam', 'harassment', 'inappropriate', 'impersonation', 'other');--> statement-breakpoint
+CREATE TYPE "public"."report_resolution" AS ENUM('dismissed', 'removed', 'suspended');--> statement-breakpoint
+CREATE TYPE "public"."report_subject_type" AS ENUM('post', 'comment', 'message', 'review', 'review_reply', 'user');--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"identifier" text NOT NULL,
@@ -265,9 +268,23 @@ CREATE TABLE "reviews" (
 	"body" text,
 	"reply" text,
 	"replied_at" timestamp (3) with time zone,
+	"removed_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "reviews_appointment_id_unique" UNIQUE("appointment_id"),
 	CONSTRAINT "reviews_rating_range" CHECK (rating between 1 and 5)
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid,
+	"subject_type" "report_subject_type" NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"reported_user_id" uuid,
+	"reason" "report_reason" NOT NULL,
+	"details" text,
+	"resolution" "report_resolution",
+	"resolved_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "user_blocks" (
@@ -319,6 +336,8 @@ ALTER TABLE "tags" ADD CONSTRAINT "tags_tagged_user_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_user_id_users_id_fk" FOREIGN KEY ("reported_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_blocks" ADD CONSTRAINT "user_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
@@ -356,5 +375,10 @@ CREATE INDEX "posts_staff_user_id_index" ON "posts" USING btree ("staff_user_id"
 CREATE INDEX "posts_trending_index" ON "posts" USING btree ("created_at","id") WHERE trending_at is not null;--> statement-breakpoint
 CREATE INDEX "tags_tagged_user_id_index" ON "tags" USING btree ("tagged_user_id");--> statement-breakpoint
 CREATE INDEX "reviews_business_id_created_at_id_index" ON "reviews" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_business_id_rating_index" ON "reviews" USING btree ("business_id","rating") WHERE removed_at is null;--> statement-breakpoint
 CREATE INDEX "reviews_author_id_index" ON "reviews" USING btree ("author_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_open_unique" ON "reports" USING btree ("subject_id","subject_type","reporter_id") WHERE resolution is null;--> statement-breakpoint
+CREATE INDEX "reports_open_index" ON "reports" USING btree ("created_at") WHERE resolution is null;--> statement-breakpoint
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_reported_user_id_index" ON "reports" USING btree ("reported_user_id");--> statement-breakpoint
 CREATE INDEX "user_blocks_blocked_id_index" ON "user_blocks" USING btree ("blocked_id");

@@ -25,10 +25,15 @@ export const reviews = pgTable(
     body: text(),
     reply: text(),
     repliedAt: defineInstant(),
+    // Set by moderation. A removed review is neither listed nor counted.
+    removedAt: defineInstant(),
     createdAt: defineCreationTime(),
   },
   table => [
     index().on(table.businessId, table.createdAt, table.id),
+    index()
+      .on(table.businessId, table.rating)
+      .where(sql`removed_at is null`),
     index().on(table.authorId),
     check('reviews_rating_range', sql`rating between 1 and 5`),
   ],
