@@ -152,11 +152,13 @@ CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"thread_id" uuid NOT NULL,
 	"sender_id" uuid NOT NULL,
+	"recipient_id" uuid NOT NULL,
 	"sequence" integer NOT NULL,
 	"text" text,
 	"image_key" text,
 	"sent_at" timestamp (3) with time zone NOT NULL,
-	"read_at" timestamp (3) with time zone
+	"read_at" timestamp (3) with time zone,
+	"notified_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "threads" (
@@ -193,6 +195,12 @@ CREATE TABLE "media" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "clock_settings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"timezone" text,
+	"uses24_hour_clock" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -203,7 +211,10 @@ CREATE TABLE "notifications" (
 	"post_id" uuid,
 	"comment_id" uuid,
 	"review_id" uuid,
+	"appointment_start" timestamp (3) with time zone,
 	"details" jsonb,
+	"delivered_at" timestamp (3) with time zone,
+	"fallback_sent_at" timestamp (3) with time zone,
 	"read_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -314,6 +325,7 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN K
 ALTER TABLE "threads" ADD CONSTRAINT "threads_first_member_id_users_id_fk" FOREIGN KEY ("first_member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_second_member_id_users_id_fk" FOREIGN KEY ("second_member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_uploader_account_id_accounts_id_fk" FOREIGN KEY ("uploader_account_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clock_settings" ADD CONSTRAINT "clock_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_user_id_users_id_fk" FOREIGN KEY ("actor_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -356,11 +368,20 @@ CREATE UNIQUE INDEX "team_members_active_user_unique" ON "team_members" USING bt
 CREATE INDEX "team_members_user_id_index" ON "team_members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_thread_id_sequence_index" ON "messages" USING btree ("thread_id","sequence");--> statement-breakpoint
 CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "messages_unread_index" ON "messages" USING btree ("recipient_id","thread_id","sequence") WHERE read_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "threads_first_member_id_second_member_id_index" ON "threads" USING btree ("first_member_id","second_member_id");--> statement-breakpoint
-CREATE INDEX "threads_second_member_id_index" ON "threads" USING btree ("second_member_id");--> statement-breakpoint
+CREATE INDEX "threads_first_member_id_last_message_at_id_index" ON "threads" USING btree ("first_member_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "threads_second_member_id_last_message_at_id_index" ON "threads" USING btree ("second_member_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "media_uploader_account_id_index" ON "media" USING btree ("uploader_account_id");--> statement-breakpoint
 CREATE INDEX "media_unattached_index" ON "media" USING btree ("created_at") WHERE attached_at is null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","created_at") WHERE read_at is null;--> statement-breakpoint
+CREATE INDEX "notifications_actor_user_id_index" ON "notifications" USING btree ("actor_user_id") WHERE "notifications"."actor_user_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_appointment_id_index" ON "notifications" USING btree ("appointment_id") WHERE "notifications"."appointment_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_team_member_id_index" ON "notifications" USING btree ("team_member_id") WHERE "notifications"."team_member_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_post_id_index" ON "notifications" USING btree ("post_id") WHERE "notifications"."post_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_comment_id_index" ON "notifications" USING btree ("comment_id") WHERE "notifications"."comment_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_review_id_index" ON "notifications" USING btree ("review_id") WHERE "notifications"."review_id" is not null;--> statement-breakpoint
 CREATE INDEX "reminders_appointment_id_index" ON "reminders" USING btree ("appointment_id");--> statement-breakpoint
 CREATE INDEX "reminders_send_at_index" ON "reminders" USING btree ("send_at") WHERE not sent;--> statement-breakpoint
 CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint

@@ -6,6 +6,7 @@ import {
   pgTable,
   text,
   uniqueIndex,
+  uuid,
 } from 'drizzle-orm/pg-core';
 
 import {users} from './accounts.js';
@@ -29,7 +30,8 @@ export const threads = pgTable(
   },
   table => [
     uniqueIndex().on(table.firstMemberId, table.secondMemberId),
-    index().on(table.secondMemberId),
+    index().on(table.firstMemberId, table.lastMessageAt, table.id),
+    index().on(table.secondMemberId, table.lastMessageAt, table.id),
     check('threads_member_order', sql`first_member_id < second_member_id`),
   ],
 );
@@ -40,14 +42,21 @@ export const messages = pgTable(
     id: defineId(),
     threadId: defineReference(threads),
     senderId: defineReference(users),
+    // The thread's other member. Deleting that user cascades through the thread.
+    recipientId: uuid().notNull(),
     sequence: integer().notNull(),
     text: text(),
     imageKey: text(),
     sentAt: defineCreationTime(),
     readAt: defineInstant(),
+    // When a device acknowledged the message's push.
+    notifiedAt: defineInstant(),
   },
   table => [
     uniqueIndex().on(table.threadId, table.sequence),
     index().on(table.senderId),
+    index('messages_unread_index')
+      .on(table.recipientId, table.threadId, table.sequence)
+      .where(sql`read_at is null`),
   ],
 );

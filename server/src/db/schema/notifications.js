@@ -1,10 +1,11 @@
-import {sql} from 'drizzle-orm';
+import {isNotNull, sql} from 'drizzle-orm';
 import {
   boolean,
   index,
   jsonb,
   pgEnum,
   pgTable,
+  text,
   uuid,
 } from 'drizzle-orm/pg-core';
 
@@ -51,12 +52,37 @@ export const notifications = pgTable(
     postId: defineSubject(posts),
     commentId: defineSubject(comments),
     reviewId: defineSubject(reviews),
+    // The start that was announced. A later reschedule does not change it.
+    appointmentStart: defineInstant(),
     details: jsonb(),
+    // When a device acknowledged the notification.
+    deliveredAt: defineInstant(),
+    fallbackSentAt: defineInstant(),
     readAt: defineInstant(),
     createdAt: defineCreationTime(),
   },
-  table => [index().on(table.userId, table.createdAt, table.id)],
+  table => [
+    index().on(table.userId, table.createdAt, table.id),
+    index('notifications_unread_index')
+      .on(table.userId, table.createdAt)
+      .where(sql`read_at is null`),
+    ...[
+      table.actorUserId,
+      table.appointmentId,
+      table.teamMemberId,
+      table.postId,
+      table.commentId,
+      table.reviewId,
+    ].map(column => index().on(column).where(isNotNull(column))),
+  ],
 );
+
+/** The clock of the phone that last registered a push token for the user. */
+export const clockSettings = pgTable('clock_settings', {
+  userId: defineReference(users).primaryKey(),
+  timezone: text(),
+  uses24HourClock: boolean().notNull().default(false),
+});
 
 export const reminders = pgTable(
   'reminders',
