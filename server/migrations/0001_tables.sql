@@ -1,6 +1,7 @@
 CREATE TYPE "public"."role" AS ENUM('client', 'pro');--> statement-breakpoint
 CREATE TYPE "public"."appointment_source" AS ENUM('app', 'manual');--> statement-breakpoint
 CREATE TYPE "public"."appointment_status" AS ENUM('pending_payment', 'confirmed', 'completed', 'no_show', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."cancellation_reason" AS ENUM('client', 'staff', 'payment_declined', 'hold_expired');--> statement-breakpoint
 CREATE TYPE "public"."deposit_status" AS ENUM('none', 'paid', 'kept', 'refund_pending', 'refunded', 'refund_failed');--> statement-breakpoint
 CREATE TYPE "public"."team_member_status" AS ENUM('invited', 'active', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."category" AS ENUM('hair', 'barber', 'nails', 'brows_lashes', 'makeup', 'waxing', 'massage_spa', 'tattoo', 'piercing');--> statement-breakpoint
@@ -76,7 +77,10 @@ CREATE TABLE "appointments" (
 	"deposit_cents" integer DEFAULT 0 NOT NULL,
 	"deposit_status" "deposit_status" DEFAULT 'none' NOT NULL,
 	"payment_id" text,
+	"payment_client_secret" text,
+	"refund_id" text,
 	"hold_expires_at" timestamp (3) with time zone,
+	"cancellation_reason" "cancellation_reason",
 	"refund_deadline" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -357,7 +361,10 @@ CREATE INDEX "appointments_staff_user_id_start_index" ON "appointments" USING bt
 CREATE INDEX "appointments_client_user_id_start_index" ON "appointments" USING btree ("client_user_id","start");--> statement-breakpoint
 CREATE INDEX "appointments_business_id_start_index" ON "appointments" USING btree ("business_id","start");--> statement-breakpoint
 CREATE INDEX "appointments_post_id_index" ON "appointments" USING btree ("post_id") WHERE post_id is not null;--> statement-breakpoint
-CREATE INDEX "appointments_hold_expires_at_index" ON "appointments" USING btree ("hold_expires_at") WHERE status = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "appointments_hold_expires_at_index" ON "appointments" USING btree ("hold_expires_at") WHERE status = 'pending_payment' or payment_client_secret is not null;--> statement-breakpoint
+CREATE INDEX "appointments_client_holds_index" ON "appointments" USING btree ("client_user_id") WHERE status = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "appointments_staff_holds_index" ON "appointments" USING btree ("staff_user_id") WHERE status = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "appointments_pending_refunds_index" ON "appointments" USING btree ("id") WHERE deposit_status = 'refund_pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "appointments_payment_id_index" ON "appointments" USING btree ("payment_id") WHERE payment_id is not null;--> statement-breakpoint
 CREATE INDEX "blocks_staff_user_id_end_index" ON "blocks" USING btree ("staff_user_id","end");--> statement-breakpoint
 CREATE INDEX "blocks_business_id_end_index" ON "blocks" USING btree ("business_id","end");--> statement-breakpoint

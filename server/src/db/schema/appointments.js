@@ -38,6 +38,12 @@ export const depositStatusEnum = pgEnum('deposit_status', [
   'refunded',
   'refund_failed',
 ]);
+export const cancellationReasonEnum = pgEnum('cancellation_reason', [
+  'client',
+  'staff',
+  'payment_declined',
+  'hold_expired',
+]);
 
 // The exclusion constraint appointments_no_overlap is in the SQL migrations,
 // because Drizzle cannot declare one.
@@ -65,7 +71,12 @@ export const appointments = pgTable(
     depositCents: integer().notNull().default(0),
     depositStatus: depositStatusEnum().notNull().default('none'),
     paymentId: text(),
+    // Cleared once the PaymentIntent has succeeded or has been cancelled.
+    paymentClientSecret: text(),
+    refundId: text(),
+    // Cleared on confirmation, so a row that has it was never confirmed.
     holdExpiresAt: defineInstant(),
+    cancellationReason: cancellationReasonEnum(),
     refundDeadline: defineInstant().notNull(),
     createdAt: defineCreationTime(),
   },
@@ -78,7 +89,18 @@ export const appointments = pgTable(
       .where(sql`post_id is not null`),
     index()
       .on(table.holdExpiresAt)
+      .where(
+        sql`status = 'pending_payment' or payment_client_secret is not null`,
+      ),
+    index('appointments_client_holds_index')
+      .on(table.clientUserId)
       .where(sql`status = 'pending_payment'`),
+    index('appointments_staff_holds_index')
+      .on(table.staffUserId)
+      .where(sql`status = 'pending_payment'`),
+    index('appointments_pending_refunds_index')
+      .on(table.id)
+      .where(sql`deposit_status = 'refund_pending'`),
     uniqueIndex()
       .on(table.paymentId)
       .where(sql`payment_id is not null`),

@@ -1,0 +1,16 @@
+import {addMilliseconds, DAY_MS} from '../../time.js';
+
+const REFUND_CUTOFF_MS = DAY_MS;
+
+export function calculateRefundDeadline(start) {
+  return addMilliseconds(start, -REFUND_CUTOFF_MS);
+}
+
+/** Returns the refund for a cancellation at `now` by 'client' or 'staff'. */
+export function calculateRefundCents(appointment, {cancelledBy, now}) {
+  const isRefundable =
+    cancelledBy === 'staff' || now <= appointment.refundDeadline;
+  return appointment.depositStatus === 'paid' && isRefundable
+    ? appointment.depositCents
+    : 0;
+}
