@@ -271,6 +271,7 @@ CREATE TABLE "posts" (
 CREATE TABLE "tags" (
 	"post_id" uuid NOT NULL,
 	"tagged_user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "tags_post_id_tagged_user_id_pk" PRIMARY KEY("post_id","tagged_user_id")
 );
 --> statement-breakpoint
@@ -393,15 +394,18 @@ CREATE INDEX "reminders_appointment_id_index" ON "reminders" USING btree ("appoi
 CREATE INDEX "reminders_send_at_index" ON "reminders" USING btree ("send_at") WHERE not sent;--> statement-breakpoint
 CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
-CREATE INDEX "follows_follower_id_created_at_index" ON "follows" USING btree ("follower_id","created_at");--> statement-breakpoint
-CREATE INDEX "follows_followee_id_created_at_index" ON "follows" USING btree ("followee_id","created_at");--> statement-breakpoint
+CREATE INDEX "follows_follower_id_created_at_followee_id_index" ON "follows" USING btree ("follower_id","created_at","followee_id");--> statement-breakpoint
+CREATE INDEX "follows_followee_id_created_at_follower_id_index" ON "follows" USING btree ("followee_id","created_at","follower_id");--> statement-breakpoint
 CREATE INDEX "likes_user_id_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "posts_author_id_created_at_id_index" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "posts_created_at_id_index" ON "posts" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "posts_author_timeline_index" ON "posts" USING btree ("author_id","created_at","id") WHERE not deleted;--> statement-breakpoint
+CREATE INDEX "posts_author_category_timeline_index" ON "posts" USING btree ("author_id","category","created_at","id") WHERE not deleted;--> statement-breakpoint
+CREATE INDEX "posts_timeline_index" ON "posts" USING btree ("created_at","id","author_id") WHERE not deleted;--> statement-breakpoint
+CREATE INDEX "posts_category_timeline_index" ON "posts" USING btree ("category","created_at","id","author_id") WHERE not deleted;--> statement-breakpoint
 CREATE INDEX "posts_service_id_created_at_index" ON "posts" USING btree ("service_id","created_at");--> statement-breakpoint
 CREATE INDEX "posts_staff_user_id_index" ON "posts" USING btree ("staff_user_id");--> statement-breakpoint
 CREATE INDEX "posts_trending_index" ON "posts" USING btree ("created_at","id") WHERE trending_at is not null;--> statement-breakpoint
-CREATE INDEX "tags_tagged_user_id_index" ON "tags" USING btree ("tagged_user_id");--> statement-breakpoint
+CREATE INDEX "tags_tagged_user_id_created_at_post_id_index" ON "tags" USING btree ("tagged_user_id","created_at","post_id");--> statement-breakpoint
 CREATE INDEX "reviews_business_id_created_at_id_index" ON "reviews" USING btree ("business_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_business_id_rating_index" ON "reviews" USING btree ("business_id","rating") WHERE removed_at is null;--> statement-breakpoint
 CREATE INDEX "reviews_author_id_index" ON "reviews" USING btree ("author_id");--> statement-breakpoint

@@ -30,12 +30,25 @@ export const posts = pgTable(
     likeCount: defineCounter(),
     commentCount: defineCounter(),
     trendingAt: defineInstant(),
+    // A deleted post keeps its row, without content, so that its id stays used.
     deleted: boolean().notNull().default(false),
     createdAt: defineCreationTime(),
   },
   table => [
-    index().on(table.authorId, table.createdAt, table.id),
-    index().on(table.createdAt, table.id),
+    index().on(table.authorId),
+    index('posts_author_timeline_index')
+      .on(table.authorId, table.createdAt, table.id)
+      .where(sql`not deleted`),
+    index('posts_author_category_timeline_index')
+      .on(table.authorId, table.category, table.createdAt, table.id)
+      .where(sql`not deleted`),
+    // The trailing authorId lets the feed filter by author in an index-only scan.
+    index('posts_timeline_index')
+      .on(table.createdAt, table.id, table.authorId)
+      .where(sql`not deleted`),
+    index('posts_category_timeline_index')
+      .on(table.category, table.createdAt, table.id, table.authorId)
+      .where(sql`not deleted`),
     index().on(table.serviceId, table.createdAt),
     index().on(table.staffUserId),
     index('posts_trending_index')
@@ -46,10 +59,14 @@ export const posts = pgTable(
 
 export const tags = pgTable(
   'tags',
-  {postId: defineReference(posts), taggedUserId: defineReference(users)},
+  {
+    postId: defineReference(posts),
+    taggedUserId: defineReference(users),
+    createdAt: defineCreationTime(),
+  },
   table => [
     primaryKey({columns: [table.postId, table.taggedUserId]}),
-    index().on(table.taggedUserId),
+    index().on(table.taggedUserId, table.createdAt, table.postId),
   ],
 );
 
@@ -86,7 +103,7 @@ export const follows = pgTable(
   },
   table => [
     primaryKey({columns: [table.followerId, table.followeeId]}),
-    index().on(table.followerId, table.createdAt),
-    index().on(table.followeeId, table.createdAt),
+    index().on(table.followerId, table.createdAt, table.followeeId),
+    index().on(table.followeeId, table.createdAt, table.followerId),
   ],
 );
