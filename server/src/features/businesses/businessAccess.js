@@ -41,3 +41,22 @@ export async function assertOwner(db, {businessId, userId}) {
     throw new ForbiddenError(`The caller does not own business ${businessId}`);
   }
 }
+
+/** Returns `{isOwner}`. Throws 404 for `resourceName`, which only staff may see. */
+export async function getStaffAccess(db, {businessId, userId, resourceName}) {
+  const {isOwner, isStaff} = await getBusinessAccess(db, {businessId, userId});
+  if (!isStaff) {
+    throw new NotFoundError(`${resourceName} of business`, businessId);
+  }
+  return {isOwner};
+}
+
+/** Returns the business's row. Its lock serializes changes to settings, services and team. */
+export async function lockBusiness(tx, businessId) {
+  const [business] = await tx
+    .select()
+    .from(businesses)
+    .where(eq(businesses.id, businessId))
+    .for('no key update');
+  return business;
+}

@@ -1,5 +1,6 @@
 import {and, eq, min} from 'drizzle-orm';
 
+import {lockBusiness} from './businessAccess.js';
 import {businesses, services} from '../../db/schema/businesses.js';
 
 export function hasOpeningHours(hours) {
@@ -8,11 +9,7 @@ export function hasOpeningHours(hours) {
 
 /** Call it in every transaction that changes hours, services or closedAt. */
 export async function refreshListing(tx, businessId) {
-  const [{hours, closedAt}] = await tx
-    .select({hours: businesses.hours, closedAt: businesses.closedAt})
-    .from(businesses)
-    .where(eq(businesses.id, businessId))
-    .for('no key update');
+  const {hours, closedAt} = await lockBusiness(tx, businessId);
   const [{minPriceCents}] = await tx
     .select({minPriceCents: min(services.priceCents)})
     .from(services)
