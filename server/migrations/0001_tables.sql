@@ -187,6 +187,20 @@ CREATE TABLE "socket_io_attachments" (
 	CONSTRAINT "socket_io_attachments_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
+CREATE TABLE "localities" (
+	"search_key" text NOT NULL,
+	"is_alias" boolean NOT NULL,
+	"name" text NOT NULL,
+	"postcode" text,
+	"region" text,
+	"region_code" text,
+	"country_code" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"timezone" text,
+	"population" integer
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"key" text PRIMARY KEY NOT NULL,
 	"uploader_account_id" uuid,
@@ -380,6 +394,8 @@ CREATE INDEX "messages_unread_index" ON "messages" USING btree ("recipient_id","
 CREATE UNIQUE INDEX "threads_first_member_id_second_member_id_index" ON "threads" USING btree ("first_member_id","second_member_id");--> statement-breakpoint
 CREATE INDEX "threads_first_member_id_last_message_at_id_index" ON "threads" USING btree ("first_member_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "threads_second_member_id_last_message_at_id_index" ON "threads" USING btree ("second_member_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "localities_search_key_index" ON "localities" USING btree ("search_key" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "localities_city_coordinate_index" ON "localities" USING btree ("lat","lng") WHERE postcode is null and not is_alias;--> statement-breakpoint
 CREATE INDEX "media_uploader_account_id_index" ON "media" USING btree ("uploader_account_id");--> statement-breakpoint
 CREATE INDEX "media_unattached_index" ON "media" USING btree ("created_at") WHERE attached_at is null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint

@@ -1,0 +1,49 @@
+import {and, desc, sql} from 'drizzle-orm';
+
+import {
+  calculateDistanceKm,
+  getAreaParameters,
+  isWithinRadius,
+} from './distance.js';
+import {serializeLocality} from './serializeLocality.js';
+import {definePreparedQuery} from '../../db/preparedQuery.js';
+import {localities} from '../../db/schema/localities.js';
+
+// The last radius covers the globe.
+const SEARCH_RADII_KM = [25, 500, 20_100];
+
+const selectNearestCity = definePreparedQuery('select_nearest_city', db =>
+  db
+    .select()
+    .from(localities)
+    .where(
+      and(sql`postcode is null and not is_alias`, isWithinRadius(localities)),
+    )
+    .orderBy(
+      desc(sql`(country_code = ${sql.placeholder('countryCode')}) is true`),
+      desc(sql`(region = ${sql.placeholder('region')}) is true`),
+      calculateDistanceKm(localities),
+    )
+    .limit(1),
+);
+
+/**
+ * Returns the nearest city, or null if the table is empty. Near a border, a
+ * city in the optional `countryCode` and `region` takes precedence.
+ */
+export async function findNearestLocality(
+  db,
+  {lat, lng, countryCode = null, region = null},
+) {
+  for (const radiusKm of SEARCH_RADII_KM) {
+    const [row] = await selectNearestCity(db, {
+      ...getAreaParameters({lat, lng, radiusKm}),
+      countryCode,
+      region,
+    });
+    if (row) {
+      return serializeLocality(row);
+    }
+  }
+  return null;
+}
