@@ -1,0 +1,95 @@
+export const COLORS = {
+  ink: '#1F1A1C',
+  charcoal: '#34363B',
+  steel: '#8F989D',
+  silver: '#DDE3E6',
+  white: '#FFFFFF',
+  cream: '#FFF6E5',
+  glass: '#E6F7F9',
+  teal: '#00726C',
+  jade: '#338E89',
+  sage: '#93B596',
+  aqua: '#6CCBD4',
+  cobalt: '#2F55B8',
+  navy: '#22345A',
+  lilac: '#B39DE0',
+  plum: '#5E2F63',
+  berry: '#A80D42',
+  red: '#D62E35',
+  coral: '#F27D59',
+  rose: '#D9796B',
+  pink: '#F5A9B8',
+  rust: '#B5532E',
+  bronze: '#A9713C',
+  wood: '#C99A76',
+  gold: '#FACA0C',
+  honey: '#E9A63A',
+};
+
+export const SKIN_TONES = {
+  porcelain: {base: '#F9DAC6', shade: '#E7B59C', lip: '#D9706B'},
+  fair: {base: '#F2C7AC', shade: '#DBA283', lip: '#CF6560'},
+  golden: {base: '#E6B285', shade: '#CB9061', lip: '#C05A50'},
+  tan: {base: '#C68A63', shade: '#A96E49', lip: '#A04540'},
+  brown: {base: '#A06841', shade: '#824F2E', lip: '#7D3230'},
+  deep: {base: '#7A4A33', shade: '#5E3521', lip: '#54211F'},
+};
+
+export const HAIR_COLORS = {
+  black: {root: '#1C1518', tip: '#2E2227', shine: '#66525A'},
+  espresso: {root: '#2C1A14', tip: '#4F2E1F', shine: '#8C5E43'},
+  chestnut: {root: '#4A2416', tip: '#804426', shine: '#BF8254'},
+  caramel: {root: '#4A2416', tip: '#E39A56', shine: '#F8D3A3'},
+  copper: {root: '#8E3513', tip: '#DB7030', shine: '#F9B678'},
+  blonde: {root: '#B5823F', tip: '#EDC777', shine: '#FFF0C2'},
+  cherry: {root: '#3E0E1C', tip: '#A01D3C', shine: '#E2708A'},
+  rose: {root: '#A3485F', tip: '#F3A0B0', shine: '#FFE0E4'},
+  violet: {root: '#3A2E4F', tip: '#BFA8E4', shine: '#EFE6FF'},
+  silver: {root: '#737880', tip: '#C5CAD1', shine: '#FFFFFF'},
+};
+
+export const BACKDROPS = {
+  peach: {base: '#F9DCCB', shape: '#F4BFA3'},
+  aqua: {base: '#CCEFF2', shape: '#99DFE5'},
+  lilac: {base: '#E4DCF5', shape: '#CDC0EC'},
+  butter: {base: '#FCE7A2', shape: '#FAD967'},
+  sand: {base: '#F6E7D6', shape: '#EBCFB2'},
+  blush: {base: '#FCE1E4', shape: '#F7BFC8'},
+  mint: {base: '#DCEEDD', shape: '#B5DBBE'},
+  sky: {base: '#D8E6FA', shape: '#B2CCF2'},
+  teal: {base: '#00726C', shape: '#338E89'},
+  coral: {base: '#F27D59', shape: '#F79F80'},
+  navy: {base: '#22345A', shape: '#415A8C'},
+  plum: {base: '#5E2F63', shape: '#85518A'},
+};
+
+/** Interior palettes. `trim` colors the wall pattern. */
+export const ROOM_PALETTES = {
+  juniper: {
+    wall: '#338E89',
+    trim: '#277A76',
+    floor: '#E9D5C0',
+    seat: '#F27D59',
+  },
+  brick: {wall: '#A94E31', trim: '#BC6545', floor: '#E4D2BA', seat: '#17494A'},
+  blush: {wall: '#F9D3D6', trim: '#F3B9C1', floor: '#FFF1E2', seat: '#00726C'},
+  sand: {wall: '#F6E7D6', trim: '#EBCFB2', floor: '#B98662', seat: '#338E89'},
+  midnight: {
+    wall: '#22345A',
+    trim: '#30477A',
+    floor: '#D9B48F',
+    seat: '#E9A63A',
+  },
+  lilac: {wall: '#DCD1F2', trim: '#C6B7E9', floor: '#F7EDE2', seat: '#5E2F63'},
+  butter: {wall: '#FBE08A', trim: '#F6CF5C', floor: '#FFF4DF', seat: '#2F55B8'},
+  mint: {wall: '#CDE7D3', trim: '#B0D6BB', floor: '#F3E3CF', seat: '#B5532E'},
+  forest: {wall: '#1F4D3F', trim: '#2B6150', floor: '#E3C9A8', seat: '#C9773D'},
+  sky: {wall: '#C5E6F0', trim: '#A6D6E6', floor: '#F8ECDD', seat: '#D62E35'},
+  plum: {wall: '#5E2F63', trim: '#733F79', floor: '#EBD3C8', seat: '#F5A9B8'},
+  apricot: {
+    wall: '#F7B793',
+    trim: '#F2A079',
+    floor: '#FCEBDA',
+    seat: '#22345A',
+  },
+};
