@@ -1,5 +1,6 @@
-import {and, eq, inArray, sql} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 
+import {lockUsers} from './lockUsers.js';
 import {users} from '../../db/schema/accounts.js';
 import {notifications} from '../../db/schema/notifications.js';
 import {follows} from '../../db/schema/posts.js';
@@ -7,16 +8,6 @@ import {runTransaction} from '../../db/transaction.js';
 import {ApiError, ValidationError} from '../../http/errors.js';
 import {createNotifications} from '../notifications/createNotifications.js';
 import {getUser} from '../users/getProfile.js';
-
-// Locking in id order keeps two users who follow each other from deadlocking.
-async function lockUsers(tx, userIds) {
-  await tx
-    .select({id: users.id})
-    .from(users)
-    .where(inArray(users.id, userIds))
-    .orderBy(users.id)
-    .for('no key update');
-}
 
 async function adjustFollowCounts(tx, {followerId, followeeId}, delta) {
   await tx
