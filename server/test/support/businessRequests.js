@@ -55,14 +55,14 @@ export async function fetchTestDateSlots(service, staffUser) {
 
 export async function fetchCalendar(
   business,
-  {user = business.owner, date = TEST_DATE} = {},
+  {user = business.owner, date = TEST_DATE, includeCancelled} = {},
 ) {
   const response = await sendRequest(
     'GET',
     `/businesses/${business.id}/calendar`,
     {
       user,
-      query: {startDate: date, endDate: date},
+      query: {startDate: date, endDate: date, includeCancelled},
     },
   );
   return response.body;

@@ -58,7 +58,7 @@ export async function createService(
       .onConflictDoNothing();
     if (rowCount === 0) {
       throw new ConflictError(
-        'id_taken',
+        'id_conflict',
         `id (${serviceId}) belongs to another business's service`,
       );
     }
