@@ -1,0 +1,103 @@
+import {hash} from 'node:crypto';
+import {readFileSync} from 'node:fs';
+
+import {html, raw} from 'hono/html';
+
+const TAGLINE = 'See the look. Book the look.';
+const MAX_DESCRIPTION_LENGTH = 200;
+
+const STYLESHEET = readFileSync(new URL('page.css', import.meta.url), 'utf8');
+const STYLE_ELEMENT = raw(`<style>${STYLESHEET}</style>`);
+
+const PAGE_HEADERS = {
+  'Content-Security-Policy': [
+    "default-src 'none'",
+    "img-src 'self'",
+    "media-src 'self'",
+    `style-src 'sha256-${hash('sha256', STYLESHEET, 'base64')}'`,
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+  ].join('; '),
+  'Cache-Control': 'no-cache',
+  'Referrer-Policy': 'no-referrer',
+  'X-Content-Type-Options': 'nosniff',
+};
+
+function renderFeather(angle, color) {
+  return html`<g transform="rotate(${angle} 17 25)">
+    <path d="M17 25C9 15 10 6 17 1c7 5 8 14 0 24" fill="${color}" />
+    <circle cx="17" cy="9" r="2.4" fill="#FACA0C" />
+  </g>`;
+}
+
+const LOGO = html`<svg width="38" height="26" viewBox="-2 0 38 26" aria-hidden="true">
+  ${renderFeather(-44, '#00AEBD')} ${renderFeather(44, '#00AEBD')} ${renderFeather(0, '#00726C')}
+</svg>`;
+
+function summarizeText(text) {
+  const codePoints = [...text.replace(/\s+/g, ' ')];
+  return codePoints.length > MAX_DESCRIPTION_LENGTH
+    ? `${codePoints.slice(0, MAX_DESCRIPTION_LENGTH - 1).join('')}…`
+    : codePoints.join('');
+}
+
+function renderMetadata({title, description, url, imageUrl}) {
+  const summary = summarizeText(description || TAGLINE);
+  return html`
+    <title>${title}</title>
+    <meta name="description" content="${summary}" />
+    <meta property="og:site_name" content="Preen" />
+    <meta property="og:type" content="website" />
+    <meta property="og:title" content="${title}" />
+    <meta property="og:description" content="${summary}" />
+    ${url && html`<meta property="og:url" content="${url}" />`}
+    ${imageUrl &&
+    html`<meta property="og:image" content="${imageUrl}" />
+      <meta name="twitter:card" content="summary_large_image" />`}
+  `;
+}
+
+/** Renders a user's text with its line breaks. */
+export function renderParagraph(text) {
+  const lines = text.split('\n').map(line => html`${line}<br />`);
+  return html`<p dir="auto">${lines}</p>`;
+}
+
+/** Returns the HTML response for `content`, above a button that opens `appUrl`. */
+export function renderPage(context, {status = 200, content, appUrl, actionLabel, ...metadata}) {
+  const page = html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        ${renderMetadata(metadata)} ${STYLE_ELEMENT}
+      </head>
+      <body>
+        <div class="page">
+          <header>${LOGO} preen</header>
+          <main>${content}</main>
+          <footer>
+            <a href="${appUrl}">${actionLabel}</a>
+            <p class="muted">${TAGLINE}</p>
+          </footer>
+        </div>
+      </body>
+    </html>`;
+  return context.html(page, status, PAGE_HEADERS);
+}
+
+export function buildNotFoundPage(title) {
+  return {
+    status: 404,
+    title,
+    appUrl: 'preen://',
+    actionLabel: 'Open Preen',
+    content: html`<section class="notice">
+      <h1>${title}</h1>
+      <p class="muted">
+        It may have been removed, or the link may be incomplete. There’s plenty more to discover in Preen.
+      </p>
+    </section>`,
+  };
+}
