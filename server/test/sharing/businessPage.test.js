@@ -18,7 +18,9 @@ it('has Open Graph tags and a link to the app, without a token', async () => {
   const {body} = await getBusinessPage(business);
 
   expect(body).toContain('"og:title" content="Studio Juniper on Preen"');
-  expect(body).toContain(`"og:description" content="Hair · ★ 4.7 (3 reviews) · ${business.address}"`);
+  expect(body).toContain(
+    `"og:description" content="Hair · ★ 4.7 (3 reviews) · ${business.address}"`,
+  );
   expect(body).toContain(`href="preen://businesses/${business.id}"`);
 });
 

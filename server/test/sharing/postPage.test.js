@@ -3,7 +3,11 @@ import {randomUUID} from 'node:crypto';
 import {expect, it} from 'vitest';
 
 import {posts} from '../../src/db/schema/posts.js';
-import {createTestService, createTestUser, insertRow} from '../support/factories.js';
+import {
+  createTestService,
+  createTestUser,
+  insertRow,
+} from '../support/factories.js';
 import {sendRequest} from '../support/requests.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
 
@@ -29,7 +33,9 @@ it('has Open Graph tags and a link to the app, without a token', async () => {
   expect(body).toContain('"og:title" content="Kim Lee on Preen"');
   expect(body).toContain('"og:description" content="Copper curls"');
   expect(body).toContain(`"og:url" content="${testServer.url}/p/${post.id}"`);
-  expect(body).toContain(`"og:image" content="${testServer.url}/media/first/feed.jpg"`);
+  expect(body).toContain(
+    `"og:image" content="${testServer.url}/media/first/feed.jpg"`,
+  );
   expect(body).toContain(`href="preen://posts/${post.id}"`);
 });
 

@@ -1,6 +1,5 @@
 import {
   Conversion,
-  EncodedPacketSink,
   FilePathSource,
   FilePathTarget,
   Input,
@@ -19,31 +18,28 @@ import {VIDEO_FILE_NAME} from './storageNames.js';
 import {LIMITS} from '../../limits.js';
 import {SECOND_MS} from '../../time.js';
 
-// A recording that a phone limits to 60 s can be a few frames longer.
+// A measured duration differs from the nominal one by a few frames.
 const DURATION_TOLERANCE_SECONDS = 0.5;
 const WRITE_CHUNK_BYTES = 1024 * 1024;
 // H.264 and HEVC, which both iOS and Android play.
 const SUPPORTED_CODECS = ['avc', 'hevc'];
-
-// The sample table of a truncated file lists packets whose bytes are missing.
-async function isTrackComplete(track) {
-  const lastPacket = await new EncodedPacketSink(track).getPacket(Infinity);
-  return lastPacket !== null;
-}
 
 async function inspectVideo(input) {
   const track = await input.getPrimaryVideoTrack();
   if (!SUPPORTED_CODECS.includes(await track?.getCodec())) {
     throw new UnsupportedMediaError('file has no H.264 or HEVC video track');
   }
-  if (!(await isTrackComplete(track))) {
-    throw new UnsupportedMediaError('file is a truncated video');
-  }
   const durationSeconds = await input.computeDuration();
   if (durationSeconds > LIMITS.maxVideoSeconds + DURATION_TOLERANCE_SECONDS) {
     throw new MediaLimitError(
       'video_too_long',
       `file (${durationSeconds.toFixed(1)} s) exceeds ${LIMITS.maxVideoSeconds} s`,
+    );
+  }
+  const declaredSeconds = await input.getDurationFromMetadata();
+  if (declaredSeconds > durationSeconds + DURATION_TOLERANCE_SECONDS) {
+    throw new UnsupportedMediaError(
+      `file is truncated at ${durationSeconds} s of ${declaredSeconds} s`,
     );
   }
   return {
@@ -65,6 +61,12 @@ async function remuxVideo(input, outputPath) {
     copy: {mode: 'forced', shiftTolerance: Infinity},
     showWarnings: false,
   });
+  const [discarded] = conversion.discardedTracks;
+  if (discarded) {
+    throw new UnsupportedMediaError(
+      `file has an unusable ${discarded.track.type} track (${discarded.reason})`,
+    );
+  }
   await conversion.execute();
 }
 

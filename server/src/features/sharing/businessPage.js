@@ -2,7 +2,11 @@ import {and, eq, isNull, sql} from 'drizzle-orm';
 import {html} from 'hono/html';
 
 import {renderParagraph} from './renderPage.js';
-import {joinDetails, renderServiceSummary, SERVICE_COLUMNS} from './serviceSummary.js';
+import {
+  joinDetails,
+  renderServiceSummary,
+  SERVICE_COLUMNS,
+} from './serviceSummary.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {businesses, services} from '../../db/schema/businesses.js';
 import {buildPhotoUrl} from '../media/mediaUrls.js';
@@ -33,7 +37,12 @@ const selectSharedBusiness = definePreparedQuery('select_shared_business', db =>
       ratingSum: businesses.ratingSum,
     })
     .from(businesses)
-    .where(and(eq(businesses.id, sql.placeholder('id')), isNull(businesses.closedAt))),
+    .where(
+      and(
+        eq(businesses.id, sql.placeholder('id')),
+        isNull(businesses.closedAt),
+      ),
+    ),
 );
 
 const selectSharedServices = definePreparedQuery('select_shared_services', db =>
@@ -59,7 +68,13 @@ function renderServices(serviceRows) {
     .map(service => html`<li>${renderServiceSummary(service)}</li>`);
   return html`<section>
     <h2>Services</h2>
-    ${items.length > 0 ? html`<ul>${items}</ul>` : html`<p class="muted">No services yet. Follow along in Preen.</p>`}
+    ${
+      items.length > 0
+        ? html`<ul>
+            ${items}
+          </ul>`
+        : html`<p class="muted">No services yet. Follow along in Preen.</p>`
+    }
     ${serviceRows.length > MAX_SERVICE_COUNT && html`<p class="muted">See all services in the app.</p>`}
   </section>`;
 }
@@ -74,7 +89,9 @@ export async function loadBusinessPage({config, db}, id) {
     return null;
   }
   const {name, address, description} = business;
-  const categories = joinDetails(business.categories.map(category => CATEGORY_LABELS[category]));
+  const categories = joinDetails(
+    business.categories.map(category => CATEGORY_LABELS[category]),
+  );
   const rating = formatRating(business);
   const imageUrl = buildPhotoUrl(config, business.coverKey, 'feed');
   return {

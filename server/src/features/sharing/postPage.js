@@ -29,7 +29,13 @@ const selectSharedPost = definePreparedQuery('select_shared_post', db =>
     .innerJoin(users, eq(users.id, posts.authorId))
     .leftJoin(services, eq(services.id, posts.serviceId))
     .leftJoin(businesses, eq(businesses.id, services.businessId))
-    .where(and(eq(posts.id, sql.placeholder('id')), not(posts.deleted), isNull(users.suspendedAt))),
+    .where(
+      and(
+        eq(posts.id, sql.placeholder('id')),
+        not(posts.deleted),
+        isNull(users.suspendedAt),
+      ),
+    ),
 );
 
 function renderAvatar(config, {avatarKey, displayName}) {
@@ -43,10 +49,19 @@ function renderAvatar(config, {avatarKey, displayName}) {
 
 function renderMedia(config, {mediaType, mediaKeys, author}, imageUrl) {
   if (mediaType === 'photo') {
-    return html`<img class="media" src="${imageUrl}" alt="A look by ${author.displayName}" />`;
+    return html`<img
+      class="media"
+      src="${imageUrl}"
+      alt="A look by ${author.displayName}" />`;
   }
   const posterAttribute = imageUrl && html`poster="${imageUrl}"`;
-  return html`<video class="media" src="${buildVideoUrl(config, mediaKeys[0])}" ${posterAttribute} preload="metadata" controls playsinline></video>`;
+  return html`<video
+    class="media"
+    src="${buildVideoUrl(config, mediaKeys[0])}"
+    ${posterAttribute}
+    preload="metadata"
+    controls
+    playsinline></video>`;
 }
 
 /** Returns the input of renderPage, or null if the post is not public. */

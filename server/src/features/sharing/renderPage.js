@@ -31,8 +31,13 @@ function renderFeather(angle, color) {
   </g>`;
 }
 
-const LOGO = html`<svg width="38" height="26" viewBox="-2 0 38 26" aria-hidden="true">
-  ${renderFeather(-44, '#00AEBD')} ${renderFeather(44, '#00AEBD')} ${renderFeather(0, '#00726C')}
+const LOGO = html`<svg
+  width="38"
+  height="26"
+  viewBox="-2 0 38 26"
+  aria-hidden="true">
+  ${renderFeather(-44, '#00AEBD')} ${renderFeather(44, '#00AEBD')}
+  ${renderFeather(0, '#00726C')}
 </svg>`;
 
 function summarizeText(text) {
@@ -52,9 +57,11 @@ function renderMetadata({title, description, url, imageUrl}) {
     <meta property="og:title" content="${title}" />
     <meta property="og:description" content="${summary}" />
     ${url && html`<meta property="og:url" content="${url}" />`}
-    ${imageUrl &&
-    html`<meta property="og:image" content="${imageUrl}" />
-      <meta name="twitter:card" content="summary_large_image" />`}
+    ${
+      imageUrl &&
+      html`<meta property="og:image" content="${imageUrl}" />
+        <meta name="twitter:card" content="summary_large_image" />`
+    }
   `;
 }
 
@@ -65,7 +72,10 @@ export function renderParagraph(text) {
 }
 
 /** Returns the HTML response for `content`, above a button that opens `appUrl`. */
-export function renderPage(context, {status = 200, content, appUrl, actionLabel, ...metadata}) {
+export function renderPage(
+  context,
+  {status = 200, content, appUrl, actionLabel, ...metadata},
+) {
   const page = html`<!doctype html>
     <html lang="en">
       <head>
@@ -96,7 +106,8 @@ export function buildNotFoundPage(title) {
     content: html`<section class="notice">
       <h1>${title}</h1>
       <p class="muted">
-        It may have been removed, or the link may be incomplete. There’s plenty more to discover in Preen.
+        It may have been removed, or the link may be incomplete. There’s plenty
+        more to discover in Preen.
       </p>
     </section>`,
   };

@@ -17,7 +17,10 @@ function definePageRoute({loadPage, notFoundTitle, ...route}) {
     openApi: {
       responses: {
         200: {description: 'The share page', content: HTML_CONTENT},
-        404: {description: 'The page for an unavailable subject', content: HTML_CONTENT},
+        404: {
+          description: 'The page for an unavailable subject',
+          content: HTML_CONTENT,
+        },
       },
     },
     async handle(dependencies, {params, context}) {

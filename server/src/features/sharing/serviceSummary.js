@@ -17,11 +17,16 @@ export function joinDetails(details) {
 function formatDuration(durationMin) {
   const hours = Math.floor(durationMin / 60);
   const minutes = durationMin % 60;
-  return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
+  return [hours && `${hours} h`, minutes && `${minutes} min`]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export function renderServiceSummary(service, businessName) {
-  const details = joinDetails([businessName, formatDuration(service.durationMin)]);
+  const details = joinDetails([
+    businessName,
+    formatDuration(service.durationMin),
+  ]);
   return html`
     <div>
       <p class="name">${service.name}</p>
