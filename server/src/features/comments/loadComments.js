@@ -1,4 +1,4 @@
-import {and, desc, eq, isNull, sql} from 'drizzle-orm';
+import {and, desc, eq, isNull, or, sql} from 'drizzle-orm';
 
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {users} from '../../db/schema/accounts.js';
@@ -20,6 +20,11 @@ const isCommentVisible = and(
   hasNoUserBlock(comments.authorId, sql.placeholder('viewerId')),
 );
 
+/** SQL condition on comments joined to posts. */
+export function isCommentDeletableBy(userId) {
+  return or(eq(comments.authorId, userId), eq(posts.authorId, userId));
+}
+
 function buildCommentQuery(db, ...conditions) {
   return db
     .select({
@@ -27,6 +32,7 @@ function buildCommentQuery(db, ...conditions) {
       postId: comments.postId,
       body: comments.body,
       createdAt: comments.createdAt,
+      canDelete: isCommentDeletableBy(sql.placeholder('viewerId')),
       author: pickUserSummaryColumns(users),
       post: {authorId: posts.authorId, staffUserId: posts.staffUserId},
     })
@@ -50,13 +56,12 @@ const selectComments = definePreparedQuery('select_comments', db =>
     .limit(sql.placeholder('rowLimit')),
 );
 
-function serializeComment(config, {author, post, ...columns}, caller) {
+function serializeComment(config, {author, post, ...columns}) {
   const isByPostAuthor = author.id === post.authorId;
   return {
     ...columns,
     authorId: author.id,
     author: serializeUserSummary(config, author),
-    canDelete: [author.id, post.authorId].includes(caller.userId),
     isByPostAuthor,
     isByProfessional: post.staffUserId
       ? author.id === post.staffUserId
@@ -67,7 +72,7 @@ function serializeComment(config, {author, post, ...columns}, caller) {
 /** Returns undefined if the comment does not exist or its author is hidden from the caller. */
 export async function findComment({config, db}, {caller, commentId}) {
   const [row] = await selectComment(db, {commentId, viewerId: caller.userId});
-  return row && serializeComment(config, row, caller);
+  return row && serializeComment(config, row);
 }
 
 export async function listComments({config, db}, {caller, postId, ...page}) {
@@ -80,6 +85,6 @@ export async function listComments({config, db}, {caller, postId, ...page}) {
   return buildPage(rows, {
     limit: page.limit,
     getCursor: ({createdAt, id}) => ({time: createdAt, id}),
-    serializeRow: row => serializeComment(config, row, caller),
+    serializeRow: row => serializeComment(config, row),
   });
 }

@@ -1,6 +1,6 @@
-import {eq, sql} from 'drizzle-orm';
+import {and, eq, or, sql} from 'drizzle-orm';
 
-import {findComment} from './loadComments.js';
+import {findComment, isCommentDeletableBy} from './loadComments.js';
 import {removeComment} from './removeComment.js';
 import {comments, posts} from '../../db/schema/posts.js';
 import {runTransaction} from '../../db/transaction.js';
@@ -10,7 +10,11 @@ import {
   NotFoundError,
 } from '../../http/errors.js';
 import {createNotifications} from '../notifications/createNotifications.js';
-import {assertPostVisible, lockVisiblePost} from '../posts/visibility.js';
+import {
+  isPostVisibleTo,
+  isUserVisibleTo,
+  lockVisiblePost,
+} from '../posts/visibility.js';
 
 /** One notification each for the authors of the post and of `parentComment`. */
 function buildNotifications(comment, {postAuthorId, parentComment}) {
@@ -69,13 +73,28 @@ export function createComment(
   });
 }
 
-export async function deleteComment({config, db}, {caller, commentId}) {
-  const comment = await findComment({config, db}, {caller, commentId});
+/** A userBlock does not stop either author from deleting the comment. */
+export async function deleteComment({db}, {caller, commentId}) {
+  const [comment] = await db
+    .select({canDelete: isCommentDeletableBy(caller.userId)})
+    .from(comments)
+    .innerJoin(posts, eq(posts.id, comments.postId))
+    .where(
+      and(
+        eq(comments.id, commentId),
+        or(
+          isCommentDeletableBy(caller.userId),
+          and(
+            isPostVisibleTo(caller.userId),
+            isUserVisibleTo(comments.authorId, caller.userId),
+          ),
+        ),
+      ),
+    );
   if (!comment) {
     throw new NotFoundError('comment', commentId);
   }
   if (!comment.canDelete) {
-    await assertPostVisible(db, {caller, postId: comment.postId});
     throw new ForbiddenError(
       `The caller wrote neither comment ${commentId} nor its post`,
     );
