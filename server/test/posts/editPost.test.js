@@ -20,7 +20,13 @@ import {
   sendLike,
   sendPost,
 } from '../support/social.js';
-import {setUpTestServer, testServer} from '../support/testServer.js';
+import {runJobs, setUpTestServer, testServer} from '../support/testServer.js';
+import {
+  createTestJpeg,
+  downloadFile,
+  listLocalFiles,
+  uploadFile,
+} from '../support/uploads.js';
 
 setUpTestServer();
 
@@ -104,6 +110,18 @@ describe('DELETE /posts/{id}', () => {
     await deletePost(post);
 
     expect(await countRows()).toEqual([0, 0, 0, 0]);
+  });
+
+  it('deletes the stored files', async () => {
+    const author = await createTestUser();
+    const {key} = await uploadFile(await createTestJpeg(), {user: author});
+    const post = await publishTestPost({author, mediaKeys: [key]});
+    expect((await downloadFile(post.coverUrls.feed)).status).toBe(200);
+
+    await deletePost(post);
+    await runJobs();
+
+    expect(await listLocalFiles()).toEqual([]);
   });
 
   it('deletes a video and its poster', async () => {
