@@ -2,12 +2,12 @@ import {emitToUsers} from '../../realtime/rooms.js';
 import {getBusinessAccess} from '../businesses/businessAccess.js';
 import {createNotifications} from '../notifications/createNotifications.js';
 
-/** Call it after the commit, with a row of lockAppointments. */
-export function emitAppointmentChanged(io, appointment, otherUserIds = []) {
+/** Call it after the commit, with a row of lockAppointments. A reassignment adds `newStaffUserId`. */
+export function emitAppointmentChanged(io, appointment) {
   const {id, businessId, clientUserId, staffUserId, ownerId} = appointment;
   emitToUsers(
     io,
-    [clientUserId, staffUserId, ownerId, ...otherUserIds],
+    [clientUserId, staffUserId, ownerId, appointment.newStaffUserId],
     'appointment:changed',
     {appointmentId: id, businessId},
   );
@@ -34,16 +34,12 @@ export async function findResponsibleStaffId(
   return isStaff ? staffUserId : ownerId;
 }
 
-/** Notifies the client, the staff member and `newStaffUserId`, except `actorUserId`. */
-export async function notifyOtherParties(
-  tx,
-  appointment,
-  {type, actorUserId, newStaffUserId},
-) {
+/** Notifies the client, the staff member and any `newStaffUserId`, except `actorUserId`. */
+export async function notifyOtherParties(tx, appointment, {type, actorUserId}) {
   const partyIds = [
     appointment.clientUserId,
     await findResponsibleStaffId(tx, appointment),
-    newStaffUserId,
+    appointment.newStaffUserId,
   ];
   await notifyUsers(
     tx,

@@ -54,7 +54,7 @@ export async function cancelLockedAppointment(
   });
   await deleteReminders(tx, appointment.id);
 
-  if (isHold) {
+  if (appointment.paymentClientSecret) {
     await enqueueHoldSettlement(tx, appointment.id);
   } else if (
     calculateRefundCents(appointment, {cancelledBy: reason, now}) > 0
