@@ -1,18 +1,10 @@
 import {createAdapter} from '@socket.io/postgres-adapter';
 import {Server} from 'socket.io';
 
-import {authenticateToken} from '../http/authentication.js';
 import {reportError} from '../http/errorHandler.js';
 import {LIMITS} from '../limits.js';
+import {authenticateSocket} from './authenticateSocket.js';
 import {getSessionRoom, getUserRoom} from './rooms.js';
-
-function authenticateSocket(db, socket) {
-  const {token} = socket.handshake.auth;
-  return authenticateToken(db, {
-    token: typeof token === 'string' ? token : undefined,
-    access: 'profile',
-  });
-}
 
 /** Each socket has `data.caller`, and is in its user's and its session's room. */
 export function createSocketServer({db, logger}) {

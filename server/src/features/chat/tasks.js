@@ -1,1 +1,3 @@
-export const chatTasks = {};
+import {pushUnreadMessage} from './messagePushes.js';
+
+export const chatTasks = {pushUnreadMessage: {run: pushUnreadMessage}};
