@@ -400,7 +400,7 @@ CREATE INDEX "media_uploader_account_id_index" ON "media" USING btree ("uploader
 CREATE INDEX "media_unattached_index" ON "media" USING btree ("created_at") WHERE attached_at is null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id","created_at") WHERE read_at is null;--> statement-breakpoint
-CREATE INDEX "notifications_actor_user_id_index" ON "notifications" USING btree ("actor_user_id") WHERE "notifications"."actor_user_id" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_actor_user_id_user_id_index" ON "notifications" USING btree ("actor_user_id","user_id");--> statement-breakpoint
 CREATE INDEX "notifications_appointment_id_index" ON "notifications" USING btree ("appointment_id") WHERE "notifications"."appointment_id" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_team_member_id_index" ON "notifications" USING btree ("team_member_id") WHERE "notifications"."team_member_id" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_post_id_index" ON "notifications" USING btree ("post_id") WHERE "notifications"."post_id" is not null;--> statement-breakpoint

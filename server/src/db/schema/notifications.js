@@ -66,8 +66,8 @@ export const notifications = pgTable(
     index('notifications_unread_index')
       .on(table.userId, table.createdAt)
       .where(sql`read_at is null`),
+    index().on(table.actorUserId, table.userId),
     ...[
-      table.actorUserId,
       table.appointmentId,
       table.teamMemberId,
       table.postId,

@@ -6,8 +6,9 @@ import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {threads} from '../../db/schema/chat.js';
 import {buildPage, getNewestFirstParameters, isOlderThanCursor} from '../../http/pagination.js';
 
+// Drizzle does not convert column names to snake case in a union's ORDER BY.
 function limitToNewest(query) {
-  return query.orderBy(desc(threads.lastMessageAt), desc(threads.id)).limit(sql.placeholder('rowLimit'));
+  return query.orderBy(sql`last_message_at desc, id desc`).limit(sql.placeholder('rowLimit'));
 }
 
 // The cursor condition is null for a thread with no message, which omits it.

@@ -37,6 +37,7 @@ const NOTIFICATION_COLUMNS = {
   userId: notifications.userId,
   type: notifications.type,
   appointmentStart: notifications.appointmentStart,
+  details: notifications.details,
   readAt: notifications.readAt,
   createdAt: notifications.createdAt,
   actor: pickUserSummaryColumns(actors),

@@ -54,9 +54,9 @@ const RENDERER_BY_TYPE = {
     body: `${actor.displayName} tagged you in a look.`,
     link: `preen://posts/${post.id}`,
   }),
-  comment: ({actor, post, commentBody}) => ({
-    title: 'New comment',
-    body: `${actor.displayName} commented: ${formatExcerpt(commentBody)}`,
+  comment: ({actor, post, commentBody, details}) => ({
+    title: details?.isReply ? 'New reply' : 'New comment',
+    body: `${actor.displayName} ${details?.isReply ? 'replied to your comment' : 'commented'}: ${formatExcerpt(commentBody)}`,
     link: `preen://posts/${post.id}/comments`,
   }),
   follow: ({actor}) => ({
