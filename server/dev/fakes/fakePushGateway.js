@@ -1,4 +1,4 @@
-import {recordDelivery} from '../../src/features/notifications/recordDelivery.js';
+import {recordDelivery} from '../../src/realtime/recordDelivery.js';
 
 /**
  * Records each push in `outbox` and counts it as acknowledged. `pushGateway`

@@ -1,5 +1,9 @@
-import {recordDelivery} from '../features/notifications/recordDelivery.js';
-import {assignPushToken, clearPushToken, listPushSessions} from '../features/notifications/pushTokens.js';
+import {
+  assignPushToken,
+  clearPushToken,
+  listPushSessions,
+} from '../realtime/pushTokens.js';
+import {recordDelivery} from '../realtime/recordDelivery.js';
 import {getSessionRoom} from '../realtime/rooms.js';
 import {SECOND_MS} from '../time.js';
 
@@ -41,7 +45,9 @@ export function createSocketPushGateway({db, io}) {
       return {
         isSent: pushSessions.length > 0,
         completion: Promise.all(
-          pushSessions.map(session => sendToSession(session, {title, body, data})),
+          pushSessions.map(session =>
+            sendToSession(session, {title, body, data}),
+          ),
         ),
       };
     },

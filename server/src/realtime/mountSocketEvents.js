@@ -10,10 +10,16 @@ import {convertZodError} from '../http/errors.js';
  *   Returns the acknowledgement.
  */
 
-async function handleEvent(dependencies, {socket, event, input, previousEvents}) {
+async function handleEvent(
+  dependencies,
+  {socket, event, input, previousEvents},
+) {
   const {db, logger, rateLimiter} = dependencies;
   try {
-    await rateLimiter.consumePoint('socketEventsPerUser', socket.data.caller.userId);
+    await rateLimiter.consumePoint(
+      'socketEventsPerUser',
+      socket.data.caller.userId,
+    );
     const {data: payload, error} = event.payload.safeParse(input);
     if (error) {
       throw convertZodError(error);
@@ -38,7 +44,12 @@ export function mountSocketEvents(dependencies, socket, events) {
 
   for (const event of events) {
     socket.on(event.eventName, async (...eventArguments) => {
-      const result = handleEvent(dependencies, {socket, event, input: eventArguments[0], previousEvents});
+      const result = handleEvent(dependencies, {
+        socket,
+        event,
+        input: eventArguments[0],
+        previousEvents,
+      });
       previousEvents = previousEvents.then(() => result);
 
       const acknowledge = eventArguments.at(-1);

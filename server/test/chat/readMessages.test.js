@@ -1,9 +1,18 @@
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {SECOND_MS} from '../../src/time.js';
-import {createTestThread, markTestMessageRead, requestMessages, sendTestMessage} from '../support/chat.js';
+import {
+  createTestThread,
+  markTestMessageRead,
+  requestMessages,
+  sendTestMessage,
+} from '../support/chat.js';
 import {createTestUser, createTestUserBlock} from '../support/factories.js';
-import {listItems, registerPushToken, runJobsAfter} from '../support/notifications.js';
+import {
+  listItems,
+  registerPushToken,
+  runJobsAfter,
+} from '../support/notifications.js';
 import {sendConcurrently, sendRequest} from '../support/requests.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
@@ -18,7 +27,9 @@ beforeEach(async () => {
   thread = await createTestThread();
   senderSocket = await connectSocket(thread.owner);
   sentMessages = await sendConcurrently(5, async index => {
-    const {message} = await sendTestMessage(senderSocket, thread, {text: `Message ${index + 1}`});
+    const {message} = await sendTestMessage(senderSocket, thread, {
+      text: `Message ${index + 1}`,
+    });
     return message;
   });
 });
@@ -28,7 +39,11 @@ describe('GET /threads/{id}/messages', () => {
     const pages = [];
     let cursor;
     do {
-      const {body} = await requestMessages(thread, thread.client, {...query, cursor, limit: 2});
+      const {body} = await requestMessages(thread, thread.client, {
+        ...query,
+        cursor,
+        limit: 2,
+      });
       pages.push(body.items.map(({sequence}) => sequence));
       cursor = body.nextCursor;
     } while (cursor);
@@ -40,13 +55,18 @@ describe('GET /threads/{id}/messages', () => {
   });
 
   it('pages oldest first with after', async () => {
-    expect(await listSequencePages({after: sentMessages[1].id})).toEqual([[3, 4], [5]]);
+    expect(await listSequencePages({after: sentMessages[1].id})).toEqual([
+      [3, 4],
+      [5],
+    ]);
   });
 
   it('returns 404 when after is a message of another thread', async () => {
     const otherThread = await createTestThread({client: thread.client});
 
-    const {status} = await requestMessages(otherThread, thread.client, {after: sentMessages[0].id});
+    const {status} = await requestMessages(otherThread, thread.client, {
+      after: sentMessages[0].id,
+    });
 
     expect(status).toBe(404);
   });
@@ -60,16 +80,26 @@ describe('GET /threads/{id}/messages', () => {
 
 describe('message:read', () => {
   async function getUnreadMessageCount() {
-    const {body} = await sendRequest('GET', '/me/unread-counts', {user: thread.client});
+    const {body} = await sendRequest('GET', '/me/unread-counts', {
+      user: thread.client,
+    });
     return body.chats;
   }
 
   it('marks messages up to messageId and emits a receipt to the sender', async () => {
     const receipt = waitForEvent(senderSocket, 'message:read');
 
-    await markTestMessageRead(await connectSocket(thread.client), sentMessages[2]);
+    await markTestMessageRead(
+      await connectSocket(thread.client),
+      sentMessages[2],
+    );
 
-    expect(await receipt).toMatchObject({threadId: thread.id, messageId: sentMessages[2].id, sequence: 3, readerId: thread.client.id});
+    expect(await receipt).toMatchObject({
+      threadId: thread.id,
+      messageId: sentMessages[2].id,
+      sequence: 3,
+      readerId: thread.client.id,
+    });
     expect(await getUnreadMessageCount()).toBe(2);
   });
 
@@ -80,7 +110,10 @@ describe('message:read', () => {
   });
 
   it('rejects a non-member', async () => {
-    const {error} = await markTestMessageRead(await connectSocket(await createTestUser()), sentMessages[4]);
+    const {error} = await markTestMessageRead(
+      await connectSocket(await createTestUser()),
+      sentMessages[4],
+    );
 
     expect(error.code).toBe('not_found');
     expect(await getUnreadMessageCount()).toBe(5);
@@ -98,12 +131,22 @@ describe('message pushes', () => {
     await collectPushes();
     await runJobsAfter(120 * SECOND_MS);
 
-    expect(testServer.outbox.listEntries()).toEqual([{channel: 'push', recipient: thread.client.id, title: 'Nora Lind', body: 'Message 5'}]);
+    expect(testServer.outbox.listEntries()).toEqual([
+      {
+        channel: 'push',
+        recipient: thread.client.id,
+        title: 'Nora Lind',
+        body: 'Message 5',
+      },
+    ]);
     expect(await listItems('/notifications', thread.client)).toEqual([]);
   });
 
   it('skips a message that was read', async () => {
-    await markTestMessageRead(await connectSocket(thread.client), sentMessages[4]);
+    await markTestMessageRead(
+      await connectSocket(thread.client),
+      sentMessages[4],
+    );
 
     expect(await collectPushes()).toEqual([]);
   });
@@ -115,7 +158,10 @@ describe('message pushes', () => {
   });
 
   it('skips a recipient who switched messages off', async () => {
-    await sendRequest('PATCH', '/me/notification-settings', {user: thread.client, body: {messages: false}});
+    await sendRequest('PATCH', '/me/notification-settings', {
+      user: thread.client,
+      body: {messages: false},
+    });
 
     expect(await collectPushes()).toEqual([]);
   });
@@ -125,9 +171,17 @@ describe('message pushes', () => {
     const notificationId = sentMessages[4].id;
 
     const items = await listItems('/notifications/undelivered', user);
-    await sendRequest('POST', '/notifications/acknowledge', {user, body: {notificationIds: [notificationId]}});
+    await sendRequest('POST', '/notifications/acknowledge', {
+      user,
+      body: {notificationIds: [notificationId]},
+    });
 
-    expect(items).toMatchObject([{body: 'Message 5', data: {notificationId, link: `preen://threads/${thread.id}`}}]);
+    expect(items).toMatchObject([
+      {
+        body: 'Message 5',
+        data: {notificationId, link: `preen://threads/${thread.id}`},
+      },
+    ]);
     expect(await listItems('/notifications/undelivered', user)).toEqual([]);
   });
 });

@@ -3,21 +3,30 @@ import {describe, expect, it} from 'vitest';
 
 import {teamMembers} from '../../src/db/schema/businesses.js';
 import {createTestThread, sendTestMessage} from '../support/chat.js';
-import {createTestAppointment, createTestTeamMember, createTestUser, createTestUserBlock} from '../support/factories.js';
+import {
+  createTestAppointment,
+  createTestTeamMember,
+  createTestUser,
+  createTestUserBlock,
+} from '../support/factories.js';
 import {sendConcurrently, sendRequest} from '../support/requests.js';
 import {connectSocket} from '../support/sockets.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();
 
-const postThread = (user, {id}) => sendRequest('POST', '/threads', {user, body: {userId: id}});
-const getThread = (thread, user) => sendRequest('GET', `/threads/${thread.id}`, {user});
+const postThread = (user, {id}) =>
+  sendRequest('POST', '/threads', {user, body: {userId: id}});
+const getThread = (thread, user) =>
+  sendRequest('GET', `/threads/${thread.id}`, {user});
 
 describe('POST /threads', () => {
   it('returns one thread to both members under concurrent requests', async () => {
     const members = [await createTestUser(), await createTestUser()];
 
-    const responses = await sendConcurrently(10, index => postThread(members[index % 2], members[1 - (index % 2)]));
+    const responses = await sendConcurrently(10, index =>
+      postThread(members[index % 2], members[1 - (index % 2)]),
+    );
 
     expect(responses[0].status).toBe(201);
     expect(new Set(responses.map(({body}) => body.id)).size).toBe(1);
@@ -51,7 +60,15 @@ describe('GET /threads', () => {
     const {body} = await sendRequest('GET', '/threads', {user: thread.client});
 
     expect(body.items).toMatchObject([
-      {id: thread.id, otherMember: {displayName: 'Nora Lind', business: {name: 'Studio Juniper'}}, lastMessage: message, unreadCount: 2},
+      {
+        id: thread.id,
+        otherMember: {
+          displayName: 'Nora Lind',
+          business: {name: 'Studio Juniper'},
+        },
+        lastMessage: message,
+        unreadCount: 2,
+      },
     ]);
   });
 
@@ -65,11 +82,14 @@ describe('GET /threads', () => {
       expectedIds.unshift(thread.id);
     }
 
-    const requestPage = cursor => sendRequest('GET', '/threads', {user: client, query: {limit: 4, cursor}});
+    const requestPage = cursor =>
+      sendRequest('GET', '/threads', {user: client, query: {limit: 4, cursor}});
     const {body: firstPage} = await requestPage();
     const {body: secondPage} = await requestPage(firstPage.nextCursor);
 
-    expect([...firstPage.items, ...secondPage.items].map(({id}) => id)).toEqual(expectedIds);
+    expect([...firstPage.items, ...secondPage.items].map(({id}) => id)).toEqual(
+      expectedIds,
+    );
     expect(secondPage.nextCursor).toBeNull();
   });
 });
@@ -78,24 +98,54 @@ describe('GET /threads/{id}', () => {
   it("returns the pair's next confirmed appointment to both members", async () => {
     const thread = await createTestThread();
     const {service, client, owner} = thread;
-    await createTestAppointment({service, client, start: '2027-02-20T15:00:00Z'});
+    await createTestAppointment({
+      service,
+      client,
+      start: '2027-02-20T15:00:00Z',
+    });
     await createTestAppointment({service, start: '2027-03-02T15:00:00Z'});
-    await createTestAppointment({service, client, start: '2027-03-03T15:00:00Z', status: 'cancelled'});
-    const {id} = await createTestAppointment({service, client, start: '2027-03-04T15:00:00Z'});
-    await createTestAppointment({service, client, start: '2027-03-05T15:00:00Z'});
+    await createTestAppointment({
+      service,
+      client,
+      start: '2027-03-03T15:00:00Z',
+      status: 'cancelled',
+    });
+    const {id} = await createTestAppointment({
+      service,
+      client,
+      start: '2027-03-04T15:00:00Z',
+    });
+    await createTestAppointment({
+      service,
+      client,
+      start: '2027-03-05T15:00:00Z',
+    });
 
     for (const user of [client, owner]) {
       const {body} = await getThread(thread, user);
-      expect(body.nextAppointment).toEqual({id, serviceName: 'Cut and finish', start: '2027-03-04T15:00:00.000Z', timezone: 'America/New_York'});
+      expect(body.nextAppointment).toEqual({
+        id,
+        serviceName: 'Cut and finish',
+        start: '2027-03-04T15:00:00.000Z',
+        timezone: 'America/New_York',
+      });
     }
   });
 
   it('hides the appointment from a removed team member', async () => {
     const {service, client} = await createTestThread();
     const member = await createTestTeamMember({business: service.business});
-    await createTestAppointment({service, client, staffUserId: member.id, start: '2027-03-04T15:00:00Z'});
+    await createTestAppointment({
+      service,
+      client,
+      staffUserId: member.id,
+      start: '2027-03-04T15:00:00Z',
+    });
     const {body: thread} = await postThread(member, client);
-    await testServer.db.update(teamMembers).set({status: 'removed'}).where(eq(teamMembers.id, member.teamMemberId));
+    await testServer.db
+      .update(teamMembers)
+      .set({status: 'removed'})
+      .where(eq(teamMembers.id, member.teamMemberId));
 
     const {body} = await getThread(thread, member);
 
@@ -107,12 +157,21 @@ describe('GET /threads/{id}', () => {
     const thread = await createTestThread();
     await createTestUserBlock({blocker: thread.owner, blocked: thread.client});
 
-    expect((await getThread(thread, thread.owner)).body).toMatchObject({canMessage: false, isBlocked: true});
-    expect((await getThread(thread, thread.client)).body).toMatchObject({canMessage: false, isBlocked: false});
+    expect((await getThread(thread, thread.owner)).body).toMatchObject({
+      canMessage: false,
+      isBlocked: true,
+    });
+    expect((await getThread(thread, thread.client)).body).toMatchObject({
+      canMessage: false,
+      isBlocked: false,
+    });
   });
 
   it('returns 404 to a non-member', async () => {
-    const response = await getThread(await createTestThread(), await createTestUser());
+    const response = await getThread(
+      await createTestThread(),
+      await createTestUser(),
+    );
 
     expect(response.status).toBe(404);
   });

@@ -6,11 +6,26 @@ import {appointments} from '../../src/db/schema/appointments.js';
 import {comments, posts} from '../../src/db/schema/posts.js';
 import {reviews} from '../../src/db/schema/reviews.js';
 import {createNotifications} from '../../src/features/notifications/createNotifications.js';
-import {createTestBusiness, createTestTeamMember, createTestUser, createTestUserBlock, insertRow} from '../support/factories.js';
-import {createNotifiedAppointment, listItems, registerPushToken} from '../support/notifications.js';
+import {
+  createTestBusiness,
+  createTestTeamMember,
+  createTestUser,
+  createTestUserBlock,
+  insertRow,
+} from '../support/factories.js';
+import {
+  createNotifiedAppointment,
+  listItems,
+  registerPushToken,
+} from '../support/notifications.js';
 import {sendRequest} from '../support/requests.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
-import {runJobs, setClock, setUpTestServer, testServer} from '../support/testServer.js';
+import {
+  runJobs,
+  setClock,
+  setUpTestServer,
+  testServer,
+} from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -27,23 +42,45 @@ async function getUnreadActivityCount(user) {
 
 describe('appointment notifications', () => {
   it.each([
-    ['booked', 'Booking confirmed', 'Cut and finish at Studio Juniper on Thu, Mar 4 at 2:00 PM with Nora Lind.'],
-    ['rescheduled', 'Appointment rescheduled', 'is now on Thu, Mar 4 at 2:00 PM'],
+    [
+      'booked',
+      'Booking confirmed',
+      'Cut and finish at Studio Juniper on Thu, Mar 4 at 2:00 PM with Nora Lind.',
+    ],
+    [
+      'rescheduled',
+      'Appointment rescheduled',
+      'is now on Thu, Mar 4 at 2:00 PM',
+    ],
     ['cancelled', 'Appointment cancelled', 'at 2:00 PM was cancelled.'],
     ['refunded', 'Deposit refunded', 'The $19.99 deposit for Cut and finish'],
     ['reminder', 'Appointment reminder', 'is coming up on Thu, Mar 4'],
   ])('renders %s for the client', async (type, title, expectedText) => {
-    const {id, client} = await createNotifiedAppointment({type, depositCents: 1999});
+    const {id, client} = await createNotifiedAppointment({
+      type,
+      depositCents: 1999,
+    });
     await registerPushToken(client);
 
-    expect(await listActivity(client)).toMatchObject([{title, body: expect.stringContaining(expectedText), link: `preen://bookings/${id}`}]);
+    expect(await listActivity(client)).toMatchObject([
+      {
+        title,
+        body: expect.stringContaining(expectedText),
+        link: `preen://bookings/${id}`,
+      },
+    ]);
   });
 
   it('names the client to staff', async () => {
     const {id, business} = await createNotifiedAppointment();
     await notifyUser(business.owner, {type: 'booked', appointmentId: id});
 
-    expect(await listActivity(business.owner)).toMatchObject([{title: 'New booking', body: 'Cut and finish for Kim Lee on Thu, Mar 4 at 2:00 PM EST.'}]);
+    expect(await listActivity(business.owner)).toMatchObject([
+      {
+        title: 'New booking',
+        body: 'Cut and finish for Kim Lee on Thu, Mar 4 at 2:00 PM EST.',
+      },
+    ]);
   });
 
   it.each([
@@ -61,7 +98,9 @@ describe('appointment notifications', () => {
 
   it('keeps the announced time after a reschedule', async () => {
     const {client} = await createNotifiedAppointment();
-    await testServer.db.update(appointments).set({start: new Date('2027-03-04T19:30:00Z')});
+    await testServer.db
+      .update(appointments)
+      .set({start: new Date('2027-03-04T19:30:00Z')});
 
     const [{body}] = await listActivity(client);
 
@@ -73,19 +112,39 @@ describe('business notifications', () => {
   it('renders a team invite', async () => {
     const business = await createTestBusiness();
     const member = await createTestTeamMember({business, status: 'invited'});
-    await notifyUser(member, {type: 'team_invite', teamMemberId: member.teamMemberId});
+    await notifyUser(member, {
+      type: 'team_invite',
+      teamMemberId: member.teamMemberId,
+    });
 
-    expect(await listActivity(member)).toMatchObject([{body: 'Studio Juniper invited you to join the team.', link: 'preen://team-invites'}]);
+    expect(await listActivity(member)).toMatchObject([
+      {
+        body: 'Studio Juniper invited you to join the team.',
+        link: 'preen://team-invites',
+      },
+    ]);
   });
 
   it('renders a review without the name of its deleted author', async () => {
     const {id, business, client} = await createNotifiedAppointment();
-    const review = await insertRow(reviews, {appointmentId: id, businessId: business.id, rating: 5});
-    await notifyUser(business.owner, {type: 'review', reviewId: review.id, actorUserId: client.id});
+    const review = await insertRow(reviews, {
+      appointmentId: id,
+      businessId: business.id,
+      rating: 5,
+    });
+    await notifyUser(business.owner, {
+      type: 'review',
+      reviewId: review.id,
+      actorUserId: client.id,
+    });
     await testServer.db.delete(users).where(eq(users.id, client.id));
 
     expect(await listActivity(business.owner)).toMatchObject([
-      {body: 'A former client left Studio Juniper a 5-star review.', link: `preen://businesses/${business.id}?tab=reviews`, actor: null},
+      {
+        body: 'A former client left Studio Juniper a 5-star review.',
+        link: `preen://businesses/${business.id}?tab=reviews`,
+        actor: null,
+      },
     ]);
   });
 });
@@ -98,9 +157,23 @@ describe('social notifications', () => {
   beforeEach(async () => {
     user = await createTestUser();
     actor = await createTestUser({displayName: 'Maya Ruiz'});
-    ({id: postId} = await insertRow(posts, {authorId: actor.id, mediaKeys: ['cover'], coverKey: 'cover', mediaType: 'photo', caption: ''}));
-    const comment = await insertRow(comments, {postId, authorId: actor.id, body: 'So\ngood'});
-    for (const fields of [{type: 'follow'}, {type: 'tag', postId}, {type: 'comment', postId, commentId: comment.id}]) {
+    ({id: postId} = await insertRow(posts, {
+      authorId: actor.id,
+      mediaKeys: ['cover'],
+      coverKey: 'cover',
+      mediaType: 'photo',
+      caption: '',
+    }));
+    const comment = await insertRow(comments, {
+      postId,
+      authorId: actor.id,
+      body: 'So\ngood',
+    });
+    for (const fields of [
+      {type: 'follow'},
+      {type: 'tag', postId},
+      {type: 'comment', postId, commentId: comment.id},
+    ]) {
       setClock(Date.now() + 1000);
       await notifyUser(user, {actorUserId: actor.id, ...fields});
     }
@@ -108,16 +181,32 @@ describe('social notifications', () => {
 
   it('lists them newest first with actor, link and thumbnail', async () => {
     expect(await listActivity(user)).toMatchObject([
-      {body: 'Maya Ruiz commented: So good', link: `preen://posts/${postId}/comments`},
-      {link: `preen://posts/${postId}`, thumbnailUrl: expect.stringContaining('/cover/thumbnail')},
-      {link: `preen://users/${actor.id}`, actor: {id: actor.id}, thumbnailUrl: null},
+      {
+        body: 'Maya Ruiz commented: So good',
+        link: `preen://posts/${postId}/comments`,
+      },
+      {
+        link: `preen://posts/${postId}`,
+        thumbnailUrl: expect.stringContaining('/cover/thumbnail'),
+      },
+      {
+        link: `preen://users/${actor.id}`,
+        actor: {id: actor.id},
+        thumbnailUrl: null,
+      },
     ]);
   });
 
   it('continues from a cursor', async () => {
-    const {body: firstPage} = await sendRequest('GET', '/notifications', {user, query: {limit: 2}});
+    const {body: firstPage} = await sendRequest('GET', '/notifications', {
+      user,
+      query: {limit: 2},
+    });
 
-    const {body} = await sendRequest('GET', '/notifications', {user, query: {cursor: firstPage.nextCursor}});
+    const {body} = await sendRequest('GET', '/notifications', {
+      user,
+      query: {cursor: firstPage.nextCursor},
+    });
 
     expect(body).toMatchObject({items: [{type: 'follow'}], nextCursor: null});
   });
@@ -125,7 +214,10 @@ describe('social notifications', () => {
   it('leaves notifications newer than until unread', async () => {
     const [, {createdAt}] = await listActivity(user);
 
-    await sendRequest('POST', '/notifications/read', {user, body: {until: createdAt}});
+    await sendRequest('POST', '/notifications/read', {
+      user,
+      body: {until: createdAt},
+    });
 
     expect(await getUnreadActivityCount(user)).toBe(1);
   });
@@ -139,13 +231,28 @@ describe('social notifications', () => {
   });
 
   it.each([
-    ['a blocked actor', 0, () => createTestUserBlock({blocker: user, blocked: actor})],
-    ['a deleted actor', 0, () => testServer.db.delete(users).where(eq(users.id, actor.id))],
-    ['a deleted post', 1, () => testServer.db.update(posts).set({deleted: true})],
-  ])('neither lists nor counts those of %s', async (_, expectedCount, applyChange) => {
-    await applyChange();
+    [
+      'a blocked actor',
+      0,
+      () => createTestUserBlock({blocker: user, blocked: actor}),
+    ],
+    [
+      'a deleted actor',
+      0,
+      () => testServer.db.delete(users).where(eq(users.id, actor.id)),
+    ],
+    [
+      'a deleted post',
+      1,
+      () => testServer.db.update(posts).set({deleted: true}),
+    ],
+  ])(
+    'neither lists nor counts those of %s',
+    async (_, expectedCount, applyChange) => {
+      await applyChange();
 
-    expect(await listActivity(user)).toHaveLength(expectedCount);
-    expect(await getUnreadActivityCount(user)).toBe(expectedCount);
-  });
+      expect(await listActivity(user)).toHaveLength(expectedCount);
+      expect(await getUnreadActivityCount(user)).toBe(expectedCount);
+    },
+  );
 });

@@ -1,17 +1,27 @@
 import {beforeEach, describe, expect, it, vi} from 'vitest';
 
-import {listPushSessions} from '../../src/features/notifications/pushTokens.js';
 import {createSocketPushGateway} from '../../src/gateways/socketPushGateway.js';
+import {listPushSessions} from '../../src/realtime/pushTokens.js';
 import {MINUTE_MS, SECOND_MS} from '../../src/time.js';
 import {createTestUser} from '../support/factories.js';
-import {createNotifiedAppointment, listItems, registerPushToken, runJobsAfter} from '../support/notifications.js';
-import {countStatuses, sendConcurrently, sendRequest} from '../support/requests.js';
+import {
+  createNotifiedAppointment,
+  listItems,
+  registerPushToken,
+  runJobsAfter,
+} from '../support/notifications.js';
+import {
+  countStatuses,
+  sendConcurrently,
+  sendRequest,
+} from '../support/requests.js';
 import {connectSocket} from '../support/sockets.js';
 import {runJobs, setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();
 
-const listChannels = () => testServer.outbox.listEntries().map(entry => entry.channel);
+const listChannels = () =>
+  testServer.outbox.listEntries().map(entry => entry.channel);
 const listUndelivered = user => listItems('/notifications/undelivered', user);
 
 async function countPushTokens({id}) {
@@ -25,13 +35,18 @@ describe('push tokens', () => {
     await registerPushToken(first, {token: 'installation'});
     await registerPushToken(second, {token: 'installation'});
 
-    expect([await countPushTokens(first), await countPushTokens(second)]).toEqual([0, 1]);
+    expect([
+      await countPushTokens(first),
+      await countPushTokens(second),
+    ]).toEqual([0, 1]);
   });
 
   it('accepts concurrent registrations of one token', async () => {
     const users = await sendConcurrently(8, () => createTestUser());
 
-    const responses = await Promise.all(users.map(user => registerPushToken(user, {token: 'installation'})));
+    const responses = await Promise.all(
+      users.map(user => registerPushToken(user, {token: 'installation'})),
+    );
 
     expect(countStatuses(responses)).toEqual({204: 8});
   });
@@ -48,15 +63,28 @@ describe('push tokens', () => {
 });
 
 describe('notification settings', () => {
-  const patchSettings = (user, body) => sendRequest('PATCH', '/me/notification-settings', {user, body});
+  const patchSettings = (user, body) =>
+    sendRequest('PATCH', '/me/notification-settings', {user, body});
 
   it('keeps concurrent changes to different groups', async () => {
     const user = await createTestUser();
-    await Promise.all([patchSettings(user, {social: false}), patchSettings(user, {team: false})]);
+    await Promise.all([
+      patchSettings(user, {social: false}),
+      patchSettings(user, {team: false}),
+    ]);
 
-    const {body} = await sendRequest('GET', '/me/notification-settings', {user});
+    const {body} = await sendRequest('GET', '/me/notification-settings', {
+      user,
+    });
 
-    expect(body).toEqual({bookings: true, reminders: true, messages: true, social: false, reviews: true, team: false});
+    expect(body).toEqual({
+      bookings: true,
+      reminders: true,
+      messages: true,
+      social: false,
+      reviews: true,
+      team: false,
+    });
   });
 
   it('shows a disabled group in Activity and delivers it nowhere', async () => {
@@ -77,18 +105,28 @@ describe('fallback', () => {
     ['email', 'kim@example.com'],
     ['sms', '+12125550123'],
   ])('sends one %s after a minute', async (channel, identifier) => {
-    await createNotifiedAppointment({client: await createTestUser({identifier})});
+    await createNotifiedAppointment({
+      client: await createTestUser({identifier}),
+    });
 
     await runJobsAfter(45 * SECOND_MS);
     expect(listChannels()).toEqual([]);
     await runJobsAfter(15 * SECOND_MS);
     await runJobsAfter(MINUTE_MS);
 
-    expect(testServer.outbox.listEntries()).toMatchObject([{channel, recipient: identifier, body: expect.stringContaining('Booking confirmed')}]);
+    expect(testServer.outbox.listEntries()).toMatchObject([
+      {
+        channel,
+        recipient: identifier,
+        body: expect.stringContaining('Booking confirmed'),
+      },
+    ]);
   });
 
   it('retries after the mailer fails', async () => {
-    vi.spyOn(testServer.dependencies.mailer, 'sendMail').mockRejectedValueOnce(new Error('SMTP timeout'));
+    vi.spyOn(testServer.dependencies.mailer, 'sendMail').mockRejectedValueOnce(
+      new Error('SMTP timeout'),
+    );
     await createNotifiedAppointment();
 
     await runJobsAfter(MINUTE_MS);
@@ -100,16 +138,22 @@ describe('fallback', () => {
   it.each([
     ['the recipient', [], client => client],
     ['another user', ['email'], () => createTestUser()],
-  ])('after an acknowledgement by %s sends %j', async (_, expectedChannels, getCaller) => {
-    const {client} = await createNotifiedAppointment();
-    await runJobs();
-    const [{data}] = await listUndelivered(client);
+  ])(
+    'after an acknowledgement by %s sends %j',
+    async (_, expectedChannels, getCaller) => {
+      const {client} = await createNotifiedAppointment();
+      await runJobs();
+      const [{data}] = await listUndelivered(client);
 
-    await sendRequest('POST', '/notifications/acknowledge', {user: await getCaller(client), body: {notificationIds: [data.notificationId]}});
-    await runJobsAfter(MINUTE_MS);
+      await sendRequest('POST', '/notifications/acknowledge', {
+        user: await getCaller(client),
+        body: {notificationIds: [data.notificationId]},
+      });
+      await runJobsAfter(MINUTE_MS);
 
-    expect(listChannels()).toEqual(expectedChannels);
-  });
+      expect(listChannels()).toEqual(expectedChannels);
+    },
+  );
 });
 
 describe('the socket gateway', () => {
@@ -124,12 +168,16 @@ describe('the socket gateway', () => {
 
   async function waitForAcknowledgements() {
     await runJobs();
-    await Promise.all(sendSpy.mock.settledResults.map(({value}) => value.completion));
+    await Promise.all(
+      sendSpy.mock.settledResults.map(({value}) => value.completion),
+    );
   }
 
   beforeEach(async () => {
     const {dependencies} = testServer;
-    sendSpy = vi.spyOn(dependencies.pushGateway, 'send').mockImplementation(createSocketPushGateway(dependencies).send);
+    sendSpy = vi
+      .spyOn(dependencies.pushGateway, 'send')
+      .mockImplementation(createSocketPushGateway(dependencies).send);
     appointment = await createNotifiedAppointment();
     await registerPushToken(appointment.client);
     socket = await connectSocket(appointment.client);
@@ -143,7 +191,10 @@ describe('the socket gateway', () => {
     await waitForAcknowledgements();
     await runJobsAfter(2 * MINUTE_MS);
 
-    const [{id, title, body, link}] = await listItems('/notifications', appointment.client);
+    const [{id, title, body, link}] = await listItems(
+      '/notifications',
+      appointment.client,
+    );
     expect(pushes).toEqual([{title, body, data: {notificationId: id, link}}]);
     expect(sendSpy).toHaveBeenCalledOnce();
     expect(listChannels()).toEqual([]);
@@ -179,7 +230,9 @@ describe('the socket gateway', () => {
 
   it('stores an acknowledgement that arrives after its job has finished', async () => {
     const pendingAcknowledgement = new Promise(resolve => {
-      socket.once('notification:new', (push, acknowledge) => resolve(acknowledge));
+      socket.once('notification:new', (push, acknowledge) =>
+        resolve(acknowledge),
+      );
     });
     await runJobs();
 

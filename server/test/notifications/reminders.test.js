@@ -4,10 +4,22 @@ import {appointments} from '../../src/db/schema/appointments.js';
 import {createReminders} from '../../src/features/notifications/reminders.js';
 import {sendDueReminders} from '../../src/features/notifications/sendDueReminders.js';
 import {MINUTE_MS} from '../../src/time.js';
-import {createTestAppointment, createTestService} from '../support/factories.js';
-import {listItems, registerPushToken, runJobsAfter} from '../support/notifications.js';
+import {
+  createTestAppointment,
+  createTestService,
+} from '../support/factories.js';
+import {
+  listItems,
+  registerPushToken,
+  runJobsAfter,
+} from '../support/notifications.js';
 import {sendRequest} from '../support/requests.js';
-import {runJobs, setClock, setUpTestServer, testServer} from '../support/testServer.js';
+import {
+  runJobs,
+  setClock,
+  setUpTestServer,
+  testServer,
+} from '../support/testServer.js';
 
 const DAY_BEFORE_START = '2027-03-03T19:00:00.000Z';
 const TWO_HOURS_BEFORE_START = '2027-03-04T17:00:00.000Z';
@@ -17,7 +29,10 @@ setUpTestServer();
 let client;
 
 async function createClientWithReminders(start) {
-  const appointment = await createTestAppointment({service: await createTestService(), start});
+  const appointment = await createTestAppointment({
+    service: await createTestService(),
+    start,
+  });
   await createReminders(testServer.db, appointment);
   await registerPushToken(appointment.client);
   return appointment.client;
@@ -57,7 +72,9 @@ it('sends each reminder once with two workers', async () => {
 
   await Promise.all([runJobs(), runJobs()]);
 
-  const recipientIds = testServer.outbox.listEntries().map(entry => entry.recipient);
+  const recipientIds = testServer.outbox
+    .listEntries()
+    .map(entry => entry.recipient);
   expect(recipientIds.sort()).toEqual(expectedIds.sort());
 });
 
@@ -65,7 +82,9 @@ it('sends only the latest due reminder after downtime, under its listed id and t
   const [, {id, title, body}] = await listItems('/me/reminders', client);
 
   expect(await countPushesAt('2027-03-04T18:00:00Z')).toBe(1);
-  expect(await listItems('/notifications', client)).toMatchObject([{id, title, body}]);
+  expect(await listItems('/notifications', client)).toMatchObject([
+    {id, title, body},
+  ]);
 });
 
 it('sends none after the start', async () => {
@@ -83,27 +102,37 @@ it('neither lists nor sends those of a cancelled appointment', async () => {
 it.each([
   ['cancelled', {status: 'cancelled'}],
   ['rescheduled', {start: new Date('2027-03-04T19:30:00Z')}],
-])('drops a queued reminder whose appointment is then %s', async (_, changes) => {
-  setClock(DAY_BEFORE_START);
-  await sendDueReminders(testServer.dependencies);
-  await testServer.db.update(appointments).set(changes);
+])(
+  'drops a queued reminder whose appointment is then %s',
+  async (_, changes) => {
+    setClock(DAY_BEFORE_START);
+    await sendDueReminders(testServer.dependencies);
+    await testServer.db.update(appointments).set(changes);
 
-  await runJobsAfter(2 * MINUTE_MS);
+    await runJobsAfter(2 * MINUTE_MS);
 
-  expect(testServer.outbox.listEntries()).toEqual([]);
-});
+    expect(testServer.outbox.listEntries()).toEqual([]);
+  },
+);
 
 it('lists upcoming reminders, soonest first', async () => {
   const items = await listItems('/me/reminders', client);
 
   expect(items).toMatchObject([
-    {sendAt: DAY_BEFORE_START, title: 'Appointment reminder', data: {notificationId: items[0].id}},
+    {
+      sendAt: DAY_BEFORE_START,
+      title: 'Appointment reminder',
+      data: {notificationId: items[0].id},
+    },
     {sendAt: TWO_HOURS_BEFORE_START},
   ]);
 });
 
 it('neither lists nor sends reminders that are switched off', async () => {
-  await sendRequest('PATCH', '/me/notification-settings', {user: client, body: {reminders: false}});
+  await sendRequest('PATCH', '/me/notification-settings', {
+    user: client,
+    body: {reminders: false},
+  });
 
   expect(await listItems('/me/reminders', client)).toEqual([]);
   expect(await countPushesAt(DAY_BEFORE_START)).toBe(0);

@@ -8,17 +8,28 @@ export async function createTestThread({client} = {}) {
   const clientUser = client ?? (await createTestUser());
   const service = await createTestService();
   const {owner} = service.business;
-  const {body} = await sendRequest('POST', '/threads', {user: clientUser, body: {userId: owner.id}});
+  const {body} = await sendRequest('POST', '/threads', {
+    user: clientUser,
+    body: {userId: owner.id},
+  });
   return {id: body.id, client: clientUser, owner, service};
 }
 
 /** Resolves to the acknowledgement, `{message}` or `{error}`. */
 export function sendTestMessage(socket, thread, fields) {
-  return socket.emitWithAck('message:send', {id: randomUUID(), threadId: thread.id, text: 'Hello', ...fields});
+  return socket.emitWithAck('message:send', {
+    id: randomUUID(),
+    threadId: thread.id,
+    text: 'Hello',
+    ...fields,
+  });
 }
 
 export function markTestMessageRead(socket, message) {
-  return socket.emitWithAck('message:read', {threadId: message.threadId, messageId: message.id});
+  return socket.emitWithAck('message:read', {
+    threadId: message.threadId,
+    messageId: message.id,
+  });
 }
 
 export function requestMessages(thread, user, query) {

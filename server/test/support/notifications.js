@@ -7,14 +7,26 @@ import {createNotifications} from '../../src/features/notifications/createNotifi
 
 /** Registers a phone in New York for `user`'s session. */
 export function registerPushToken(user, fields) {
-  return sendRequest('PUT', '/me/push-token', {user, body: {token: randomUUID(), timezone: 'America/New_York', ...fields}});
+  return sendRequest('PUT', '/me/push-token', {
+    user,
+    body: {token: randomUUID(), timezone: 'America/New_York', ...fields},
+  });
 }
 
 /** An appointment on Thursday, March 4 at 14:00 in New York, whose client is notified of `type`. */
-export async function createNotifiedAppointment({type = 'booked', ...columns} = {}) {
+export async function createNotifiedAppointment({
+  type = 'booked',
+  ...columns
+} = {}) {
   const service = await createTestService();
-  const appointment = await createTestAppointment({service, start: '2027-03-04T19:00:00Z', ...columns});
-  await createNotifications(testServer.db, [{userId: appointment.clientUserId, type, appointmentId: appointment.id}]);
+  const appointment = await createTestAppointment({
+    service,
+    start: '2027-03-04T19:00:00Z',
+    ...columns,
+  });
+  await createNotifications(testServer.db, [
+    {userId: appointment.clientUserId, type, appointmentId: appointment.id},
+  ]);
   return {...appointment, business: service.business};
 }
 

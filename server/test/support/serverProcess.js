@@ -11,16 +11,25 @@ const ENTRY_URL = new URL('./serverProcessEntry.js', import.meta.url);
  * database and the system clock. Returns `{url, port, stop(signal)}`.
  */
 export async function startServerProcess({port, environment} = {}) {
-  const {databaseUrl, mediaDirectory, logLevel} = testServer.dependencies.config;
+  const {databaseUrl, mediaDirectory, logLevel} =
+    testServer.dependencies.config;
   const serverPort = port ?? (await findFreePort());
   const childProcess = fork(ENTRY_URL, {
     execArgv: [],
-    env: {PORT: serverPort, DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory, LOG_LEVEL: logLevel, ...environment},
+    env: {
+      PORT: serverPort,
+      DATABASE_URL: databaseUrl,
+      MEDIA_DIRECTORY: mediaDirectory,
+      LOG_LEVEL: logLevel,
+      ...environment,
+    },
   });
   const exit = once(childProcess, 'exit');
   const [result] = await Promise.race([once(childProcess, 'message'), exit]);
   if (result !== 'ready') {
-    throw new Error(`Server process on port ${serverPort} exited with code ${result}`);
+    throw new Error(
+      `Server process on port ${serverPort} exited with code ${result}`,
+    );
   }
 
   return {

@@ -9,24 +9,50 @@ import {buildPage} from '../../http/pagination.js';
 function defineMessagePageQuery(name, compareSequence, orderSequence) {
   return definePreparedQuery(name, db =>
     buildMessageQuery(db)
-      .where(and(eq(messages.threadId, sql.placeholder('threadId')), compareSequence(messages.sequence, sql.placeholder('sequence'))))
+      .where(
+        and(
+          eq(messages.threadId, sql.placeholder('threadId')),
+          compareSequence(messages.sequence, sql.placeholder('sequence')),
+        ),
+      )
       .orderBy(orderSequence(messages.sequence))
       .limit(sql.placeholder('rowLimit')),
   );
 }
 
-const selectOlderMessages = defineMessagePageQuery('select_older_messages', lt, desc);
-const selectNewerMessages = defineMessagePageQuery('select_newer_messages', gt, asc);
+const selectOlderMessages = defineMessagePageQuery(
+  'select_older_messages',
+  lt,
+  desc,
+);
+const selectNewerMessages = defineMessagePageQuery(
+  'select_newer_messages',
+  gt,
+  asc,
+);
 
 /** Lists newest first or, with the message id `after`, oldest first from that message. */
-export async function listMessages({config, db}, {caller, threadId, after, cursor, limit}) {
-  const {lastSequence, messageSequence} = await getThreadAccess(db, {caller, threadId, messageId: after});
+export async function listMessages(
+  {config, db},
+  {caller, threadId, after, cursor, limit},
+) {
+  const {lastSequence, messageSequence} = await getThreadAccess(db, {
+    caller,
+    threadId,
+    messageId: after,
+  });
   const {sequence, isOldestFirst} = cursor ?? {
     sequence: messageSequence ?? lastSequence + 1,
     isOldestFirst: Boolean(after),
   };
-  const selectMessages = isOldestFirst ? selectNewerMessages : selectOlderMessages;
-  const rows = await selectMessages(db, {threadId, sequence, rowLimit: limit + 1});
+  const selectMessages = isOldestFirst
+    ? selectNewerMessages
+    : selectOlderMessages;
+  const rows = await selectMessages(db, {
+    threadId,
+    sequence,
+    rowLimit: limit + 1,
+  });
   return buildPage(rows, {
     limit,
     getCursor: row => ({sequence: row.message.sequence, isOldestFirst}),

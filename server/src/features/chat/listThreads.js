@@ -4,11 +4,17 @@ import {unionAll} from 'drizzle-orm/pg-core';
 import {buildThreadQuery, serializeThreadSummary} from './threadQuery.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {threads} from '../../db/schema/chat.js';
-import {buildPage, getNewestFirstParameters, isOlderThanCursor} from '../../http/pagination.js';
+import {
+  buildPage,
+  getNewestFirstParameters,
+  isOlderThanCursor,
+} from '../../http/pagination.js';
 
 // Drizzle does not convert column names to snake case in a union's ORDER BY.
 function limitToNewest(query) {
-  return query.orderBy(sql`last_message_at desc, id desc`).limit(sql.placeholder('rowLimit'));
+  return query
+    .orderBy(sql`last_message_at desc, id desc`)
+    .limit(sql.placeholder('rowLimit'));
 }
 
 // The cursor condition is null for a thread with no message, which omits it.
@@ -22,7 +28,12 @@ function buildMemberPageQuery(db, memberColumn, otherMemberColumn) {
         lastMessageAt: threads.lastMessageAt,
       })
       .from(threads)
-      .where(and(eq(memberColumn, sql.placeholder('userId')), isOlderThanCursor(threads.lastMessageAt, threads.id))),
+      .where(
+        and(
+          eq(memberColumn, sql.placeholder('userId')),
+          isOlderThanCursor(threads.lastMessageAt, threads.id),
+        ),
+      ),
   );
 }
 
@@ -43,7 +54,10 @@ const selectThreads = definePreparedQuery('select_threads', db => {
 });
 
 export async function listThreads({config, db}, {caller: {userId}, ...page}) {
-  const rows = await selectThreads(db, {userId, ...getNewestFirstParameters(page)});
+  const rows = await selectThreads(db, {
+    userId,
+    ...getNewestFirstParameters(page),
+  });
   return buildPage(rows, {
     limit: page.limit,
     getCursor: row => ({time: row.lastMessageAt, id: row.id}),

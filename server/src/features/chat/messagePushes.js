@@ -26,10 +26,22 @@ function buildUnnotifiedQuery(db, condition) {
     db
       .select({id: laterMessages.id})
       .from(laterMessages)
-      .where(and(isUnreadBy(laterMessages, userId), eq(laterMessages.threadId, messages.threadId), gt(laterMessages.sequence, messages.sequence))),
+      .where(
+        and(
+          isUnreadBy(laterMessages, userId),
+          eq(laterMessages.threadId, messages.threadId),
+          gt(laterMessages.sequence, messages.sequence),
+        ),
+      ),
   );
   return db
-    .select({id: messages.id, threadId: messages.threadId, text: messages.text, sentAt: messages.sentAt, senderName: senders.displayName})
+    .select({
+      id: messages.id,
+      threadId: messages.threadId,
+      text: messages.text,
+      sentAt: messages.sentAt,
+      senderName: senders.displayName,
+    })
     .from(messages)
     .innerJoin(senders, eq(senders.id, messages.senderId))
     .innerJoin(users, eq(users.id, messages.recipientId))
@@ -46,15 +58,18 @@ function buildUnnotifiedQuery(db, condition) {
     );
 }
 
-const selectUnnotifiedMessage = definePreparedQuery('select_unnotified_message', db =>
-  buildUnnotifiedQuery(db, eq(messages.id, sql.placeholder('messageId'))),
+const selectUnnotifiedMessage = definePreparedQuery(
+  'select_unnotified_message',
+  db => buildUnnotifiedQuery(db, eq(messages.id, sql.placeholder('messageId'))),
 );
 
 /** Takes `{userId, since}` and returns rows for renderMessagePush. */
-export const listUnnotifiedMessages = definePreparedQuery('select_unnotified_messages', db =>
-  buildUnnotifiedQuery(db, gt(messages.sentAt, sql.placeholder('since')))
-    .orderBy(desc(messages.sentAt))
-    .limit(LIMITS.maxPageSize),
+export const listUnnotifiedMessages = definePreparedQuery(
+  'select_unnotified_messages',
+  db =>
+    buildUnnotifiedQuery(db, gt(messages.sentAt, sql.placeholder('since')))
+      .orderBy(desc(messages.sentAt))
+      .limit(LIMITS.maxPageSize),
 );
 
 export function renderMessagePush({id, threadId, text, senderName}) {
@@ -67,16 +82,24 @@ export function renderMessagePush({id, threadId, text, senderName}) {
 
 /** Replaces the thread's waiting push, so that a burst of messages causes one. */
 export function enqueueMessagePush(tx, {messageId, threadId, recipientId}) {
-  return enqueueJob(tx, 'pushUnreadMessage', {messageId, userId: recipientId}, {
-    runAt: addMilliseconds(new Date(), PUSH_DELAY_MS),
-    jobKey: `pushUnreadMessage:${threadId}:${recipientId}`,
-  });
+  return enqueueJob(
+    tx,
+    'pushUnreadMessage',
+    {messageId, userId: recipientId},
+    {
+      runAt: addMilliseconds(new Date(), PUSH_DELAY_MS),
+      jobKey: `pushUnreadMessage:${threadId}:${recipientId}`,
+    },
+  );
 }
 
 export async function pushUnreadMessage(dependencies, payload) {
   const {db} = dependencies;
   const [row] = await selectUnnotifiedMessage(db, payload);
-  if (row && (await sendPush(dependencies, payload.userId, renderMessagePush(row)))) {
+  if (
+    row &&
+    (await sendPush(dependencies, payload.userId, renderMessagePush(row)))
+  ) {
     await enqueuePushRetry(db, 'pushUnreadMessage', payload);
   }
 }

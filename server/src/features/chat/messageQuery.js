@@ -20,7 +20,10 @@ export const MESSAGE_COLUMNS = {
 };
 
 export function buildMessageQuery(db) {
-  return db.select(MESSAGE_COLUMNS).from(messages).leftJoin(media, eq(media.key, messages.imageKey));
+  return db
+    .select(MESSAGE_COLUMNS)
+    .from(messages)
+    .leftJoin(media, eq(media.key, messages.imageKey));
 }
 
 /** SQL condition on `table` (messages, or an alias of it) that matches messages_unread_index. */
@@ -31,6 +34,12 @@ export function isUnreadBy(table, userId) {
 export function serializeMessage(config, {message, image}) {
   return {
     ...message,
-    image: image ? {urls: buildSignedPhotoUrls(config, message.imageKey), width: image.width, height: image.height} : null,
+    image: image
+      ? {
+          urls: buildSignedPhotoUrls(config, message.imageKey),
+          width: image.width,
+          height: image.height,
+        }
+      : null,
   };
 }

@@ -2,8 +2,17 @@ import {getThread} from './getThread.js';
 import {listMessages} from './listMessages.js';
 import {listThreads} from './listThreads.js';
 import {openThread} from './openThread.js';
-import {messagePageQuerySchema, messageSchema, threadCreationSchema, threadSchema, threadSummarySchema} from './schemas.js';
-import {createPageQuerySchema, createPageSchema} from '../../http/pagination.js';
+import {
+  messagePageQuerySchema,
+  messageSchema,
+  threadCreationSchema,
+  threadSchema,
+  threadSummarySchema,
+} from './schemas.js';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+} from '../../http/pagination.js';
 import {idParamsSchema} from '../../http/schemas.js';
 
 export const chatRoutes = [
@@ -15,7 +24,8 @@ export const chatRoutes = [
     body: threadCreationSchema,
     response: threadSchema,
     status: 201,
-    handle: (dependencies, {caller, body}) => openThread(dependencies, {caller, ...body}),
+    handle: (dependencies, {caller, body}) =>
+      openThread(dependencies, {caller, ...body}),
   },
   {
     method: 'get',
@@ -24,7 +34,8 @@ export const chatRoutes = [
     summary: "List the caller's threads that have a message, latest first",
     query: createPageQuerySchema(),
     response: createPageSchema(threadSummarySchema),
-    handle: (dependencies, {caller, query}) => listThreads(dependencies, {caller, ...query}),
+    handle: (dependencies, {caller, query}) =>
+      listThreads(dependencies, {caller, ...query}),
   },
   {
     method: 'get',
@@ -33,7 +44,8 @@ export const chatRoutes = [
     summary: "Get a thread with its members' next appointment",
     params: idParamsSchema,
     response: threadSchema,
-    handle: (dependencies, {caller, params}) => getThread(dependencies, {caller, threadId: params.id}),
+    handle: (dependencies, {caller, params}) =>
+      getThread(dependencies, {caller, threadId: params.id}),
   },
   {
     method: 'get',
@@ -43,6 +55,7 @@ export const chatRoutes = [
     params: idParamsSchema,
     query: messagePageQuerySchema,
     response: createPageSchema(messageSchema),
-    handle: (dependencies, {caller, params, query}) => listMessages(dependencies, {caller, threadId: params.id, ...query}),
+    handle: (dependencies, {caller, params, query}) =>
+      listMessages(dependencies, {caller, threadId: params.id, ...query}),
   },
 ];

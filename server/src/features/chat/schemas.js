@@ -1,14 +1,22 @@
 import {z} from '@hono/zod-openapi';
 
 import {createPageQuerySchema} from '../../http/pagination.js';
-import {allowNull, createOptionalTextSchema, idSchema, instantSchema, mediaKeySchema} from '../../http/schemas.js';
+import {
+  allowNull,
+  createOptionalTextSchema,
+  idSchema,
+  instantSchema,
+  mediaKeySchema,
+} from '../../http/schemas.js';
 import {LIMITS} from '../../limits.js';
 import {photoUrlsSchema} from '../media/schemas.js';
 import {userSummarySchema} from '../users/schemas.js';
 
 export const threadCreationSchema = z.object({userId: idSchema});
 
-export const messagePageQuerySchema = createPageQuerySchema(z.object({sequence: z.int32(), isOldestFirst: z.boolean()})).extend({after: idSchema.optional()});
+export const messagePageQuerySchema = createPageQuerySchema(
+  z.object({sequence: z.int32(), isOldestFirst: z.boolean()}),
+).extend({after: idSchema.optional()});
 
 export const messageSendSchema = z
   .object({
@@ -23,7 +31,10 @@ export const messageSendSchema = z
     message: 'text or imageKey is required',
   });
 
-export const messageReadSchema = z.object({threadId: idSchema, messageId: idSchema});
+export const messageReadSchema = z.object({
+  threadId: idSchema,
+  messageId: idSchema,
+});
 
 export const messageSchema = z
   .object({
@@ -33,7 +44,9 @@ export const messageSchema = z
     sequence: z.int(),
     text: z.string().nullable(),
     imageKey: z.string().nullable(),
-    image: z.object({urls: photoUrlsSchema, width: z.int(), height: z.int()}).nullable(),
+    image: z
+      .object({urls: photoUrlsSchema, width: z.int(), height: z.int()})
+      .nullable(),
     sentAt: instantSchema,
     readAt: instantSchema.nullable(),
   })
@@ -43,13 +56,18 @@ const threadShape = {
   id: idSchema,
   memberIds: z.array(idSchema).length(2),
   otherMember: z
-    .object({...userSummarySchema.shape, business: z.object({id: idSchema, name: z.string()}).nullable()})
+    .object({
+      ...userSummarySchema.shape,
+      business: z.object({id: idSchema, name: z.string()}).nullable(),
+    })
     .openapi('ThreadMember'),
   lastMessage: allowNull(messageSchema),
   unreadCount: z.int(),
 };
 
-export const threadSummarySchema = z.object(threadShape).openapi('ThreadSummary');
+export const threadSummarySchema = z
+  .object(threadShape)
+  .openapi('ThreadSummary');
 
 export const threadSchema = z
   .object({
@@ -57,7 +75,12 @@ export const threadSchema = z
     canMessage: z.boolean(),
     isBlocked: z.boolean().describe('The caller has blocked the other member'),
     nextAppointment: z
-      .object({id: idSchema, serviceName: z.string(), start: instantSchema, timezone: z.string()})
+      .object({
+        id: idSchema,
+        serviceName: z.string(),
+        start: instantSchema,
+        timezone: z.string(),
+      })
       .nullable(),
   })
   .openapi('Thread');

@@ -1,8 +1,18 @@
 import {and, eq, sql} from 'drizzle-orm';
 
 import {enqueueMessagePush} from './messagePushes.js';
-import {buildMessageQuery, MESSAGE_COLUMNS, serializeMessage} from './messageQuery.js';
-import {CAN_MESSAGE, getThreadAccess, IS_OWN_THREAD, MessagingBlockedError, OTHER_MEMBER_ID} from './threadAccess.js';
+import {
+  buildMessageQuery,
+  MESSAGE_COLUMNS,
+  serializeMessage,
+} from './messageQuery.js';
+import {
+  CAN_MESSAGE,
+  getThreadAccess,
+  IS_OWN_THREAD,
+  MessagingBlockedError,
+  OTHER_MEMBER_ID,
+} from './threadAccess.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {messages, threads} from '../../db/schema/chat.js';
 import {runTransaction} from '../../db/transaction.js';
@@ -19,7 +29,11 @@ const incrementSequence = definePreparedQuery('increment_thread_sequence', db =>
       lastMessageAt: sql`greatest(${threads.lastMessageAt}, ${sql.placeholder('now')})`,
     })
     .where(and(IS_OWN_THREAD, CAN_MESSAGE))
-    .returning({sequence: threads.lastSequence, sentAt: threads.lastMessageAt, recipientId: OTHER_MEMBER_ID}),
+    .returning({
+      sequence: threads.lastSequence,
+      sentAt: threads.lastMessageAt,
+      recipientId: OTHER_MEMBER_ID,
+    }),
 );
 
 const insertMessage = definePreparedQuery('insert_message', db =>
@@ -39,20 +53,39 @@ const insertMessage = definePreparedQuery('insert_message', db =>
     .returning(MESSAGE_COLUMNS.message),
 );
 
-async function storeMessage(tx, {caller, id, threadId, text = null, imageKey = null}) {
+async function storeMessage(
+  tx,
+  {caller, id, threadId, text = null, imageKey = null},
+) {
   const {userId, accountId} = caller;
-  const [thread] = await incrementSequence(tx, {userId, threadId, now: new Date()});
+  const [thread] = await incrementSequence(tx, {
+    userId,
+    threadId,
+    now: new Date(),
+  });
   if (!thread) {
     const {otherMemberId} = await getThreadAccess(tx, {caller, threadId});
     throw new MessagingBlockedError(otherMemberId);
   }
 
-  const [message] = await insertMessage(tx, {...thread, id, threadId, senderId: userId, text, imageKey});
+  const [message] = await insertMessage(tx, {
+    ...thread,
+    id,
+    threadId,
+    senderId: userId,
+    text,
+    imageKey,
+  });
   if (!message) {
     throw new ConflictError('id_conflict', `message id ${id} is already used`);
   }
   const [image] = imageKey
-    ? await attachMedia(tx, {keys: [imageKey], accountId, purpose: 'message', fieldName: 'imageKey'})
+    ? await attachMedia(tx, {
+        keys: [imageKey],
+        accountId,
+        purpose: 'message',
+        fieldName: 'imageKey',
+      })
     : [];
   const {recipientId} = thread;
   await enqueueMessagePush(tx, {messageId: id, threadId, recipientId});
@@ -60,7 +93,9 @@ async function storeMessage(tx, {caller, id, threadId, text = null, imageKey = n
 }
 
 async function findSentMessage(db, {caller, id}) {
-  const [row] = await buildMessageQuery(db).where(and(eq(messages.id, id), eq(messages.senderId, caller.userId)));
+  const [row] = await buildMessageQuery(db).where(
+    and(eq(messages.id, id), eq(messages.senderId, caller.userId)),
+  );
   return row;
 }
 
@@ -69,7 +104,12 @@ export async function sendMessage({config, db, io}, input) {
   try {
     const row = await runTransaction(db, tx => storeMessage(tx, input));
     const message = serializeMessage(config, row);
-    emitToUsers(io, [message.senderId, row.recipientId], 'message:new', message);
+    emitToUsers(
+      io,
+      [message.senderId, row.recipientId],
+      'message:new',
+      message,
+    );
     return message;
   } catch (error) {
     // A resend is rejected above, which rolls its sequence number back.

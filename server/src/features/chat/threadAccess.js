@@ -23,15 +23,29 @@ export const CAN_MESSAGE = and(
 
 export class MessagingBlockedError extends ApiError {
   constructor(recipientId) {
-    super(403, 'messaging_blocked', `The caller cannot message user ${recipientId}`);
+    super(
+      403,
+      'messaging_blocked',
+      `The caller cannot message user ${recipientId}`,
+    );
   }
 }
 
 const selectThreadAccess = definePreparedQuery('select_thread_access', db =>
   db
-    .select({otherMemberId: OTHER_MEMBER_ID, lastSequence: threads.lastSequence, messageSequence: messages.sequence})
+    .select({
+      otherMemberId: OTHER_MEMBER_ID,
+      lastSequence: threads.lastSequence,
+      messageSequence: messages.sequence,
+    })
     .from(threads)
-    .leftJoin(messages, and(eq(messages.id, sql.placeholder('messageId')), eq(messages.threadId, threads.id)))
+    .leftJoin(
+      messages,
+      and(
+        eq(messages.id, sql.placeholder('messageId')),
+        eq(messages.threadId, threads.id),
+      ),
+    )
     .where(IS_OWN_THREAD),
 );
 
@@ -39,8 +53,15 @@ const selectThreadAccess = definePreparedQuery('select_thread_access', db =>
  * Returns `{otherMemberId, lastSequence, messageSequence}`. Throws 404 unless
  * the caller is a member of the thread and `messageId`, if given, is in it.
  */
-export async function getThreadAccess(db, {caller, threadId, messageId = null}) {
-  const [access] = await selectThreadAccess(db, {userId: caller.userId, threadId, messageId});
+export async function getThreadAccess(
+  db,
+  {caller, threadId, messageId = null},
+) {
+  const [access] = await selectThreadAccess(db, {
+    userId: caller.userId,
+    threadId,
+    messageId,
+  });
   if (!access) {
     throw new NotFoundError('thread', threadId);
   }

@@ -7,7 +7,10 @@ import {businesses, teamMembers} from '../../db/schema/businesses.js';
 import {messages} from '../../db/schema/chat.js';
 import {media} from '../../db/schema/media.js';
 import {isActiveMembershipOf} from '../businesses/businessAccess.js';
-import {pickUserSummaryColumns, serializeUserSummary} from '../users/userSummary.js';
+import {
+  pickUserSummaryColumns,
+  serializeUserSummary,
+} from '../users/userSummary.js';
 
 const unreadMessages = alias(messages, 'unread_messages');
 
@@ -19,7 +22,12 @@ export function buildThreadQuery(db, {source, otherMemberId, extraColumns}) {
   const unreadCount = db
     .select({unreadCount: count()})
     .from(unreadMessages)
-    .where(and(isUnreadBy(unreadMessages, sql.placeholder('userId')), eq(unreadMessages.threadId, source.id)));
+    .where(
+      and(
+        isUnreadBy(unreadMessages, sql.placeholder('userId')),
+        eq(unreadMessages.threadId, source.id),
+      ),
+    );
   return db
     .select({
       id: source.id,
@@ -33,7 +41,13 @@ export function buildThreadQuery(db, {source, otherMemberId, extraColumns}) {
     .innerJoin(users, eq(users.id, otherMemberId))
     .leftJoin(teamMembers, isActiveMembershipOf(users.id))
     .leftJoin(businesses, eq(businesses.id, teamMembers.businessId))
-    .leftJoin(messages, and(eq(messages.threadId, source.id), eq(messages.sequence, source.lastSequence)))
+    .leftJoin(
+      messages,
+      and(
+        eq(messages.threadId, source.id),
+        eq(messages.sequence, source.lastSequence),
+      ),
+    )
     .leftJoin(media, eq(media.key, messages.imageKey));
 }
 

@@ -1,11 +1,19 @@
 import {and, count, desc, eq, isNull, lte, sql} from 'drizzle-orm';
 
-import {buildNotificationQuery, IS_VISIBLE, joinActorAndPost} from './notificationQuery.js';
+import {
+  buildNotificationQuery,
+  IS_VISIBLE,
+  joinActorAndPost,
+} from './notificationQuery.js';
 import {renderNotification} from './renderNotification.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {messages} from '../../db/schema/chat.js';
 import {notifications} from '../../db/schema/notifications.js';
-import {buildPage, getNewestFirstParameters, isOlderThanCursor} from '../../http/pagination.js';
+import {
+  buildPage,
+  getNewestFirstParameters,
+  isOlderThanCursor,
+} from '../../http/pagination.js';
 import {emitToUsers} from '../../realtime/rooms.js';
 import {isUnreadBy} from '../chat/messageQuery.js';
 import {buildPhotoUrl} from '../media/mediaUrls.js';
@@ -18,7 +26,13 @@ const userId = sql.placeholder('userId');
 
 const selectActivity = definePreparedQuery('select_activity', db =>
   buildNotificationQuery(db)
-    .where(and(eq(notifications.userId, userId), isOlderThanCursor(notifications.createdAt, notifications.id), IS_VISIBLE))
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        isOlderThanCursor(notifications.createdAt, notifications.id),
+        IS_VISIBLE,
+      ),
+    )
     .orderBy(desc(notifications.createdAt), desc(notifications.id))
     .limit(sql.placeholder('rowLimit')),
 );
@@ -29,11 +43,24 @@ function countRows(db, query) {
 }
 
 const selectUnreadCounts = definePreparedQuery('select_unread_counts', db => {
-  const unreadNotifications = joinActorAndPost(db.select({id: notifications.id}).from(notifications))
-    .where(and(eq(notifications.userId, userId), isNull(notifications.readAt), IS_VISIBLE));
-  const unreadMessages = db.select({threadId: messages.threadId}).from(messages).where(isUnreadBy(messages, userId));
+  const unreadNotifications = joinActorAndPost(
+    db.select({id: notifications.id}).from(notifications),
+  ).where(
+    and(
+      eq(notifications.userId, userId),
+      isNull(notifications.readAt),
+      IS_VISIBLE,
+    ),
+  );
+  const unreadMessages = db
+    .select({threadId: messages.threadId})
+    .from(messages)
+    .where(isUnreadBy(messages, userId));
   return db
-    .select({activity: countRows(db, unreadNotifications), chats: countRows(db, unreadMessages)})
+    .select({
+      activity: countRows(db, unreadNotifications),
+      chats: countRows(db, unreadMessages),
+    })
     .from(sql`(values (1)) as single_row`);
 });
 
@@ -44,14 +71,21 @@ function serializeNotification(config, row) {
     type,
     ...renderNotification(row),
     actor: serializeUserSummary(config, actor),
-    thumbnailUrl: buildPhotoUrl(config, (post ?? business)?.coverKey, 'thumbnail'),
+    thumbnailUrl: buildPhotoUrl(
+      config,
+      (post ?? business)?.coverKey,
+      'thumbnail',
+    ),
     readAt,
     createdAt,
   };
 }
 
 export async function listNotifications({config, db}, {caller, ...page}) {
-  const rows = await selectActivity(db, {userId: caller.userId, ...getNewestFirstParameters(page)});
+  const rows = await selectActivity(db, {
+    userId: caller.userId,
+    ...getNewestFirstParameters(page),
+  });
   return buildPage(rows, {
     limit: page.limit,
     getCursor: row => ({time: row.createdAt, id: row.id}),
@@ -69,7 +103,13 @@ export async function markNotificationsRead({db, io}, {caller, until}) {
   const {rowCount} = await db
     .update(notifications)
     .set({readAt: new Date()})
-    .where(and(eq(notifications.userId, caller.userId), isNull(notifications.readAt), lte(notifications.createdAt, until)));
+    .where(
+      and(
+        eq(notifications.userId, caller.userId),
+        isNull(notifications.readAt),
+        lte(notifications.createdAt, until),
+      ),
+    );
   if (rowCount > 0) {
     emitToUsers(io, [caller.userId], 'activity:changed', {});
   }

@@ -17,27 +17,45 @@ const MAX_FALLBACK_ATTEMPT_COUNT = 12;
 
 const HAS_GIVEN_ID = sql`${notifications.id} = any(${sql.placeholder('notificationIds')}::uuid[])`;
 
-const selectRecipients = definePreparedQuery('select_notification_recipients', db =>
-  db.select({userId: notifications.userId}).from(notifications).where(HAS_GIVEN_ID),
+const selectRecipients = definePreparedQuery(
+  'select_notification_recipients',
+  db =>
+    db
+      .select({userId: notifications.userId})
+      .from(notifications)
+      .where(HAS_GIVEN_ID),
 );
 
-const selectUndeliveredByIds = definePreparedQuery('select_undelivered_by_ids', db =>
-  buildUndeliveredQuery(db, and(HAS_GIVEN_ID, isNull(notifications.fallbackSentAt))),
+const selectUndeliveredByIds = definePreparedQuery(
+  'select_undelivered_by_ids',
+  db =>
+    buildUndeliveredQuery(
+      db,
+      and(HAS_GIVEN_ID, isNull(notifications.fallbackSentAt)),
+    ),
 );
 
 function enqueueFallback(db, notificationId, waitingSince) {
-  return enqueueJob(db, 'sendNotificationFallback', {notificationId}, {
-    runAt: addMilliseconds(waitingSince, FALLBACK_DELAY_MS),
-    maxAttempts: MAX_FALLBACK_ATTEMPT_COUNT,
-    jobKey: `sendNotificationFallback:${notificationId}`,
-  });
+  return enqueueJob(
+    db,
+    'sendNotificationFallback',
+    {notificationId},
+    {
+      runAt: addMilliseconds(waitingSince, FALLBACK_DELAY_MS),
+      maxAttempts: MAX_FALLBACK_ATTEMPT_COUNT,
+      jobKey: `sendNotificationFallback:${notificationId}`,
+    },
+  );
 }
 
 /** Pushes the notifications that are undelivered, and returns their rows with `isSent`. */
 export async function pushNotifications(dependencies, payload) {
   const {db} = dependencies;
   const {notificationIds} = payload;
-  const rows = await selectUndeliveredByIds(db, {notificationIds, now: new Date()});
+  const rows = await selectUndeliveredByIds(db, {
+    notificationIds,
+    now: new Date(),
+  });
   const results = [];
   for (const row of rows) {
     const isSent = await sendPush(dependencies, row.userId, renderPush(row));
@@ -53,7 +71,12 @@ export async function pushNotifications(dependencies, payload) {
 export async function deliverNotifications(dependencies, {notificationIds}) {
   const {db, io} = dependencies;
   const recipients = await selectRecipients(db, {notificationIds});
-  emitToUsers(io, recipients.map(row => row.userId), 'activity:changed', {});
+  emitToUsers(
+    io,
+    recipients.map(row => row.userId),
+    'activity:changed',
+    {},
+  );
 
   const results = await pushNotifications(dependencies, {notificationIds});
   for (const {id, type, createdAt, isSent} of results) {
@@ -68,11 +91,20 @@ export async function deliverNotifications(dependencies, {notificationIds}) {
 export async function sendNotificationFallback(dependencies, {notificationId}) {
   const {db} = dependencies;
   const now = new Date();
-  const [row] = await selectUndeliveredByIds(db, {notificationIds: [notificationId], now});
+  const [row] = await selectUndeliveredByIds(db, {
+    notificationIds: [notificationId],
+    now,
+  });
   if (!row) {
     return;
   }
   const {title, body} = renderNotification(row);
-  await sendToIdentifier(dependencies, row.identifier, {subject: title, text: `Preen: ${title}. ${body}`});
-  await db.update(notifications).set({fallbackSentAt: now}).where(eq(notifications.id, notificationId));
+  await sendToIdentifier(dependencies, row.identifier, {
+    subject: title,
+    text: `Preen: ${title}. ${body}`,
+  });
+  await db
+    .update(notifications)
+    .set({fallbackSentAt: now})
+    .where(eq(notifications.id, notificationId));
 }

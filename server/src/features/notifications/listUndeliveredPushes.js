@@ -6,14 +6,25 @@ import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {notifications} from '../../db/schema/notifications.js';
 import {LIMITS} from '../../limits.js';
 import {addMilliseconds, DAY_MS} from '../../time.js';
-import {listUnnotifiedMessages, renderMessagePush} from '../chat/messagePushes.js';
+import {
+  listUnnotifiedMessages,
+  renderMessagePush,
+} from '../chat/messagePushes.js';
 
 const MAX_AGE_MS = DAY_MS;
 
-const selectUndelivered = definePreparedQuery('select_undelivered_by_user', db =>
-  buildUndeliveredQuery(db, and(eq(notifications.userId, sql.placeholder('userId')), gt(notifications.createdAt, sql.placeholder('since'))))
-    .orderBy(desc(notifications.createdAt))
-    .limit(LIMITS.maxPageSize),
+const selectUndelivered = definePreparedQuery(
+  'select_undelivered_by_user',
+  db =>
+    buildUndeliveredQuery(
+      db,
+      and(
+        eq(notifications.userId, sql.placeholder('userId')),
+        gt(notifications.createdAt, sql.placeholder('since')),
+      ),
+    )
+      .orderBy(desc(notifications.createdAt))
+      .limit(LIMITS.maxPageSize),
 );
 
 /** Returns the latest page of pushes that no device has acknowledged, oldest first. */
@@ -25,8 +36,14 @@ export async function listUndeliveredPushes({db}, {caller: {userId}}) {
     listUnnotifiedMessages(db, {userId, since}),
   ]);
   const items = [
-    ...notificationRows.map(row => ({...renderPush(row), createdAt: row.createdAt})),
-    ...messageRows.map(row => ({...renderMessagePush(row), createdAt: row.sentAt})),
+    ...notificationRows.map(row => ({
+      ...renderPush(row),
+      createdAt: row.createdAt,
+    })),
+    ...messageRows.map(row => ({
+      ...renderMessagePush(row),
+      createdAt: row.sentAt,
+    })),
   ]
     .sort((first, second) => first.createdAt - second.createdAt)
     .slice(-LIMITS.maxPageSize);

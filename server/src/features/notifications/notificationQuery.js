@@ -26,9 +26,17 @@ export const APPOINTMENT_TEXT_COLUMNS = {
     depositCents: appointments.depositCents,
     currency: appointments.currency,
   },
-  business: {id: businesses.id, name: businesses.name, timezone: businesses.timezone, coverKey: businesses.coverKey},
+  business: {
+    id: businesses.id,
+    name: businesses.name,
+    timezone: businesses.timezone,
+    coverKey: businesses.coverKey,
+  },
   staffName: staffUsers.displayName,
-  clock: {uses24HourClock: clockSettings.uses24HourClock, timezone: clockSettings.timezone},
+  clock: {
+    uses24HourClock: clockSettings.uses24HourClock,
+    timezone: clockSettings.timezone,
+  },
 };
 
 const NOTIFICATION_COLUMNS = {
@@ -60,18 +68,29 @@ export function joinActorAndPost(query) {
   return query
     .leftJoin(actors, eq(actors.id, notifications.actorUserId))
     .leftJoin(comments, eq(comments.id, notifications.commentId))
-    .leftJoin(posts, eq(posts.id, sql`coalesce(${notifications.postId}, ${comments.postId})`));
+    .leftJoin(
+      posts,
+      eq(posts.id, sql`coalesce(${notifications.postId}, ${comments.postId})`),
+    );
 }
 
 /** Selects notifications with everything that renderNotification reads. */
 export function buildNotificationQuery(db, extraColumns) {
-  return joinActorAndPost(db.select({...NOTIFICATION_COLUMNS, ...extraColumns}).from(notifications))
+  return joinActorAndPost(
+    db.select({...NOTIFICATION_COLUMNS, ...extraColumns}).from(notifications),
+  )
     .leftJoin(appointments, eq(appointments.id, notifications.appointmentId))
     .leftJoin(clients, eq(clients.id, appointments.clientUserId))
     .leftJoin(staffUsers, eq(staffUsers.id, appointments.staffUserId))
     .leftJoin(teamMembers, eq(teamMembers.id, notifications.teamMemberId))
     .leftJoin(reviews, eq(reviews.id, notifications.reviewId))
-    .leftJoin(businesses, eq(businesses.id, sql`coalesce(${appointments.businessId}, ${teamMembers.businessId}, ${reviews.businessId})`))
+    .leftJoin(
+      businesses,
+      eq(
+        businesses.id,
+        sql`coalesce(${appointments.businessId}, ${teamMembers.businessId}, ${reviews.businessId})`,
+      ),
+    )
     .leftJoin(clockSettings, eq(clockSettings.userId, notifications.userId));
 }
 

@@ -11,8 +11,15 @@ function describeAppointment(row) {
     service: isClient
       ? `${appointment.serviceName} at ${business.name}`
       : `${appointment.serviceName} for ${customerName}`,
-    time: formatAppointmentTime(row.appointmentStart, business.timezone, row.clock),
-    staffSuffix: staffName && appointment.staffUserId !== userId ? ` with ${staffName}` : '',
+    time: formatAppointmentTime(
+      row.appointmentStart,
+      business.timezone,
+      row.clock,
+    ),
+    staffSuffix:
+      staffName && appointment.staffUserId !== userId
+        ? ` with ${staffName}`
+        : '',
   };
 }
 
@@ -24,10 +31,12 @@ function createAppointmentRenderer(renderText) {
 }
 
 const RENDERER_BY_TYPE = {
-  booked: createAppointmentRenderer(({isClient, service, time, staffSuffix}) => ({
-    title: isClient ? 'Booking confirmed' : 'New booking',
-    body: `${service} on ${time}${staffSuffix}.`,
-  })),
+  booked: createAppointmentRenderer(
+    ({isClient, service, time, staffSuffix}) => ({
+      title: isClient ? 'Booking confirmed' : 'New booking',
+      body: `${service} on ${time}${staffSuffix}.`,
+    }),
+  ),
   rescheduled: createAppointmentRenderer(({service, time, staffSuffix}) => ({
     title: 'Appointment rescheduled',
     body: `${service} is now on ${time}${staffSuffix}.`,
@@ -36,10 +45,12 @@ const RENDERER_BY_TYPE = {
     title: 'Appointment cancelled',
     body: `${service} on ${time} was cancelled.`,
   })),
-  refunded: createAppointmentRenderer(({service}, {depositCents, currency}) => ({
-    title: 'Deposit refunded',
-    body: `The ${formatPrice(depositCents, currency)} deposit for ${service} was refunded. It can take 5–10 business days to reach the card.`,
-  })),
+  refunded: createAppointmentRenderer(
+    ({service}, {depositCents, currency}) => ({
+      title: 'Deposit refunded',
+      body: `The ${formatPrice(depositCents, currency)} deposit for ${service} was refunded. It can take 5–10 business days to reach the card.`,
+    }),
+  ),
   reminder: createAppointmentRenderer(({service, time, staffSuffix}) => ({
     title: 'Appointment reminder',
     body: `${service} is coming up on ${time}${staffSuffix}.`,

@@ -1,11 +1,32 @@
-import {getUnreadCounts, listNotifications, markNotificationsRead} from './activity.js';
+import {
+  getUnreadCounts,
+  listNotifications,
+  markNotificationsRead,
+} from './activity.js';
 import {listUndeliveredPushes} from './listUndeliveredPushes.js';
 import {listUpcomingReminders} from './listUpcomingReminders.js';
-import {clearPushToken, registerDevice} from './pushTokens.js';
-import {recordDelivery} from './recordDelivery.js';
-import {acknowledgementSchema, notificationSchema, notificationsReadSchema, pushSchema, pushTokenSchema, reminderSchema, settingsSchema, settingsUpdateSchema, unreadCountsSchema} from './schemas.js';
-import {getNotificationSettings, updateNotificationSettings} from './settings.js';
-import {createPageQuerySchema, createPageSchema} from '../../http/pagination.js';
+import {registerDevice} from './registerDevice.js';
+import {
+  acknowledgementSchema,
+  notificationSchema,
+  notificationsReadSchema,
+  pushSchema,
+  pushTokenSchema,
+  reminderSchema,
+  settingsSchema,
+  settingsUpdateSchema,
+  unreadCountsSchema,
+} from './schemas.js';
+import {
+  getNotificationSettings,
+  updateNotificationSettings,
+} from './settings.js';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+} from '../../http/pagination.js';
+import {clearPushToken} from '../../realtime/pushTokens.js';
+import {recordDelivery} from '../../realtime/recordDelivery.js';
 
 export const notificationRoutes = [
   {
@@ -15,7 +36,8 @@ export const notificationRoutes = [
     summary: "List the caller's activity, newest first",
     query: createPageQuerySchema(),
     response: createPageSchema(notificationSchema),
-    handle: (dependencies, {caller, query}) => listNotifications(dependencies, {caller, ...query}),
+    handle: (dependencies, {caller, query}) =>
+      listNotifications(dependencies, {caller, ...query}),
   },
   {
     method: 'post',
@@ -23,7 +45,8 @@ export const notificationRoutes = [
     operationId: 'markNotificationsRead',
     summary: 'Mark the notifications created at or before an instant as read',
     body: notificationsReadSchema,
-    handle: (dependencies, {caller, body}) => markNotificationsRead(dependencies, {caller, ...body}),
+    handle: (dependencies, {caller, body}) =>
+      markNotificationsRead(dependencies, {caller, ...body}),
   },
   {
     method: 'get',
@@ -39,7 +62,8 @@ export const notificationRoutes = [
     operationId: 'acknowledgePushes',
     summary: 'Report that this device displayed pushes',
     body: acknowledgementSchema,
-    handle: ({db}, {caller, body}) => recordDelivery(db, caller.userId, body.notificationIds),
+    handle: ({db}, {caller, body}) =>
+      recordDelivery(db, caller.userId, body.notificationIds),
   },
   {
     method: 'get',
@@ -72,7 +96,8 @@ export const notificationRoutes = [
     summary: 'Switch notification groups on or off',
     body: settingsUpdateSchema,
     response: settingsSchema,
-    handle: (dependencies, {caller, body}) => updateNotificationSettings(dependencies, {caller, changes: body}),
+    handle: (dependencies, {caller, body}) =>
+      updateNotificationSettings(dependencies, {caller, changes: body}),
   },
   {
     method: 'put',
@@ -80,7 +105,8 @@ export const notificationRoutes = [
     operationId: 'registerPushToken',
     summary: 'Receive pushes in this session',
     body: pushTokenSchema,
-    handle: (dependencies, {caller, body}) => registerDevice(dependencies, {caller, ...body}),
+    handle: (dependencies, {caller, body}) =>
+      registerDevice(dependencies, {caller, ...body}),
   },
   {
     method: 'delete',

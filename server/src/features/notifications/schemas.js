@@ -3,7 +3,13 @@ import moment from 'moment-timezone';
 
 import {NOTIFICATION_GROUPS} from './groups.js';
 import {notificationTypeEnum} from '../../db/schema/notifications.js';
-import {allowNull, createTextSchema, idSchema, instantInputSchema, instantSchema} from '../../http/schemas.js';
+import {
+  allowNull,
+  createTextSchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+} from '../../http/schemas.js';
 import {LIMITS} from '../../limits.js';
 import {userSummarySchema} from '../users/schemas.js';
 
@@ -26,9 +32,13 @@ export const acknowledgementSchema = z.object({
   notificationIds: z.array(idSchema).max(LIMITS.maxPageSize),
 });
 
-const settingsShape = Object.fromEntries(NOTIFICATION_GROUPS.map(group => [group, z.boolean()]));
+const settingsShape = Object.fromEntries(
+  NOTIFICATION_GROUPS.map(group => [group, z.boolean()]),
+);
 
-export const settingsSchema = z.object(settingsShape).openapi('NotificationSettings');
+export const settingsSchema = z
+  .object(settingsShape)
+  .openapi('NotificationSettings');
 export const settingsUpdateSchema = z.strictObject(settingsShape).partial();
 
 export const notificationSchema = z
@@ -45,7 +55,9 @@ export const notificationSchema = z
   })
   .openapi('Notification');
 
-export const unreadCountsSchema = z.object({activity: z.int(), chats: z.int()}).openapi('UnreadCounts');
+export const unreadCountsSchema = z
+  .object({activity: z.int(), chats: z.int()})
+  .openapi('UnreadCounts');
 
 const pushShape = {
   title: z.string(),
@@ -53,8 +65,15 @@ const pushShape = {
   data: z.object({notificationId: idSchema, link: z.string()}),
 };
 
-export const pushSchema = z.object({...pushShape, createdAt: instantSchema}).openapi('Push');
+export const pushSchema = z
+  .object({...pushShape, createdAt: instantSchema})
+  .openapi('Push');
 
 export const reminderSchema = z
-  .object({id: idSchema, appointmentId: idSchema, sendAt: instantSchema, ...pushShape})
+  .object({
+    id: idSchema,
+    appointmentId: idSchema,
+    sendAt: instantSchema,
+    ...pushShape,
+  })
   .openapi('Reminder');

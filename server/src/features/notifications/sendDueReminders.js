@@ -16,7 +16,13 @@ function lockDueReminders(tx, now) {
     tx
       .select({id: laterReminders.id})
       .from(laterReminders)
-      .where(and(eq(laterReminders.appointmentId, reminders.appointmentId), gt(laterReminders.sendAt, reminders.sendAt), lte(laterReminders.sendAt, now))),
+      .where(
+        and(
+          eq(laterReminders.appointmentId, reminders.appointmentId),
+          gt(laterReminders.sendAt, reminders.sendAt),
+          lte(laterReminders.sendAt, now),
+        ),
+      ),
   );
   return tx
     .select({
@@ -39,13 +45,26 @@ async function sendReminderBatch(tx) {
   if (rows.length === 0) {
     return 0;
   }
-  await tx.update(reminders).set({sent: true}).where(inArray(reminders.id, rows.map(row => row.id)));
+  await tx
+    .update(reminders)
+    .set({sent: true})
+    .where(
+      inArray(
+        reminders.id,
+        rows.map(row => row.id),
+      ),
+    );
   // The notification keeps the reminder's id, under which the phone scheduled it.
   await createNotifications(
     tx,
     rows
       .filter(row => row.isCurrent && row.userId)
-      .map(({id, userId, appointmentId}) => ({id, userId, appointmentId, type: 'reminder'})),
+      .map(({id, userId, appointmentId}) => ({
+        id,
+        userId,
+        appointmentId,
+        type: 'reminder',
+      })),
   );
   return rows.length;
 }

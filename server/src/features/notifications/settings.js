@@ -6,14 +6,22 @@ import {runTransaction} from '../../db/transaction.js';
 import {NotFoundError} from '../../http/errors.js';
 
 function buildSettingsQuery(db, userId) {
-  return db.select({disabledGroups: users.disabledNotificationGroups}).from(users).where(eq(users.id, userId));
+  return db
+    .select({disabledGroups: users.disabledNotificationGroups})
+    .from(users)
+    .where(eq(users.id, userId));
 }
 
 function serializeSettings(row, userId) {
   if (!row) {
     throw new NotFoundError('user', userId);
   }
-  return Object.fromEntries(NOTIFICATION_GROUPS.map(group => [group, !row.disabledGroups.includes(group)]));
+  return Object.fromEntries(
+    NOTIFICATION_GROUPS.map(group => [
+      group,
+      !row.disabledGroups.includes(group),
+    ]),
+  );
 }
 
 export async function getNotificationSettings({db}, {caller: {userId}}) {
@@ -27,7 +35,11 @@ export function updateNotificationSettings({db}, {caller: {userId}, changes}) {
     const settings = {...serializeSettings(row, userId), ...changes};
     await tx
       .update(users)
-      .set({disabledNotificationGroups: NOTIFICATION_GROUPS.filter(group => !settings[group])})
+      .set({
+        disabledNotificationGroups: NOTIFICATION_GROUPS.filter(
+          group => !settings[group],
+        ),
+      })
       .where(eq(users.id, userId));
     return settings;
   });

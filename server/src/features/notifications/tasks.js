@@ -1,4 +1,8 @@
-import {deliverNotifications, pushNotifications, sendNotificationFallback} from './deliverNotifications.js';
+import {
+  deliverNotifications,
+  pushNotifications,
+  sendNotificationFallback,
+} from './deliverNotifications.js';
 import {sendDueReminders} from './sendDueReminders.js';
 import {SECOND_MS} from '../../time.js';
 

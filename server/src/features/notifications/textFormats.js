@@ -10,8 +10,13 @@ const graphemeSegmenter = new Intl.Segmenter();
  */
 export function formatAppointmentTime(instant, timezone, clock) {
   const time = moment.tz(instant, timezone);
-  const text = time.format(`ddd, MMM D [at] ${clock?.uses24HourClock ? 'HH:mm' : 'h:mm A'}`);
-  if (clock?.timezone && moment.tz(instant, clock.timezone).utcOffset() === time.utcOffset()) {
+  const text = time.format(
+    `ddd, MMM D [at] ${clock?.uses24HourClock ? 'HH:mm' : 'h:mm A'}`,
+  );
+  if (
+    clock?.timezone &&
+    moment.tz(instant, clock.timezone).utcOffset() === time.utcOffset()
+  ) {
     return text;
   }
   // A zone with no abbreviation has only an offset, such as "+04".

@@ -1,7 +1,7 @@
 import {and, eq, inArray, isNull} from 'drizzle-orm';
 
-import {messages} from '../../db/schema/chat.js';
-import {notifications} from '../../db/schema/notifications.js';
+import {messages} from '../db/schema/chat.js';
+import {notifications} from '../db/schema/notifications.js';
 
 /**
  * Stores that a device of `userId` displayed the notifications, which ends their
@@ -12,9 +12,21 @@ export async function recordDelivery(db, userId, notificationIds) {
   await db
     .update(notifications)
     .set({deliveredAt: now})
-    .where(and(inArray(notifications.id, notificationIds), eq(notifications.userId, userId), isNull(notifications.deliveredAt)));
+    .where(
+      and(
+        inArray(notifications.id, notificationIds),
+        eq(notifications.userId, userId),
+        isNull(notifications.deliveredAt),
+      ),
+    );
   await db
     .update(messages)
     .set({notifiedAt: now})
-    .where(and(inArray(messages.id, notificationIds), eq(messages.recipientId, userId), isNull(messages.notifiedAt)));
+    .where(
+      and(
+        inArray(messages.id, notificationIds),
+        eq(messages.recipientId, userId),
+        isNull(messages.notifiedAt),
+      ),
+    );
 }
