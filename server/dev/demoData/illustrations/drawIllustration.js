@@ -18,7 +18,7 @@ import {flipShape, joinMarkup} from './shapes.js';
 import {drawStillLife} from './stillLife.js';
 import {drawBackTattoo, drawForearmTattoo} from './tattoo.js';
 
-const LOOK_SIZE = [400, 500];
+const LOOK_SIZE = {width: 400, height: 500, pixelRatio: 2.5};
 const FIGURE_PARAMETERS = [
   'style',
   'skin',
@@ -30,11 +30,15 @@ const FIGURE_PARAMETERS = [
 const LIMB_PARAMETERS = ['style', 'skin', 'accent', 'backdrop', 'pattern'];
 
 const SUBJECTS = {
-  avatar: {draw: drawAvatar, parameters: FIGURE_PARAMETERS, size: [400, 400]},
+  avatar: {
+    draw: drawAvatar,
+    parameters: FIGURE_PARAMETERS,
+    size: {width: 400, height: 400, pixelRatio: 1},
+  },
   interior: {
     draw: drawInterior,
     parameters: ['style', 'palette', 'pattern'],
-    size: [600, 400],
+    size: {width: 600, height: 400, pixelRatio: 1.8},
   },
   portrait: {draw: drawPortrait, parameters: FIGURE_PARAMETERS},
   closeUp: {draw: drawCloseUp, parameters: FIGURE_PARAMETERS},
@@ -87,7 +91,7 @@ export function drawIllustration(descriptor) {
   const {
     draw,
     parameters,
-    size: [width, height] = LOOK_SIZE,
+    size: {width, height, pixelRatio} = LOOK_SIZE,
   } = SUBJECTS[subject];
   const options = Object.fromEntries(
     tokens
@@ -100,7 +104,7 @@ export function drawIllustration(descriptor) {
     ? flipShape(draw(options), width / 2)
     : draw(options);
   return joinMarkup([
-    `<svg viewBox="0 0 ${width} ${height}" preserveAspectRatio="xMidYMid slice" xmlns="http://www.w3.org/2000/svg">`,
+    `<svg viewBox="0 0 ${width} ${height}" width="${width * pixelRatio}" height="${height * pixelRatio}" xmlns="http://www.w3.org/2000/svg">`,
     content,
     '</svg>',
   ]);
