@@ -9,8 +9,8 @@ import {serializeLocality} from './serializeLocality.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {localities} from '../../db/schema/localities.js';
 
-// The last radius covers the globe.
-const SEARCH_RADII_KM = [25, 500, 20_100];
+// No point on the globe is further from a city than the last radius.
+const SEARCH_RADII_KM = [25, 200, 1500, 5000];
 
 const selectNearestCity = definePreparedQuery('select_nearest_city', db =>
   db
