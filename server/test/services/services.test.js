@@ -4,10 +4,12 @@ import {describe, expect, it} from 'vitest';
 
 import {
   fetchBusiness,
+  fetchCalendar,
   fetchTestDateSlots,
   patchTeamMember,
 } from '../support/businessRequests.js';
 import {
+  createTestAppointment,
   createTestBusiness,
   createTestService,
   createTestTeamMember,
@@ -149,6 +151,27 @@ describe('PATCH /services/{id}', () => {
       depositCents: 2000,
       staffUserIds: [service.business.ownerId],
     });
+  });
+
+  it('leaves a booked appointment unchanged', async () => {
+    const service = await createTestService();
+    await createTestAppointment({service, start: '2027-03-02T15:00:00Z'});
+
+    await patchService(service, {
+      name: 'Dry cut',
+      durationMin: 30,
+      priceCents: 100,
+      active: false,
+    });
+
+    expect((await fetchCalendar(service.business)).appointments).toMatchObject([
+      {
+        status: 'confirmed',
+        serviceName: 'Cut and finish',
+        durationMin: 60,
+        priceCents: 7500,
+      },
+    ]);
   });
 
   it('rejects a price below the stored deposit', async () => {
