@@ -2,11 +2,18 @@ import {randomUUID} from 'node:crypto';
 
 import {afterAll, beforeAll, expect, it, vi} from 'vitest';
 
+import {createSocketPushGateway} from '../../src/gateways/socketPushGateway.js';
+import {listPushSessions} from '../../src/realtime/pushTokens.js';
 import {createTestThread, sendTestMessage} from '../support/chat.js';
 import {sendRequest} from '../support/requests.js';
 import {startServerProcess} from '../support/serverProcess.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
-import {setUpTestServer} from '../support/testServer.js';
+import {
+  setClock,
+  setUpTestServer,
+  TEST_START_TIME,
+  testServer,
+} from '../support/testServer.js';
 
 const MESSAGE_COUNT = 1000;
 const SENDER_RECONNECT_INTERVAL = 37;
@@ -17,6 +24,8 @@ setUpTestServer();
 const servers = [];
 
 beforeAll(async () => {
+  // A later clock jump would expire the adapter's heartbeats from these processes.
+  setClock(TEST_START_TIME);
   servers.push(await startServerProcess());
   servers.push(await startServerProcess());
 });
@@ -144,4 +153,27 @@ it('disconnects a signed-out session from another process', async () => {
   await sendRequest('DELETE', '/auth/session', {user: client});
 
   expect(await disconnection).toBe('io server disconnect');
+});
+
+it('receives a push refusal from a socket on another process', async () => {
+  const {client} = await createTestThread();
+  const pushGateway = createSocketPushGateway(testServer.dependencies);
+  await pushGateway.register('installation', client.sessionId);
+  const socket = await connectSocket(client, servers[1]);
+  socket.on('notification:new', (push, acknowledge) =>
+    acknowledge({status: 'refused'}),
+  );
+
+  const {isSent, completion} = await pushGateway.send(
+    client.id,
+    'Title',
+    'Body',
+    {notificationId: randomUUID()},
+  );
+  await completion;
+
+  expect(isSent).toBe(true);
+  expect(await listPushSessions(testServer.db, {userId: client.id})).toEqual(
+    [],
+  );
 });

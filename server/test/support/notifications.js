@@ -39,3 +39,11 @@ export function runJobsAfter(durationMs) {
   setClock(Date.now() + durationMs);
   return runJobs();
 }
+
+export function listActivity(user) {
+  return listItems('/notifications', user);
+}
+
+export function notifyUser(user, fields) {
+  return createNotifications(testServer.db, [{userId: user.id, ...fields}]);
+}
