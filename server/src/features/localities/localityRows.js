@@ -1,3 +1,5 @@
+import {setImmediate} from 'node:timers/promises';
+
 import {getTableColumns, sql} from 'drizzle-orm';
 
 import {buildSearchKey} from './searchKeys.js';
@@ -29,15 +31,21 @@ async function insertBatch(tx, rows) {
     .select(sql`select * from unnest(${sql.join(columnArrays, sql`, `)})`);
 }
 
-/** `rows` is any iterable. */
+function takeBatch(rowIterator) {
+  return Array.from(
+    {length: BATCH_SIZE},
+    () => rowIterator.next().value,
+  ).filter(Boolean);
+}
+
+/** `rows` is any iterable. Each batch is read while PostgreSQL inserts the previous one. */
 export async function insertLocalities(tx, rows) {
-  let batch = [];
-  for (const row of rows) {
-    batch.push(row);
-    if (batch.length === BATCH_SIZE) {
-      await insertBatch(tx, batch);
-      batch = [];
-    }
+  const rowIterator = rows[Symbol.iterator]();
+  let batch = takeBatch(rowIterator);
+  while (batch.length > 0) {
+    [batch] = await Promise.all([
+      setImmediate().then(() => takeBatch(rowIterator)),
+      insertBatch(tx, batch),
+    ]);
   }
-  await insertBatch(tx, batch);
 }

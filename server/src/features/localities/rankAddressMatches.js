@@ -1,5 +1,7 @@
 import {listCountryKeys, listRegionKeys} from './regions.js';
+import {joinSearchKey} from './searchKeys.js';
 
+const REGION_CODE_PATTERN = /^[a-z]{2}$/;
 const SAME_AREA_DEGREES = 0.3;
 // Portland, Oregon has 10 times the weight of Portland, Maine: still ambiguous.
 const DECISIVE_WEIGHT_RATIO = 15;
@@ -31,6 +33,17 @@ function findEvidence({row, phrase}, {phrases, matches}) {
   };
 }
 
+/** Whether the address ends part-way through the match's region or country, as "Portland, M" does. */
+function endsInQualifierPrefix({row, phrase}, words) {
+  const remainder = joinSearchKey(words.slice(phrase.end));
+  return (
+    remainder !== '' &&
+    [...listRegionKeys(row), ...listCountryKeys(row.countryCode)].some(
+      searchKey => searchKey.startsWith(remainder),
+    )
+  );
+}
+
 function scoreMatch(match, {words, phrases, matches}) {
   const {regionPhrases, countryPhrases, cityPhrases} = findEvidence(match, {
     phrases,
@@ -57,6 +70,7 @@ function scoreMatch(match, {words, phrases, matches}) {
       (word, index) =>
         index >= match.phrase.end && !isMatched(index) && !/\d/.test(word),
     ).length,
+    hasQualifierPrefix: endsInQualifierPrefix(match, words),
   };
 }
 
@@ -64,7 +78,8 @@ function compareScores(first, second) {
   return (
     second.evidenceScore - first.evidenceScore ||
     first.trailingWordCount - second.trailingWordCount ||
-    second.matchedWordCount - first.matchedWordCount
+    second.matchedWordCount - first.matchedWordCount ||
+    second.hasQualifierPrefix - first.hasQualifierPrefix
   );
 }
 
@@ -73,10 +88,13 @@ function compareScores(first, second) {
  * score, in descending order of `row.weight`.
  */
 export function rankAddressMatches({words, phrases}, rows) {
-  const matches = rows.map(row => ({
-    row,
-    phrase: phrases.find(phrase => phrase.searchKey === row.searchKey),
-  }));
+  // In an address, LA is the region code and not the alias of Los Angeles.
+  const matches = rows
+    .filter(row => !(row.isAlias && REGION_CODE_PATTERN.test(row.searchKey)))
+    .map(row => ({
+      row,
+      phrase: phrases.find(phrase => phrase.searchKey === row.searchKey),
+    }));
   const scoredMatches = matches
     .map(match => scoreMatch(match, {words, phrases, matches}))
     .sort(compareScores);
