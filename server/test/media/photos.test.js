@@ -119,6 +119,13 @@ it('flattens a transparent PNG on white', async () => {
   expect(await readPixel(url, {left: 0, top: 0})).toEqual([255, 255, 255]);
 });
 
+it('accepts a large photo after another failed to decode', async () => {
+  const file = await createTestJpeg({width: 5000, height: 4000});
+
+  expect((await postMedia([file.subarray(0, -2000)])).status).toBe(415);
+  expect((await postMedia([file])).status).toBe(201);
+});
+
 it('accepts a photo of exactly maxPhotoBytes', async () => {
   const file = Buffer.concat([await createTestJpeg()], LIMITS.maxPhotoBytes);
 

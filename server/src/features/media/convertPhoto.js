@@ -10,6 +10,11 @@ const BOUNDS_BY_SIZE = {
   full: {width: 2048, height: 2048},
 };
 const RESIZE_OPTIONS = {fit: 'inside', withoutEnlargement: true};
+// The default failOn, 'warning', rejects valid JPEGs from some phone cameras.
+const INPUT_OPTIONS = {failOn: 'error', limitInputPixels: false};
+const MAX_PARALLEL_DECODE_PIXELS = 16_000_000;
+
+let lastSerialRead = Promise.resolve();
 
 // Each photo is read once, so the cache would only retain memory and descriptors.
 sharp.cache(false);
@@ -18,27 +23,38 @@ function throwUnsupportedPhoto(cause) {
   throw new UnsupportedMediaError('file is not a decodable photo', cause);
 }
 
-async function decodePhoto(source) {
-  const {width, height} = await sharp(source, {
-    limitInputPixels: false,
-    failOn: 'error',
-  })
-    .metadata()
-    .catch(throwUnsupportedPhoto);
-  if (width * height > LIMITS.maxPhotoPixels) {
-    throw new MediaLimitError(
-      'photo_too_large',
-      `file (${width}x${height}) exceeds ${LIMITS.maxPhotoPixels} pixels`,
-    );
-  }
-  // The default failOn, 'warning', rejects valid JPEGs from some phone cameras.
-  return sharp(source, {failOn: 'error'})
+function readPixels(source) {
+  return sharp(source, INPUT_OPTIONS)
     .autoOrient()
     .resize({...BOUNDS_BY_SIZE.full, ...RESIZE_OPTIONS})
     .flatten({background: 'white'})
     .raw()
     .toBuffer({resolveWithObject: true})
     .catch(throwUnsupportedPhoto);
+}
+
+// A progressive JPEG or an interlaced PNG is decoded whole, at about 4 bytes a
+// pixel, so large photos are decoded one at a time.
+function readPixelsSerially(source) {
+  const read = lastSerialRead.then(() => readPixels(source));
+  lastSerialRead = Promise.allSettled([read]).then(() => {});
+  return read;
+}
+
+async function decodePhoto(source) {
+  const {width, height} = await sharp(source, INPUT_OPTIONS)
+    .metadata()
+    .catch(throwUnsupportedPhoto);
+  const pixelCount = width * height;
+  if (pixelCount > LIMITS.maxPhotoPixels) {
+    throw new MediaLimitError(
+      'photo_too_large',
+      `file (${width}x${height}) exceeds ${LIMITS.maxPhotoPixels} pixels`,
+    );
+  }
+  return pixelCount > MAX_PARALLEL_DECODE_PIXELS
+    ? readPixelsSerially(source)
+    : readPixels(source);
 }
 
 /**

@@ -49,13 +49,10 @@ async function inspectVideo(input) {
   };
 }
 
-async function remuxVideo(input, outputPath) {
+async function copyTracks(input, output) {
   const conversion = await Conversion.init({
     input,
-    output: new Output({
-      format: new Mp4OutputFormat({fastStart: 'reserve'}),
-      target: new FilePathTarget(outputPath, {chunkSize: WRITE_CHUNK_BYTES}),
-    }),
+    output,
     tracks: 'primary',
     tags: {},
     copy: {mode: 'forced', shiftTolerance: Infinity},
@@ -70,8 +67,21 @@ async function remuxVideo(input, outputPath) {
   await conversion.execute();
 }
 
+async function remuxVideo(input, outputPath) {
+  const output = new Output({
+    format: new Mp4OutputFormat({fastStart: 'reserve'}),
+    target: new FilePathTarget(outputPath, {chunkSize: WRITE_CHUNK_BYTES}),
+  });
+  try {
+    await copyTracks(input, output);
+  } catch (error) {
+    await output.cancel();
+    throw error;
+  }
+}
+
 /**
- * Copies the picture and sound of `sourcePath`, without re-encoding, into a
+ * Copies the video and audio tracks of `sourcePath`, without re-encoding, into a
  * streamable MP4. Tags and metadata tracks, which hold the location, are dropped.
  */
 export async function convertVideo(sourcePath, outputPath) {
