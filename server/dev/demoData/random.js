@@ -1,15 +1,17 @@
 import {hash} from 'node:crypto';
 
+// The linear congruential generator from Numerical Recipes.
+const MULTIPLIER = 1_664_525;
+const INCREMENT = 1_013_904_223;
+const MODULUS = 2 ** 32;
+
 /** Returns a generator whose sequence depends only on `seedParts`. */
 export function createRandom(...seedParts) {
-  let drawCount = 0;
+  let state = hash('sha256', seedParts.join(':'), 'buffer').readUInt32BE();
 
   function getFraction() {
-    drawCount += 1;
-    return (
-      hash('sha256', `${seedParts}:${drawCount}`, 'buffer').readUInt32BE() /
-      2 ** 32
-    );
+    state = (state * MULTIPLIER + INCREMENT) % MODULUS;
+    return state / MODULUS;
   }
 
   /** Both bounds are inclusive. */

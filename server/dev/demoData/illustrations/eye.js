@@ -49,13 +49,13 @@ function drawOpenEye({skin, iris = COLORS.bronze}) {
     drawLine('M96 246C150 192 250 186 310 232', skin.shade, 3),
     drawPath(OPEN_EYE, COLORS.white),
     clipToPath('eye', OPEN_EYE, [
-      drawCircle([202, 268, 52], COLORS.ink),
-      drawCircle([202, 268, 48], iris),
+      drawCircle([202, 268, 58], COLORS.ink),
+      drawCircle([202, 268, 54], iris),
       positionShape(
         {x: 202, y: 268},
-        repeatAroundOrigin(20, drawLine('M0 28V42', COLORS.ink, 2, 0.2)),
+        repeatAroundOrigin(20, drawLine('M0 34V48', COLORS.ink, 2, 0.2)),
       ),
-      drawCircle([202, 268, 23], COLORS.ink),
+      drawCircle([202, 268, 28], COLORS.ink),
       drawCircle([221, 254, 10], COLORS.white),
     ]),
     drawLine('M76 296C150 342 270 336 322 272', skin.lip, 3, 0.6),

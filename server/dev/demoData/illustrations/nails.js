@@ -109,11 +109,12 @@ export function drawBottleGrip(options) {
   return [
     drawBackdrop(options),
     applyTransform('rotate(8 200 280)', [
-      drawPath('M134 52Q158 44 182 52L192 176H124Z', options.accent),
+      drawPath('M134 52Q158 44 182 52L192 176H124Z', COLORS.ink),
       drawLine('M144 66L139 156', COLORS.white, 5, 0.3),
       drawRect([122, 170, 72, 18, 3], COLORS.gold),
       drawRect([70, 186, 176, 246, 40], COLORS.white),
-      drawLine('M96 230V386', COLORS.silver, 9, 0.7),
+      drawRect([80, 196, 156, 220, 32], options.accent, 0.5),
+      drawLine('M100 232V376', COLORS.white, 9, 0.6),
       tips.map(([x, y], index) =>
         positionShape(
           {x, y, angle: -84 - index * 1.5},

@@ -1,7 +1,7 @@
 import {drawFace} from './face.js';
 import {HAIRSTYLES} from './hairstyles.js';
-import {defineHairGradient} from './hairTextures.js';
-import {drawBackdrop} from './ornaments.js';
+import {defineHairGradient, drawBraid} from './hairTextures.js';
+import {drawBackdrop, drawFlower} from './ornaments.js';
 import {COLORS} from './palettes.js';
 import {
   applyTransform,
@@ -44,6 +44,21 @@ function drawTorso({skin, accent}, hasCollar) {
   ];
 }
 
+function drawCrownBraid(hair) {
+  return [
+    mirrorShape(
+      drawBraid([112, 178, 120, 136, 156, 112, 192, 110], hair, {
+        linkCount: 9,
+        width: 17,
+        endWidth: 28,
+      }),
+    ),
+    drawFlower([262, 134, 19]),
+    drawFlower([282, 160, 12]),
+    drawFlower([236, 116, 11]),
+  ];
+}
+
 function drawFigure(options) {
   const {skin, hair, style} = options;
   const hairstyle = HAIRSTYLES[style](options);
@@ -58,6 +73,7 @@ function drawFigure(options) {
     ]),
     drawFace(options, hairstyle),
     hairstyle.front,
+    options.hasCrownBraid && drawCrownBraid(hair),
   ];
 }
 

@@ -5,8 +5,9 @@ export function joinMarkup(content) {
   return [content].flat(Infinity).filter(Boolean).join('\n');
 }
 
-function formatOpacity(opacity) {
-  return opacity === undefined ? '' : ` opacity="${opacity}"`;
+// The plain opacity attribute is far slower: it renders through an offscreen layer.
+function formatOpacity(opacity, paint = 'fill') {
+  return opacity === undefined ? '' : ` ${paint}-opacity="${opacity}"`;
 }
 
 export function drawPath(pathData, fill, opacity) {
@@ -14,7 +15,7 @@ export function drawPath(pathData, fill, opacity) {
 }
 
 export function drawLine(pathData, color, width, opacity) {
-  return `<path d="${pathData}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"${formatOpacity(opacity)}/>`;
+  return `<path d="${pathData}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"${formatOpacity(opacity, 'stroke')}/>`;
 }
 
 export function drawEllipse([x, y, radiusX, radiusY], fill, opacity) {
