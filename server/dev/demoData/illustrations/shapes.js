@@ -5,7 +5,7 @@ export function joinMarkup(content) {
   return [content].flat(Infinity).filter(Boolean).join('\n');
 }
 
-// The plain opacity attribute is far slower: it renders through an offscreen layer.
+// The plain opacity attribute is slower: it renders through an offscreen layer.
 function formatOpacity(opacity, paint = 'fill') {
   return opacity === undefined ? '' : ` ${paint}-opacity="${opacity}"`;
 }
