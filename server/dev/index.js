@@ -1,3 +1,5 @@
+import timekeeper from 'timekeeper';
+
 import {createDatabaseIfMissing} from './databases.js';
 import {ConfigError} from '../src/config.js';
 import {startWorker} from '../src/jobs/worker.js';
@@ -22,6 +24,9 @@ function printTestLogins() {
 }
 
 try {
+  if (process.env.START_TIME) {
+    timekeeper.travel(new Date(process.env.START_TIME));
+  }
   const config = loadDevConfig(process.env);
   await createDatabaseIfMissing(config.databaseUrl);
   await prepareDatabase(config.databaseUrl);

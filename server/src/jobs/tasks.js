@@ -4,6 +4,7 @@ import {feedTasks} from '../features/feed/tasks.js';
 import {mediaTasks} from '../features/media/tasks.js';
 import {notificationTasks} from '../features/notifications/tasks.js';
 import {paymentTasks} from '../features/payments/tasks.js';
+import {safetyTasks} from '../features/safety/tasks.js';
 import {deleteExpiredRateLimits} from '../http/rateLimiter.js';
 import {HOUR_MS} from '../time.js';
 
@@ -18,6 +19,7 @@ export const TASKS = {
   ...notificationTasks,
   ...feedTasks,
   ...chatTasks,
+  ...safetyTasks,
   deleteExpiredRateLimits: {run: deleteExpiredRateLimits, intervalMs: HOUR_MS},
 };
 

@@ -55,6 +55,7 @@ describe('identifiers', () => {
 
   it.each([
     ['kim@', 'invalid_email'],
+    ['kim.example.com', 'invalid_email'],
     ['kim@example.com\r\nBcc: eve@example.com', 'invalid_email'],
     ['555', 'invalid_phone'],
   ])('rejects %j with %s', async (identifier, expectedCode) => {

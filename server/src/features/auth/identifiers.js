@@ -11,7 +11,8 @@ export function isEmailIdentifier(identifier) {
 
 /** Returns a lower-case e-mail address or an E.164 phone number. */
 export function normalizeIdentifier({identifier, countryCode}) {
-  if (!isEmailIdentifier(identifier)) {
+  // Text that starts with a letter is a mistyped e-mail address, even without an @.
+  if (!isEmailIdentifier(identifier) && !/^\p{L}/u.test(identifier)) {
     return normalizePhoneNumber(identifier, {
       countryCode,
       fieldName: 'identifier',

@@ -3,13 +3,12 @@ import {eq} from 'drizzle-orm';
 import {getCurrentUser} from './getProfile.js';
 import {isConstraintViolation} from '../../db/errors.js';
 import {accounts, users} from '../../db/schema/accounts.js';
-import {teamMembers} from '../../db/schema/businesses.js';
 import {runTransaction} from '../../db/transaction.js';
 import {ConflictError, NotFoundError} from '../../http/errors.js';
 import {normalizePhoneNumber} from '../../http/phoneNumbers.js';
 import {isEmailIdentifier} from '../auth/identifiers.js';
-import {isActiveMembershipOf} from '../businesses/businessAccess.js';
 import {replaceProfilePhoto} from '../media/attachments.js';
+import {assertNotStaff} from '../teams/singleBusinessRule.js';
 
 /** `writeRow(tx)` inserts or updates the user and returns the previous avatarKey. */
 async function saveProfile(
@@ -55,15 +54,6 @@ export function createProfile(dependencies, {caller: {accountId}, ...profile}) {
     await tx.insert(users).values({...profile, authId: accountId, phone});
     return null;
   });
-}
-
-async function assertNotStaff(tx, userId) {
-  if ((await tx.$count(teamMembers, isActiveMembershipOf(userId))) > 0) {
-    throw new ConflictError(
-      'already_in_business',
-      'role cannot be client while the user is staff',
-    );
-  }
 }
 
 export function updateProfile(
