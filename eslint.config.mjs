@@ -60,7 +60,15 @@ export default [
     },
   },
   {
-    files: ['server/**', 'e2e/**', '**/*.mjs', '*.config.js', '.prettierrc.js'],
+    files: [
+      'server/**',
+      'e2e/**',
+      '**/*.mjs',
+      '*.config.js',
+      'dev/nativeEntry.js',
+      'index.js',
+      '.prettierrc.js',
+    ],
     languageOptions: {globals: globals.node},
   },
   {

@@ -1,0 +1,13 @@
+import {useQuery} from '@tanstack/react-query';
+
+import {apiClient} from '../api/client';
+import {QUERY_KEYS} from './queryKeys';
+
+/** The profile with its services and staff. The owner also receives the settings. */
+export function useBusinessQuery(businessId) {
+  return useQuery({
+    queryKey: [QUERY_KEYS.businesses, businessId],
+    /** @returns {Promise<import('../api/schema').components['schemas']['Business']>} */
+    queryFn: ({signal}) => apiClient.get(`/businesses/${businessId}`, {signal}),
+  });
+}
