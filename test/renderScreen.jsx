@@ -19,7 +19,10 @@ function createTestQueryClient(currentUser) {
   const queryClient = createQueryClient();
   const {queries, mutations} = queryClient.getDefaultOptions();
   // An infinite gcTime leaves no timer to keep Jest running.
-queryClient.setDefaultOptions({queries: {...queries, retry: false, gcTime: Infinity}, mutations: {...mutations, gcTime: Infinity}});
+  queryClient.setDefaultOptions({
+    queries: {...queries, retry: false, gcTime: Infinity},
+    mutations: {...mutations, gcTime: Infinity},
+  });
   queryClient.setQueryData([QUERY_KEYS.currentUser], currentUser);
   return queryClient;
 }
@@ -56,7 +59,11 @@ export function renderScreen(
             <SessionContext value={session}>
               <QueryClientProvider client={queryClient}>
                 <SocketContext value={socket}>
-                  <TestNavigator component={component} params={params} onNavigate={navigate} />
+                  <TestNavigator
+                    component={component}
+                    params={params}
+                    onNavigate={navigate}
+                  />
                 </SocketContext>
               </QueryClientProvider>
             </SessionContext>

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 
-import {apiClient} from '../api/client';
 import {QUERY_KEYS} from './queryKeys';
+import {apiClient} from '../api/client';
 
 /** The profile with its services and staff. The owner also receives the settings. */
 export function useBusinessQuery(businessId) {

@@ -1,8 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
 
-import {apiClient} from '../api/client';
 import {QUERY_KEYS} from './queryKeys';
 import {usePaginatedQuery} from './usePaginatedQuery';
+import {apiClient} from '../api/client';
 
 export function useUserQuery(userId) {
   return useQuery({
@@ -15,5 +15,10 @@ export function useUserQuery(userId) {
 /** Searches people by handle or name. Idle while `searchText` is blank. */
 export function useUserSearchQuery(searchText) {
   const q = searchText.trim();
-  return usePaginatedQuery({queryKey: [QUERY_KEYS.users, 'search', q], path: '/users', params: {q}, enabled: q !== ''});
+  return usePaginatedQuery({
+    queryKey: [QUERY_KEYS.users, 'search', q],
+    path: '/users',
+    params: {q},
+    enabled: q !== '',
+  });
 }

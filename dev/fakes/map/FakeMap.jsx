@@ -1,0 +1,3 @@
+export function FakeMap() {
+  return null;
+}

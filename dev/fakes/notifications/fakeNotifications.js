@@ -1,0 +1,5 @@
+export const fakeNotifications = {
+  cancelAll: async () => {},
+  getInitialUrl: async () => null,
+  addUrlListener: () => () => {},
+};

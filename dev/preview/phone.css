@@ -1,0 +1,21 @@
+@import './fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+  flex-direction: column;
+}
+* {
+  scrollbar-width: none;
+}
+/* Fields draw their own focus border, as on a phone. */
+input,
+textarea {
+  outline: none;
+}
