@@ -18,7 +18,7 @@ const HISTORY_DAY_COUNT = 60;
 const CALENDAR_DAY_COUNT = 14;
 // The probability that an appointment starts at a given free half hour.
 const BASE_BOOKING_PROBABILITY = 0.05;
-const GUEST_PROBABILITY = 0.15;
+const GUEST_PROBABILITY = 0.25;
 const NOTE_PROBABILITY = 0.15;
 const NO_SHOW_PROBABILITY = 0.03;
 const REGULAR_CLIENT_PROBABILITY = 0.4;

@@ -45,12 +45,14 @@ function buildLikes({users}, post) {
     .map(user => ({postId: post.id, userId: user.id}));
 }
 
-function buildComments({catalog, backgroundClients, now}, post) {
+function buildComments({catalog, backgroundClients, now}, post, curatedBodies) {
   const random = createRandom('comments', post.id);
-  const bodies = random.sampleItems(
-    [...catalog.comments.general, ...catalog.comments[post.category]],
-    post.trendingAt ? random.getInteger(6, 14) : random.getInteger(0, 4),
-  );
+  const bodies =
+    curatedBodies ??
+    random.sampleItems(
+      [...catalog.comments.general, ...catalog.comments[post.category]],
+      post.trendingAt ? random.getInteger(6, 14) : random.getInteger(0, 4),
+    );
   const authors = random.sampleItems(
     backgroundClients.filter(
       ({avatarKey, handle}) => avatarKey && !post.caption.includes(handle),
@@ -69,11 +71,14 @@ function buildComments({catalog, backgroundClients, now}, post) {
 }
 
 export function buildPosts(context) {
-  const posts = context.catalog.posts.map(entry => buildPost(context, entry));
+  const entries = context.catalog.posts;
+  const posts = entries.map(entry => buildPost(context, entry));
   return {
     posts,
     tags: posts.flatMap(buildTags),
     likes: posts.flatMap(post => buildLikes(context, post)),
-    comments: posts.flatMap(post => buildComments(context, post)),
+    comments: posts.flatMap((post, index) =>
+      buildComments(context, post, entries[index].comments),
+    ),
   };
 }
