@@ -12,6 +12,7 @@ import {
   isOlderThanCursor,
 } from '../../http/pagination.js';
 import {getBusinessAccess} from '../businesses/businessAccess.js';
+import {calculateRatingAverage} from '../businesses/ratingAverage.js';
 import {hasNoUserBlock} from '../safety/userBlockRules.js';
 import {
   pickUserSummaryColumns,
@@ -91,7 +92,7 @@ async function getRatingSummary(db, businessId) {
     0,
   );
   return {
-    ratingAverage: ratingCount > 0 ? ratingSum / ratingCount : null,
+    ratingAverage: calculateRatingAverage({ratingSum, ratingCount}),
     ratingCount,
     distribution: RATINGS.map(
       rating =>

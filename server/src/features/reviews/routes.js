@@ -1,7 +1,8 @@
+import {createReview} from './createReview.js';
 import {listReviews} from './listReviews.js';
 import {replyToReview} from './replyToReview.js';
 import {
-  replyCreationSchema,
+  replyCreationSchema, reviewCreationSchema, 
   reviewPageSchema,
   reviewSchema,
 } from './schemas.js';
@@ -9,6 +10,18 @@ import {createPageQuerySchema} from '../../http/pagination.js';
 import {idParamsSchema} from '../../http/schemas.js';
 
 export const reviewRoutes = [
+  {
+    method: 'post',
+    path: '/bookings/{id}/review',
+    operationId: 'createReview',
+    summary: 'Review an appointment that has taken place',
+    params: idParamsSchema,
+    body: reviewCreationSchema,
+    response: reviewSchema,
+    status: 201,
+    handle: (dependencies, {caller, params, body}) =>
+      createReview(dependencies, {caller, appointmentId: params.id, ...body}),
+  },
   {
     method: 'get',
     path: '/businesses/{id}/reviews',

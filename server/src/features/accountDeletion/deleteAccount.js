@@ -1,0 +1,122 @@
+import {and, eq, isNotNull} from 'drizzle-orm';
+
+import {closeBusiness} from './closeBusiness.js';
+import {
+  findBusinessOfUser,
+  getCancellingParty,
+  isCancelledByDeletion,
+  isDepositKept,
+  listEndingMemberships,
+  listStaffUserIds,
+} from './deletionScope.js';
+import {eraseMedia, eraseSocialActivity} from './eraseContent.js';
+import {accounts, users} from '../../db/schema/accounts.js';
+import {appointments} from '../../db/schema/appointments.js';
+import {runTransaction} from '../../db/transaction.js';
+import {ConflictError} from '../../http/errors.js';
+import {disconnectRoom, getUserRoom} from '../../realtime/rooms.js';
+import {emitAppointmentChanged} from '../appointments/appointmentEvents.js';
+import {lockAppointments, lockStaffCalendar} from '../appointments/locks.js';
+import {cancelLockedAppointment} from '../appointments/transitions.js';
+import {lockBusiness} from '../businesses/businessAccess.js';
+import {eraseReports} from '../safety/eraseReports.js';
+import {emitMembershipChanged} from '../teams/membershipEvents.js';
+
+async function lockCalendars(tx, userId) {
+  const {ownedBusiness} = await findBusinessOfUser(tx, userId);
+  if (!ownedBusiness) {
+    await lockStaffCalendar(tx, userId);
+    return;
+  }
+  await lockBusiness(tx, ownedBusiness.id);
+  for (const staffUserId of await listStaffUserIds(tx, ownedBusiness.id)) {
+    await lockStaffCalendar(tx, staffUserId);
+  }
+}
+
+// FOR UPDATE conflicts with every insert that references either row.
+async function lockAccount(tx, accountId) {
+  await tx
+    .select({id: accounts.id})
+    .from(accounts)
+    .innerJoin(users, eq(users.authId, accounts.id))
+    .where(eq(accounts.id, accountId))
+    .for('update');
+}
+
+function assertKeptDepositCount(rows, scope, expectedKeptDepositCount) {
+  const keptDepositCount = rows.filter(row => isDepositKept(row, scope)).length;
+  if (keptDepositCount > expectedKeptDepositCount) {
+    throw new ConflictError(
+      'refund_changed',
+      `keptDepositCount (${keptDepositCount}) exceeds expectedKeptDepositCount (${expectedKeptDepositCount})`,
+    );
+  }
+}
+
+async function cancelUpcomingAppointments(tx, scope, expectedKeptDepositCount) {
+  const rows = await lockAppointments(tx, isCancelledByDeletion(scope));
+  assertKeptDepositCount(rows, scope, expectedKeptDepositCount);
+  for (const appointment of rows) {
+    await cancelLockedAppointment(tx, appointment, {
+      reason: getCancellingParty(appointment, scope),
+      actorUserId: scope.userId,
+      now: scope.now,
+    });
+  }
+  return rows;
+}
+
+async function eraseClientNotes(tx, userId) {
+  await tx
+    .update(appointments)
+    .set({note: null})
+    .where(
+      and(eq(appointments.clientUserId, userId), isNotNull(appointments.note)),
+    );
+}
+
+async function deleteAccountRows(tx, caller, expectedKeptDepositCount) {
+  const {accountId, userId} = caller;
+  // The locks wait for bookings in flight and exclude later ones. A booking
+  // locks a calendar before it references a user, so this order cannot deadlock with it.
+  await lockCalendars(tx, userId);
+  await lockAccount(tx, accountId);
+
+  const {ownedBusiness} = await findBusinessOfUser(tx, userId);
+  const scope = {userId, ownedBusiness, now: new Date()};
+  const endedMemberships = await listEndingMemberships(tx, scope);
+  const cancelledAppointments = await cancelUpcomingAppointments(
+    tx,
+    scope,
+    expectedKeptDepositCount,
+  );
+  if (ownedBusiness) {
+    await closeBusiness(tx, ownedBusiness);
+  }
+  await eraseClientNotes(tx, userId);
+  await eraseSocialActivity(tx, userId);
+  await eraseReports(tx, userId);
+  await eraseMedia(tx, caller);
+  // Foreign keys delete the remaining rows, or set their references to null.
+  await tx.delete(accounts).where(eq(accounts.id, accountId));
+  return {cancelledAppointments, endedMemberships};
+}
+
+/** `caller.userId` is null for an account with no profile, and then matches no row. */
+export async function deleteAccount(
+  {db, io},
+  {caller, expectedKeptDepositCount = Infinity},
+) {
+  const {cancelledAppointments, endedMemberships} = await runTransaction(db, tx =>
+    deleteAccountRows(tx, caller, expectedKeptDepositCount),
+  );
+
+  disconnectRoom(io, getUserRoom(caller.userId));
+  for (const appointment of cancelledAppointments) {
+    emitAppointmentChanged(io, appointment);
+  }
+  for (const membership of endedMemberships) {
+    emitMembershipChanged(io, {...membership, status: 'removed'});
+  }
+}
