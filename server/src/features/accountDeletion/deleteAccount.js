@@ -7,42 +7,19 @@ import {
   isCancelledByDeletion,
   isDepositKept,
   listEndingMemberships,
-  listStaffUserIds,
 } from './deletionScope.js';
 import {eraseMedia, eraseSocialActivity} from './eraseContent.js';
-import {accounts, users} from '../../db/schema/accounts.js';
+import {lockForDeletion} from './lockForDeletion.js';
+import {accounts} from '../../db/schema/accounts.js';
 import {appointments} from '../../db/schema/appointments.js';
 import {runTransaction} from '../../db/transaction.js';
 import {ConflictError} from '../../http/errors.js';
 import {disconnectRoom, getUserRoom} from '../../realtime/rooms.js';
 import {emitAppointmentChanged} from '../appointments/appointmentEvents.js';
-import {lockAppointments, lockStaffCalendar} from '../appointments/locks.js';
+import {lockAppointments} from '../appointments/locks.js';
 import {cancelLockedAppointment} from '../appointments/transitions.js';
-import {lockBusiness} from '../businesses/businessAccess.js';
 import {eraseReports} from '../safety/eraseReports.js';
 import {emitMembershipChanged} from '../teams/membershipEvents.js';
-
-async function lockCalendars(tx, userId) {
-  const {ownedBusiness} = await findBusinessOfUser(tx, userId);
-  if (!ownedBusiness) {
-    await lockStaffCalendar(tx, userId);
-    return;
-  }
-  await lockBusiness(tx, ownedBusiness.id);
-  for (const staffUserId of await listStaffUserIds(tx, ownedBusiness.id)) {
-    await lockStaffCalendar(tx, staffUserId);
-  }
-}
-
-// FOR UPDATE conflicts with every insert that references either row.
-async function lockAccount(tx, accountId) {
-  await tx
-    .select({id: accounts.id})
-    .from(accounts)
-    .innerJoin(users, eq(users.authId, accounts.id))
-    .where(eq(accounts.id, accountId))
-    .for('update');
-}
 
 function assertKeptDepositCount(rows, scope, expectedKeptDepositCount) {
   const keptDepositCount = rows.filter(row => isDepositKept(row, scope)).length;
@@ -78,10 +55,7 @@ async function eraseClientNotes(tx, userId) {
 
 async function deleteAccountRows(tx, caller, expectedKeptDepositCount) {
   const {accountId, userId} = caller;
-  // The locks wait for bookings in flight and exclude later ones. A booking
-  // locks a calendar before it references a user, so this order cannot deadlock with it.
-  await lockCalendars(tx, userId);
-  await lockAccount(tx, accountId);
+  await lockForDeletion(tx, caller);
 
   const {ownedBusiness} = await findBusinessOfUser(tx, userId);
   const scope = {userId, ownedBusiness, now: new Date()};
