@@ -1,17 +1,16 @@
-import {randomUUID} from 'node:crypto';
-
 import {ne} from 'drizzle-orm';
 import {expect, it} from 'vitest';
 
 import {appointments} from '../../src/db/schema/appointments.js';
 import {DAY_MS} from '../../src/time.js';
 import {deleteMe, REFUNDABLE_START} from '../support/accountDeletion.js';
+import {postBooking} from '../support/bookings.js';
 import {
   createTestService,
   createTestTeamMember,
   createTestUser,
 } from '../support/factories.js';
-import {sendConcurrently, sendRequest} from '../support/requests.js';
+import {sendConcurrently} from '../support/requests.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();
@@ -26,10 +25,7 @@ function bookUntilRejected({service, client, onBooked}) {
     for (;;) {
       dayOffset += 1;
       const start = new Date(Date.parse(REFUNDABLE_START) + dayOffset * DAY_MS);
-      const response = await sendRequest('POST', '/bookings', {
-        user: client,
-        body: {id: randomUUID(), serviceId: service.id, start},
-      });
+      const response = await postBooking({service, client, start});
       if (response.status !== 201) {
         return response;
       }

@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {buildDailyHours} from '../support/factories.js';
 import {deliverMessage} from '../support/reportSubjects.js';
 import {sendRequest} from '../support/requests.js';
-import {runJobs, setClock, testServer} from '../support/testServer.js';
+import {runJobs, setClock} from '../support/testServer.js';
 import {createTestJpeg, uploadFile} from '../support/uploads.js';
 
 export const PAST_DATE = '2027-03-02';
@@ -11,9 +11,27 @@ const CURRENT_TIME = '2027-03-04T12:00:00Z';
 const UPCOMING_DATE = '2027-03-10';
 
 const IDENTITIES = {
-  client: {role: 'client', displayName: 'Ysolde Quillfeather', handle: 'ysolde_q', identifier: 'ysq@example.com', phone: '+12125550181'},
-  teamMember: {role: 'pro', displayName: 'Tavish Okonkwright', handle: 'tavish_o', identifier: '+12125550182', phone: '+12125550182'},
-  owner: {role: 'pro', displayName: 'Marisabel Vandersloop', handle: 'marisabel_v', identifier: 'mvs@example.com', phone: '+12125550183'},
+  client: {
+    role: 'client',
+    displayName: 'Ysolde Quillfeather',
+    handle: 'ysolde_q',
+    identifier: 'ysq@example.com',
+    phone: '+12125550181',
+  },
+  teamMember: {
+    role: 'pro',
+    displayName: 'Tavish Okonkwright',
+    handle: 'tavish_o',
+    identifier: '+12125550182',
+    phone: '+12125550182',
+  },
+  owner: {
+    role: 'pro',
+    displayName: 'Marisabel Vandersloop',
+    handle: 'marisabel_v',
+    identifier: 'mvs@example.com',
+    phone: '+12125550183',
+  },
 };
 
 async function requestBody(user, method, pathname, body) {
@@ -38,7 +56,10 @@ async function signUpUser(identity) {
     query: {recipient: identifier},
   });
   const [code] = outbox.items.at(-1).body.match(/\d{6}/);
-  const {token} = await requestBody(null, 'POST', '/auth/verify', {identifier, code});
+  const {token} = await requestBody(null, 'POST', '/auth/verify', {
+    identifier,
+    code,
+  });
 
   const user = {...identity, token, mediaKeys: []};
   const avatarKey = await uploadPhoto(user, 'profile');
@@ -120,7 +141,12 @@ async function interactWithUser(user, otherUser) {
   const bothNames = `${user.displayName} and ${otherUser.displayName}`;
   const imageKey = await uploadPhoto(user, 'message');
   otherUser.mediaKeys.push(imageKey);
-  await deliverMessage({sender: user, recipient: otherUser, text: bothNames, imageKey});
+  await deliverMessage({
+    sender: user,
+    recipient: otherUser,
+    text: bothNames,
+    imageKey,
+  });
   await requestBody(user, 'POST', '/reports', {
     subjectType: 'user',
     subjectId: otherUser.id,

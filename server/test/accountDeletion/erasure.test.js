@@ -1,15 +1,17 @@
-import {beforeEach, describe, expect, it} from 'vitest';
+import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
 
 import {createMarketplace, PAST_DATE} from './createMarketplace.js';
+import {importBundledLocalities} from '../../src/features/localities/importBundledLocalities.js';
 import {deleteMe} from '../support/accountDeletion.js';
 import {fetchCalendar} from '../support/businessRequests.js';
 import {findTablesContaining} from '../support/databaseSearch.js';
 import {getReviewPage} from '../support/reviews.js';
 import {fetchBody} from '../support/social.js';
-import {runJobs, setUpTestServer} from '../support/testServer.js';
+import {runJobs, setUpTestServer, testServer} from '../support/testServer.js';
 import {listLocalFiles} from '../support/uploads.js';
 
 setUpTestServer();
+beforeAll(() => importBundledLocalities(testServer.db));
 
 let userByRole;
 let business;
@@ -25,7 +27,8 @@ async function deleteUser(role) {
 
 describe.each(['client', 'teamMember', 'owner'])('deleting the %s', role => {
   it('leaves no name, handle, identifier, phone number or media key in any table', async () => {
-    const {displayName, handle, identifier, phone, mediaKeys} = userByRole[role];
+    const {displayName, handle, identifier, phone, mediaKeys} =
+      userByRole[role];
     const texts = [displayName, handle, identifier, phone, ...mediaKeys];
     expect(await findTablesContaining(...texts)).toContain('public.messages');
 
@@ -53,7 +56,16 @@ it.each(['client', 'teamMember'])(
   async role => {
     const fetchPastAppointments = async () => {
       const {appointments} = await fetchCalendar(business, {date: PAST_DATE});
-      return appointments.map(({id, start, end, status, serviceName, priceCents}) => [id, start, end, status, serviceName, priceCents]);
+      return appointments.map(
+        ({id, start, end, status, serviceName, priceCents}) => [
+          id,
+          start,
+          end,
+          status,
+          serviceName,
+          priceCents,
+        ],
+      );
     };
     const expectedAppointments = await fetchPastAppointments();
     expect(expectedAppointments).toHaveLength(2);

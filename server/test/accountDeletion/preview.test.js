@@ -1,7 +1,6 @@
 import {expect, it} from 'vitest';
 
 import {
-  createPaidAppointment,
   NON_REFUNDABLE_START,
   REFUNDABLE_START,
 } from '../support/accountDeletion.js';
@@ -16,6 +15,14 @@ import {fetchBody} from '../support/social.js';
 import {setUpTestServer} from '../support/testServer.js';
 
 setUpTestServer();
+
+function createPaidAppointment(columns) {
+  return createTestAppointment({
+    depositCents: 2000,
+    depositStatus: 'paid',
+    ...columns,
+  });
+}
 
 function fetchPreview(user) {
   return fetchBody(user, '/me/deletion-preview');

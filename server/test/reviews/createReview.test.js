@@ -14,7 +14,11 @@ import {
   createTestReview,
   postReview,
 } from '../support/reviews.js';
-import {freezeClock, setUpTestServer, testServer} from '../support/testServer.js';
+import {
+  freezeClock,
+  setUpTestServer,
+  testServer,
+} from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -86,7 +90,9 @@ it("returns 403 to the appointment's staff", async () => {
   const service = await createTestService();
   const appointment = await createPastAppointment({service});
 
-  const response = await postReview(appointment, {user: service.business.owner});
+  const response = await postReview(appointment, {
+    user: service.business.owner,
+  });
 
   expect(response.status).toBe(403);
 });
@@ -94,7 +100,9 @@ it("returns 403 to the appointment's staff", async () => {
 it('returns 404 to an unrelated user', async () => {
   const appointment = await createPastAppointment();
 
-  const response = await postReview(appointment, {user: await createTestUser()});
+  const response = await postReview(appointment, {
+    user: await createTestUser(),
+  });
 
   expect(response.status).toBe(404);
 });

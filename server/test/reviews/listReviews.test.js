@@ -8,7 +8,11 @@ import {
   createTestUserBlock,
 } from '../support/factories.js';
 import {countStatuses, sendConcurrently} from '../support/requests.js';
-import {createTestReview, getReviewPage, postReply} from '../support/reviews.js';
+import {
+  createTestReview,
+  getReviewPage,
+  postReply,
+} from '../support/reviews.js';
 import {
   freezeClock,
   setUpTestServer,

@@ -96,9 +96,12 @@ it.each([
   [['suspend', 'kim', 'nora'], 'Unexpected argument: nora'],
   [['remove', 'post', '17'], 'subjectId: Invalid UUID'],
   [['dismiss', randomUUID()], 'not found'],
-])('exits with 1 and names the cause in case %#', async (commandArguments, expectedMessage) => {
-  const {exitCode, stderr} = await runModerationScript(...commandArguments);
+])(
+  'exits with 1 and names the cause in case %#',
+  async (commandArguments, expectedMessage) => {
+    const {exitCode, stderr} = await runModerationScript(...commandArguments);
 
-  expect(exitCode).toBe(1);
-  expect(stderr).toContain(expectedMessage);
-});
+    expect(exitCode).toBe(1);
+    expect(stderr).toContain(expectedMessage);
+  },
+);

@@ -23,7 +23,11 @@ import {
   sendComment,
 } from '../support/social.js';
 import {runJobs, setUpTestServer, testServer} from '../support/testServer.js';
-import {createTestJpeg, listLocalFiles, uploadFile} from '../support/uploads.js';
+import {
+  createTestJpeg,
+  listLocalFiles,
+  uploadFile,
+} from '../support/uploads.js';
 
 setUpTestServer();
 

@@ -89,7 +89,9 @@ it('stores one report for concurrent repeats', async () => {
 
   const {items} = await listOpenReports(testServer, {limit: 10});
   expect(items).toHaveLength(1);
-  expect(responses.map(({body}) => body.id)).toEqual(Array(5).fill(items[0].id));
+  expect(responses.map(({body}) => body.id)).toEqual(
+    Array(5).fill(items[0].id),
+  );
 });
 
 it('opens a new report after the earlier one was dismissed', async () => {

@@ -38,7 +38,9 @@ it('lists a user once after repeated blocks', async () => {
   await putUserBlock(blocker, blocked);
   await putUserBlock(blocker, blocked);
 
-  expect((await getBlockedPage(blocker)).items).toMatchObject([{id: blocked.id}]);
+  expect((await getBlockedPage(blocker)).items).toMatchObject([
+    {id: blocked.id},
+  ]);
 });
 
 it('does not list the block for the blocked user', async () => {

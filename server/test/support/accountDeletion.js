@@ -1,6 +1,3 @@
-import {randomUUID} from 'node:crypto';
-
-import {createTestAppointment} from './factories.js';
 import {sendRequest} from './requests.js';
 
 /** 3 hours after TEST_START_TIME, so past the refund deadline. */
@@ -9,14 +6,4 @@ export const REFUNDABLE_START = '2027-03-05T15:00:00Z';
 
 export function deleteMe(user, query) {
   return sendRequest('DELETE', '/me', {user, query});
-}
-
-/** The row of a confirmed appointment with a paid deposit. It has no PaymentIntent. */
-export function createPaidAppointment(columns) {
-  return createTestAppointment({
-    depositCents: 2000,
-    depositStatus: 'paid',
-    paymentId: `pi_${randomUUID()}`,
-    ...columns,
-  });
 }

@@ -1,5 +1,4 @@
-import {randomUUID} from 'node:crypto';
-
+import {sendTestMessage} from './chat.js';
 import {createTestService, createTestBusiness} from './factories.js';
 import {sendRequest} from './requests.js';
 import {createTestReview, postReply} from './reviews.js';
@@ -13,11 +12,7 @@ export async function deliverMessage({sender, recipient, ...fields}) {
     body: {userId: recipient.id},
   });
   const socket = await connectSocket(sender);
-  const {message} = await socket.emitWithAck('message:send', {
-    id: randomUUID(),
-    threadId: thread.id,
-    ...fields,
-  });
+  const {message} = await sendTestMessage(socket, thread, fields);
   return message;
 }
 
@@ -50,6 +45,10 @@ export async function createTestSubject(
   subjectType,
   {author, viewer, text = 'Buy followers'},
 ) {
-  const {id} = await FACTORY_BY_SUBJECT_TYPE[subjectType]({author, viewer, text});
+  const {id} = await FACTORY_BY_SUBJECT_TYPE[subjectType]({
+    author,
+    viewer,
+    text,
+  });
   return {subjectType, subjectId: id};
 }

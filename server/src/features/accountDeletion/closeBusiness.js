@@ -11,7 +11,10 @@ const ANONYMOUS_BUSINESS_NAME = 'Closed business';
 const ANONYMOUS_GUEST_NAME = 'Guest';
 
 function normalizeWords(text) {
-  const words = text.normalize().toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu);
+  const words = text
+    .normalize()
+    .toLowerCase()
+    .match(/[\p{L}\p{M}\p{N}]+/gu);
   return ` ${words?.join(' ') ?? text} `;
 }
 

@@ -82,8 +82,9 @@ export async function deleteAccount(
   {db, io},
   {caller, expectedKeptDepositCount = Infinity},
 ) {
-  const {cancelledAppointments, endedMemberships} = await runTransaction(db, tx =>
-    deleteAccountRows(tx, caller, expectedKeptDepositCount),
+  const {cancelledAppointments, endedMemberships} = await runTransaction(
+    db,
+    tx => deleteAccountRows(tx, caller, expectedKeptDepositCount),
   );
 
   disconnectRoom(io, getUserRoom(caller.userId));

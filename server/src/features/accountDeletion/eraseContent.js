@@ -9,10 +9,34 @@ const MEDIA_BATCH_SIZE = 200;
 
 /** Each row of `table` adds 1 to `counter` in the row of `parentTable` that `parentColumn` names. */
 const COUNTED_RELATIONS = [
-  {table: 'likes', userColumn: 'user_id', parentTable: 'posts', parentColumn: 'post_id', counter: 'like_count'},
-  {table: 'comments', userColumn: 'author_id', parentTable: 'posts', parentColumn: 'post_id', counter: 'comment_count'},
-  {table: 'follows', userColumn: 'follower_id', parentTable: 'users', parentColumn: 'followee_id', counter: 'follower_count'},
-  {table: 'follows', userColumn: 'followee_id', parentTable: 'users', parentColumn: 'follower_id', counter: 'following_count'},
+  {
+    table: 'likes',
+    userColumn: 'user_id',
+    parentTable: 'posts',
+    parentColumn: 'post_id',
+    counter: 'like_count',
+  },
+  {
+    table: 'comments',
+    userColumn: 'author_id',
+    parentTable: 'posts',
+    parentColumn: 'post_id',
+    counter: 'comment_count',
+  },
+  {
+    table: 'follows',
+    userColumn: 'follower_id',
+    parentTable: 'users',
+    parentColumn: 'followee_id',
+    counter: 'follower_count',
+  },
+  {
+    table: 'follows',
+    userColumn: 'followee_id',
+    parentTable: 'users',
+    parentColumn: 'follower_id',
+    counter: 'following_count',
+  },
 ];
 
 // Counting the rows that the statement itself deletes keeps a concurrent
@@ -40,7 +64,10 @@ export async function eraseSocialActivity(tx, userId) {
   await tx
     .delete(notifications)
     .where(
-      and(eq(notifications.actorUserId, userId), eq(notifications.type, 'follow')),
+      and(
+        eq(notifications.actorUserId, userId),
+        eq(notifications.type, 'follow'),
+      ),
     );
 }
 

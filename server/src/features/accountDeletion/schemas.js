@@ -1,11 +1,15 @@
 import {z} from '@hono/zod-openapi';
 
 const depositTotalsSchema = z.array(
-  z.object({currency: z.string(), amountCents: z.int()}).openapi('DepositTotal'),
+  z
+    .object({currency: z.string(), amountCents: z.int()})
+    .openapi('DepositTotal'),
 );
 
 const cancellationShape = {
-  appointmentCount: z.int().describe('Upcoming appointments that are cancelled'),
+  appointmentCount: z
+    .int()
+    .describe('Upcoming appointments that are cancelled'),
   refundedDeposits: depositTotalsSchema,
 };
 
@@ -31,7 +35,9 @@ export const deletionPreviewSchema = z
         teamMemberCount: z.int(),
         guestAppointmentCount: z
           .int()
-          .describe('The part of appointmentCount whose guests are not notified'),
+          .describe(
+            'The part of appointmentCount whose guests are not notified',
+          ),
       })
       .nullable(),
   })

@@ -11,7 +11,9 @@ import {lockAppointment} from '../appointments/locks.js';
 function assertReviewAllowed(appointment, viewerId) {
   const {id, clientUserId, reviewRating} = appointment;
   if (clientUserId !== viewerId) {
-    throw new ForbiddenError(`The caller is not the client of appointment ${id}`);
+    throw new ForbiddenError(
+      `The caller is not the client of appointment ${id}`,
+    );
   }
   if (reviewRating !== null) {
     throw new ConflictError(

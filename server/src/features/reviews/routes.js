@@ -2,7 +2,8 @@ import {createReview} from './createReview.js';
 import {listReviews} from './listReviews.js';
 import {replyToReview} from './replyToReview.js';
 import {
-  replyCreationSchema, reviewCreationSchema, 
+  replyCreationSchema,
+  reviewCreationSchema,
   reviewPageSchema,
   reviewSchema,
 } from './schemas.js';

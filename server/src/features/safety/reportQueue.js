@@ -45,7 +45,11 @@ async function resolveReports(db, condition, resolution) {
   return rowCount;
 }
 
-export function resolveSubjectReports(db, {subjectType, subjectId}, resolution) {
+export function resolveSubjectReports(
+  db,
+  {subjectType, subjectId},
+  resolution,
+) {
   return resolveReports(
     db,
     and(eq(reports.subjectType, subjectType), eq(reports.subjectId, subjectId)),

@@ -1,7 +1,14 @@
 import {createReport} from './createReport.js';
-import {reportCreationSchema, reportSchema, userBlockParamsSchema} from './schemas.js';
+import {
+  reportCreationSchema,
+  reportSchema,
+  userBlockParamsSchema,
+} from './schemas.js';
 import {blockUser, listBlockedUsers, unblockUser} from './userBlocks.js';
-import {createPageQuerySchema, createPageSchema} from '../../http/pagination.js';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+} from '../../http/pagination.js';
 import {userSummarySchema} from '../users/schemas.js';
 
 export const safetyRoutes = [
