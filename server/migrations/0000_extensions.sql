@@ -57,8 +57,9 @@ $$;--> statement-breakpoint
 
 -- Matches each word of query_text as a prefix or, if allows_typos, with one
 -- typo. word_operator is '&' or '|'. Null if query_text has no words.
+-- PARALLEL UNSAFE keeps searches serial: starting workers takes longer than they do.
 CREATE FUNCTION build_search_query(query_text text, word_operator text, allows_typos boolean)
-RETURNS tsquery LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+RETURNS tsquery LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL UNSAFE AS $$
 DECLARE
   word text;
   word_query text;

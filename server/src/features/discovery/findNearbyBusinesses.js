@@ -12,7 +12,7 @@ import {
 } from '../localities/distance.js';
 import {hasBlocked} from '../safety/userBlockRules.js';
 
-const RADIUS_INCREMENTS_KM = [1, 3, 9];
+const RADIUS_INCREMENTS_KM = [1, 3, 10, 20, 30, 40];
 
 const distanceKm = calculateDistanceKm(businesses);
 const category = sql`${sql.placeholder('category')}::category`;
@@ -47,8 +47,9 @@ function defineNearbyQuery(leadingKeys, vectorColumn) {
             isNull(category),
             sql`${businesses.categories} @> array[${category}]`,
           ),
+          // One bounding box only: two would square the estimated selectivity.
           or(
-            isNull(searchText),
+            and(isNull(searchText), isInBoundingBox(businesses)),
             and(isInBoundingBox(searchDocuments), matchesSearch(vectorColumn)),
           ),
           not(hasBlocked(businesses.ownerId, sql.placeholder('viewerId'))),

@@ -1,4 +1,4 @@
-import {and, desc, eq, isNull, sql} from 'drizzle-orm';
+import {and, desc, eq, isNull, not, sql} from 'drizzle-orm';
 
 import {defineCustomPlanQuery} from './customPlanQuery.js';
 import {matchesSearch, rankSearchMatch, userVector} from './textSearch.js';
@@ -23,15 +23,20 @@ function selectVisibleIds(condition) {
   )}`;
 }
 
-// A short prefix matches thousands of users, so only a page from each source is ranked.
+const matchesPrefixes = matchesSearch(userVector, {allowsTypos: false});
+const isFollowee = sql`id = any(array(select followee_id from follows where follower_id = ${viewerId}))`;
+
+// A short prefix matches thousands of users, so only a page from each source is
+// ranked. `materialized` hides the limit from the planner, which would otherwise
+// scan the table in the expectation of early matches.
 const candidates = sql`(
+  with prefix_matches as materialized (${selectVisibleIds(matchesPrefixes)}),
+    typo_matches as materialized (${selectVisibleIds(and(matchesSearch(userVector), not(matchesPrefixes)))})
   (${selectVisibleIds(hasPrefix(users.handle, handle))} order by handle using ~<~ limit ${rowLimit})
   union
-  (${selectVisibleIds(and(matchesSearch(userVector), isFollowedBy(users.id, viewerId)))} limit ${rowLimit})
+  (${selectVisibleIds(and(matchesSearch(userVector), isFollowee))} limit ${rowLimit})
   union
-  (${selectVisibleIds(matchesSearch(userVector, {allowsTypos: false}))} limit ${rowLimit})
-  union
-  (${selectVisibleIds(matchesSearch(userVector))} limit ${rowLimit})
+  (select id from prefix_matches union all select id from typo_matches limit ${rowLimit})
 ) as candidates`;
 
 const selectUsers = defineCustomPlanQuery(db =>

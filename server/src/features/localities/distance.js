@@ -21,7 +21,7 @@ export function isInBoundingBox(table) {
 }
 
 export function isWithinRadius(table) {
-  return sql`(${isInBoundingBox(table)} and ${calculateDistanceKm(table)} <= ${sql.placeholder('radiusKm')})`;
+  return sql`${calculateDistanceKm(table)} <= ${sql.placeholder('radiusKm')}`;
 }
 
 /**

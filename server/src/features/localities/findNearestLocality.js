@@ -3,6 +3,7 @@ import {and, desc, sql} from 'drizzle-orm';
 import {
   calculateDistanceKm,
   getAreaParameters,
+  isInBoundingBox,
   isWithinRadius,
 } from './distance.js';
 import {serializeLocality} from './serializeLocality.js';
@@ -17,7 +18,7 @@ const selectNearestCity = definePreparedQuery('select_nearest_city', db =>
     .select()
     .from(localities)
     .where(
-      and(sql`postcode is null and not is_alias`, isWithinRadius(localities)),
+      and(sql`postcode is null and not is_alias`, isInBoundingBox(localities), isWithinRadius(localities)),
     )
     .orderBy(
       desc(sql`(country_code = ${sql.placeholder('countryCode')}) is true`),
