@@ -82,6 +82,7 @@ describe('parsePostalFile', () => {
   it.each([
     ['a byte order mark', `\uFEFF${fileText}`],
     ['CRLF and blank lines', fileText.replace('\n', '\r\n\t\t\r\n')],
+    ['a tab after every line', fileText.replace(/$/gm, '\t')],
     ['padded values', fileText.replaceAll('\t', ' \t ')],
     ['quoted values', fileText.replace(/[^\t\n]+/g, '"$&"')],
     ['decomposed accents', fileText.normalize('NFD')],

@@ -18,7 +18,11 @@ const selectNearestCity = definePreparedQuery('select_nearest_city', db =>
     .select()
     .from(localities)
     .where(
-      and(sql`postcode is null and not is_alias`, isInBoundingBox(localities), isWithinRadius(localities)),
+      and(
+        sql`postcode is null and not is_alias`,
+        isInBoundingBox(localities),
+        isWithinRadius(localities),
+      ),
     )
     .orderBy(
       desc(sql`(country_code = ${sql.placeholder('countryCode')}) is true`),

@@ -36,6 +36,18 @@ function unquoteValue(value) {
   return value.replace(/^"(.*)"$/, (_, text) => text.replaceAll('""', '"'));
 }
 
+function listDataLines(fileText) {
+  const lines = fileText
+    .normalize()
+    .split(/\r\n?|\n/)
+    .map((text, index) => ({text, lineNumber: index + 1}))
+    .filter(({text}) => text.trim());
+  // An extra tab on only some lines may be inside a value, and stays an error.
+  return lines.every(({text}) => text.endsWith('\t'))
+    ? lines.map(line => ({...line, text: line.text.slice(0, -1)}))
+    : lines;
+}
+
 function splitLine({text, lineNumber}) {
   if (text.includes('\uFFFD') || text.includes('\0')) {
     throw new PostalFileError(lineNumber, 'the encoding must be UTF-8');
@@ -90,12 +102,7 @@ function assertLeadingZerosKept(records) {
  * leaves some records without a name or coordinates; those are skipped.
  */
 export function parsePostalFile(fileText) {
-  const lines = fileText
-    .normalize()
-    .split(/\r\n?|\n/)
-    .map((text, index) => ({text, lineNumber: index + 1}))
-    .filter(({text}) => text.trim())
-    .map(splitLine);
+  const lines = listDataLines(fileText).map(splitLine);
   const records = lines
     .filter(({fields}) => fields.name && (fields.lat || fields.lng))
     .map(parseRecord);
