@@ -80,6 +80,29 @@ const STEPS = {
   runJobs,
 };
 
+const anyStepsArbitrary = fc.array(fc.constantFrom(...Object.keys(STEPS)), {
+  maxLength: 4,
+});
+
+// Uniformly random steps rarely pay, pass the deadline and cancel in that
+// order, so each scenario has one step of each kind, with any steps between.
+const stepNamesArbitrary = fc
+  .tuple(
+    fc.constantFrom(
+      'pay',
+      'pay',
+      'payWithLateWebhook',
+      'declineWithLateWebhook',
+      'passHoldExpiry',
+    ),
+    anyStepsArbitrary,
+    fc.constantFrom('passDeadline', 'passHoldExpiry', 'passStart'),
+    fc.constantFrom('cancelAsClient', 'cancelAsStaff', 'markNoShow'),
+    anyStepsArbitrary,
+    fc.constantFrom('refundAsOwner', 'deliverWebhooksTwice'),
+  )
+  .map(groups => groups.flat());
+
 async function countRefunds({hold, model}) {
   const {status} = await fetchAppointment(hold);
   model.wasConfirmed ||= status === 'confirmed';
@@ -96,7 +119,7 @@ async function countRefunds({hold, model}) {
   };
 }
 
-async function checkScenario(firstStepName, stepNames) {
+async function checkScenario(stepNames) {
   setClock(TEST_START_TIME);
   await setStripeBehavior({});
   const hold = await createTestHold();
@@ -109,7 +132,6 @@ async function checkScenario(firstStepName, stepNames) {
   };
 
   for (const stepName of [
-    firstStepName,
     ...stepNames,
     'restoreStripe',
     'passHoldExpiry',
@@ -139,23 +161,10 @@ describe('the deposit invariant', () => {
     'holds after each step of random scenarios',
     {timeout: 5 * MINUTE_MS},
     async () => {
-      await fc.assert(
-        fc.asyncProperty(
-          fc.constantFrom(
-            'pay',
-            'pay',
-            'payWithLateWebhook',
-            'declineWithLateWebhook',
-            'passHoldExpiry',
-          ),
-          fc.array(fc.constantFrom(...Object.keys(STEPS)), {
-            minLength: 4,
-            maxLength: 12,
-          }),
-          checkScenario,
-        ),
-        {seed: SEED, numRuns: RUN_COUNT},
-      );
+      await fc.assert(fc.asyncProperty(stepNamesArbitrary, checkScenario), {
+        seed: SEED,
+        numRuns: RUN_COUNT,
+      });
     },
   );
 });
