@@ -1,0 +1,91 @@
+import {formatPrice} from '../../format/money';
+import {getFirstName} from '../../format/text';
+import {formatDateTime} from '../../format/time';
+import {useCancelAppointmentMutation} from '../../queries/appointments';
+import {useCurrentUser} from '../../queries/currentUser';
+import {ConfirmSheet} from '../ConfirmSheet';
+import {Notice} from '../Notice';
+
+function describeAppointment(appointment, isClient) {
+  const {serviceName, staff, client, guestName, start, business} = appointment;
+  const personName = isClient
+    ? staff && getFirstName(staff.displayName)
+    : (client?.displayName ?? guestName);
+  const subject = personName
+    ? `${serviceName} ${isClient ? 'with' : 'for'} ${personName}`
+    : serviceName;
+  return `${subject}, ${formatDateTime(start, business.timezone, ' at ')}.`;
+}
+
+/** Returns Notice props, or null if the cancellation has no further consequence. */
+function describeConsequence(appointment, isClient) {
+  const {depositStatus, refundDeadline, business, client} = appointment;
+  const deposit = formatPrice(appointment.depositCents, appointment.currency);
+  if (!isClient) {
+    return (
+      client && {
+        title:
+          depositStatus === 'paid'
+            ? `The ${deposit} deposit will be refunded.`
+            : undefined,
+        message: `We'll let ${getFirstName(client.displayName)} know.`,
+      }
+    );
+  }
+  if (depositStatus !== 'paid') {
+    return null;
+  }
+  if (appointment.cancellationRefundCents === 0) {
+    return {
+      tone: 'danger',
+      title: `Your ${deposit} deposit won't be refunded.`,
+      message: `Free cancellation ended ${formatDateTime(refundDeadline, business.timezone, ' at ')}.`,
+    };
+  }
+  return {
+    icon: 'shield-checkmark-outline',
+    title: `Your ${deposit} deposit will be refunded.`,
+    message: 'It goes back to the card you paid with.',
+  };
+}
+
+/**
+ * Asks before cancelling, and states what happens to the deposit. If the refund
+ * has changed since `appointment` loaded, it stays open with the new consequence.
+ */
+export function CancelAppointmentSheet({
+  appointment,
+  onCancelled,
+  ...sheetProps
+}) {
+  const isClient = useCurrentUser().id === appointment.clientUserId;
+  const cancelMutation = useCancelAppointmentMutation(appointment.id);
+  const refundCents = appointment.cancellationRefundCents;
+  const consequence =
+    refundCents !== null && describeConsequence(appointment, isClient);
+
+  function cancelAppointment() {
+    cancelMutation.mutate(
+      {expectedRefundCents: refundCents ?? 0},
+      {
+        onSuccess(cancelledAppointment) {
+          sheetProps.onClose();
+          onCancelled?.(cancelledAppointment);
+        },
+      },
+    );
+  }
+
+  return (
+    <ConfirmSheet
+      title="Cancel this booking?"
+      message={describeAppointment(appointment, isClient)}
+      dismissLabel={isClient ? 'Keep my booking' : 'Keep booking'}
+      confirmLabel="Cancel booking"
+      mutation={cancelMutation}
+      onConfirm={cancelAppointment}
+      {...sheetProps}>
+      {consequence && <Notice {...consequence} />}
+    </ConfirmSheet>
+  );
+}
