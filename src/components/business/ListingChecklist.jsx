@@ -1,0 +1,36 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {CHECKLIST_STEPS} from './checklistSteps';
+import {useBusinessQuery} from '../../queries/businesses';
+import {useCurrentUser} from '../../queries/currentUser';
+import {Notice} from '../Notice';
+
+function MissingStepsNotice({businessId, style}) {
+  const navigation = useNavigation();
+  const checklist = useBusinessQuery(businessId).data?.checklist ?? [];
+  const requirements = checklist
+    .filter(({isRequired, isDone}) => isRequired && !isDone)
+    .map(({step}) => CHECKLIST_STEPS[step].requirement);
+  if (requirements.length === 0) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon="eye-off-outline"
+      title="Clients can't book you yet"
+      message={`Add ${requirements.join(' and ')}.`}
+      actionLabel="Finish"
+      style={style}
+      onActionPress={() => navigation.navigate('BusinessSetup')}
+    />
+  );
+}
+
+/** Tells an owner what keeps their business unlisted. Renders nothing otherwise. */
+export function ListingChecklist({style}) {
+  const {business} = useCurrentUser();
+  return business?.isOwner ? (
+    <MissingStepsNotice businessId={business.id} style={style} />
+  ) : null;
+}
