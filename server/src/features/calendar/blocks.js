@@ -70,9 +70,8 @@ function emitBlockChanged(io, {businessId, editorIds}) {
   emitToUsers(io, editorIds, 'block:changed', {businessId});
 }
 
-async function addCoveredAppointments(dependencies, block, caller) {
+async function addCoveredAppointments(dependencies, block) {
   const appointments = await listCalendarAppointments(dependencies, {
-    viewerId: caller.userId,
     businessId: block.businessId,
     staffUserId: block.staffUserId,
     range: {start: block.start.getTime(), end: block.end.getTime()},
@@ -117,12 +116,12 @@ export async function createBlock(
     );
   }
   emitBlockChanged(io, calendar);
-  return addCoveredAppointments(dependencies, block, caller);
+  return addCoveredAppointments(dependencies, block);
 }
 
 export async function getBlock(dependencies, {caller, blockId}) {
   const {block} = await loadVisibleBlock(dependencies.db, {caller, blockId});
-  return addCoveredAppointments(dependencies, block, caller);
+  return addCoveredAppointments(dependencies, block);
 }
 
 export async function updateBlock(dependencies, {caller, blockId, ...changes}) {
@@ -145,7 +144,7 @@ export async function updateBlock(dependencies, {caller, blockId, ...changes}) {
     return block;
   });
   emitBlockChanged(io, calendar);
-  return addCoveredAppointments(dependencies, changedBlock, caller);
+  return addCoveredAppointments(dependencies, changedBlock);
 }
 
 export async function deleteBlock({db, io}, {caller, blockId}) {

@@ -1,12 +1,18 @@
-import {and, eq, or, sql} from 'drizzle-orm';
+import {and, eq, not, or, sql} from 'drizzle-orm';
 
+import {CALENDAR_APPOINTMENT_FIELDS} from './schemas.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
+import {users} from '../../db/schema/accounts.js';
 import {appointments} from '../../db/schema/appointments.js';
 import {blocks} from '../../db/schema/blocks.js';
+import {posts} from '../../db/schema/posts.js';
 import {LIMITS} from '../../limits.js';
 import {MINUTE_MS} from '../../time.js';
-import {buildAppointmentQuery} from '../appointments/appointmentQuery.js';
-import {serializeAppointment} from '../appointments/serializeAppointment.js';
+import {buildPhotoUrls} from '../media/mediaUrls.js';
+
+const appointmentColumns = Object.fromEntries(
+  CALENDAR_APPOINTMENT_FIELDS.map(name => [name, appointments[name]]),
+);
 
 export const blockColumns = {
   id: blocks.id,
@@ -34,7 +40,18 @@ const wasBooked = sql`(${depositCents} = 0 or ${depositStatus} <> 'none')`;
 const selectAppointments = definePreparedQuery(
   'select_calendar_appointments',
   db =>
-    buildAppointmentQuery(db)
+    db
+      .select({
+        ...appointmentColumns,
+        client: users.displayName,
+        lookPhoto: posts.coverKey,
+      })
+      .from(appointments)
+      .leftJoin(users, eq(users.id, appointments.clientUserId))
+      .leftJoin(
+        posts,
+        and(eq(posts.id, appointments.postId), not(posts.deleted)),
+      )
       .where(
         and(
           isInCalendarRange(appointments),
@@ -73,15 +90,18 @@ function buildRangeParameters({businessId, staffUserId, range}) {
  */
 export async function listCalendarAppointments(
   {config, db},
-  {viewerId, includeCancelled = false, ...filter},
+  {includeCancelled = false, ...filter},
 ) {
-  const view = {viewerId, now: new Date()};
   const rows = await selectAppointments(db, {
     ...buildRangeParameters(filter),
-    ...view,
+    now: new Date(),
     includeCancelled,
   });
-  return rows.map(row => serializeAppointment(config, row, view));
+  return rows.map(row => ({
+    ...row,
+    client: row.client === null ? null : {displayName: row.client},
+    lookPhoto: buildPhotoUrls(config, row.lookPhoto),
+  }));
 }
 
 export function listCalendarBlocks(db, filter) {

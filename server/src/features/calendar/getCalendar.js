@@ -1,17 +1,21 @@
-import {eq, sql} from 'drizzle-orm';
+import {eq, inArray, sql} from 'drizzle-orm';
 
 import {
   listCalendarAppointments,
   listCalendarBlocks,
 } from './calendarQueries.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
+import {users} from '../../db/schema/accounts.js';
 import {businesses} from '../../db/schema/businesses.js';
 import {getStaffAccess} from '../businesses/businessAccess.js';
 import {intersectIntervals} from '../slots/intervals.js';
 import {convertDateRange} from '../slots/localTime.js';
 import {applyStaffHours, expandWeeklyHours} from '../slots/openingHours.js';
 import {listStaff} from '../teams/listStaff.js';
-import {serializeUserSummary} from '../users/userSummary.js';
+import {
+  pickUserSummaryColumns,
+  serializeUserSummary,
+} from '../users/userSummary.js';
 
 const selectOpeningHours = definePreparedQuery('select_opening_hours', db =>
   db
@@ -37,18 +41,26 @@ function buildActiveColumns(config, staff, {hours, timezone, range}) {
   }));
 }
 
-function buildFormerColumns(appointments, activeStaffIds) {
-  const userById = new Map(
-    appointments.map(({staffUserId, staff}) => [staffUserId, staff]),
-  );
-  return [...userById]
-    .filter(([staffUserId]) => !activeStaffIds.has(staffUserId))
-    .map(([staffUserId, user]) => ({
-      staffUserId,
-      user,
-      isActive: false,
-      workingIntervals: [],
-    }));
+async function listFormerColumns({config, db}, appointments, activeStaffIds) {
+  const formerStaffIds = [
+    ...new Set(appointments.map(({staffUserId}) => staffUserId)),
+  ].filter(staffUserId => !activeStaffIds.has(staffUserId));
+  if (formerStaffIds.length === 0) {
+    return [];
+  }
+  const formerUsers = await db
+    .select(pickUserSummaryColumns(users))
+    .from(users)
+    .where(inArray(users.id, formerStaffIds));
+  return formerStaffIds.map(staffUserId => ({
+    staffUserId,
+    user: serializeUserSummary(
+      config,
+      formerUsers.find(({id}) => id === staffUserId),
+    ),
+    isActive: false,
+    workingIntervals: [],
+  }));
 }
 
 /** The owner sees every staff member's calendar, and a team member only their own. */
@@ -68,11 +80,7 @@ export async function getCalendar(
   const filter = {businessId, staffUserId: isOwner ? null : userId, range};
   const [staff, appointments, blocks] = await Promise.all([
     listStaff(db, businessId),
-    listCalendarAppointments(dependencies, {
-      ...filter,
-      viewerId: userId,
-      includeCancelled,
-    }),
+    listCalendarAppointments(dependencies, {...filter, includeCancelled}),
     listCalendarBlocks(db, filter),
   ]);
 
@@ -82,7 +90,7 @@ export async function getCalendar(
     timezone,
     staff: [
       ...buildActiveColumns(config, visibleStaff, {hours, timezone, range}),
-      ...buildFormerColumns(appointments, activeStaffIds),
+      ...(await listFormerColumns(dependencies, appointments, activeStaffIds)),
     ],
     appointments,
     blocks: blocks.filter(({staffUserId}) => activeStaffIds.has(staffUserId)),

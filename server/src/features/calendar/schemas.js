@@ -32,6 +32,43 @@ export const blockCreationSchema = blockInputSchema.extend({
 
 export const blockUpdateSchema = blockInputSchema.partial();
 
+/** The columns of an appointment that a calendar carries. GET /bookings/{id} has the rest. */
+export const CALENDAR_APPOINTMENT_FIELDS = [
+  'id',
+  'businessId',
+  'serviceId',
+  'staffUserId',
+  'clientUserId',
+  'guestName',
+  'guestPhone',
+  'start',
+  'end',
+  'status',
+  'source',
+  'serviceName',
+  'durationMin',
+  'priceCents',
+  'currency',
+  'depositCents',
+  'depositStatus',
+  'paymentId',
+  'holdExpiresAt',
+  'createdAt',
+];
+
+const calendarAppointmentSchema = z
+  .object({
+    ...Object.fromEntries(
+      CALENDAR_APPOINTMENT_FIELDS.map(name => [
+        name,
+        appointmentSchema.shape[name],
+      ]),
+    ),
+    client: z.object({displayName: z.string()}).nullable(),
+    lookPhoto: appointmentSchema.shape.lookPhoto,
+  })
+  .openapi('CalendarAppointment');
+
 const blockShape = {
   id: idSchema,
   businessId: idSchema,
@@ -42,7 +79,10 @@ const blockShape = {
 };
 
 export const blockDetailSchema = z
-  .object({...blockShape, coveredAppointments: z.array(appointmentSchema)})
+  .object({
+    ...blockShape,
+    coveredAppointments: z.array(calendarAppointmentSchema),
+  })
   .openapi('BlockDetail');
 
 const staffColumnSchema = z
@@ -62,7 +102,7 @@ export const calendarSchema = z
   .object({
     timezone: z.string(),
     staff: z.array(staffColumnSchema),
-    appointments: z.array(appointmentSchema),
+    appointments: z.array(calendarAppointmentSchema),
     blocks: z.array(z.object(blockShape).openapi('Block')),
   })
   .openapi('Calendar');
