@@ -8,6 +8,10 @@ import {registerChatEvents} from './features/chat/socketEvents.js';
 import {createRateLimiter} from './http/rateLimiter.js';
 import {createLogger} from './logger.js';
 import {createSocketServer} from './realtime/socketServer.js';
+import {HOUR_MS} from './time.js';
+
+// Node's default of 5 minutes would cut off a 200 MB upload on a slow connection.
+const REQUEST_TIMEOUT_MS = HOUR_MS;
 
 /**
  * Serves HTTP and Socket.IO. Every use case receives `dependencies`: config,
@@ -32,7 +36,7 @@ export async function startServer({
   };
 
   const app = createApp(dependencies, appOptions);
-  const httpServer = createAdaptorServer({fetch: app.fetch});
+  const httpServer = createAdaptorServer({fetch: app.fetch, serverOptions: {requestTimeout: REQUEST_TIMEOUT_MS}});
   io.on('connection', socket => registerChatEvents(dependencies, socket));
   io.attach(httpServer);
   await once(httpServer.listen(config.port, config.host), 'listening');
