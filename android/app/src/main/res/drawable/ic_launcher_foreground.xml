@@ -1,0 +1,21 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="72"
+    android:viewportHeight="72">
+    <group android:translateX="19" android:translateY="22.5">
+        <group android:pivotX="17" android:pivotY="25" android:rotation="-42">
+            <path android:fillColor="#00AEBD" android:pathData="M17 25C8.5 16 10 6 17 1C24 6 25.5 16 17 25Z" />
+            <path android:fillColor="#FACA0C" android:pathData="M14.5 9a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0 -5 0Z" />
+        </group>
+        <group android:pivotX="17" android:pivotY="25" android:rotation="42">
+            <path android:fillColor="#00AEBD" android:pathData="M17 25C8.5 16 10 6 17 1C24 6 25.5 16 17 25Z" />
+            <path android:fillColor="#FACA0C" android:pathData="M14.5 9a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0 -5 0Z" />
+        </group>
+        <group android:pivotX="17" android:pivotY="25" android:rotation="0">
+            <path android:fillColor="#00726C" android:pathData="M17 25C8.5 16 10 6 17 1C24 6 25.5 16 17 25Z" />
+            <path android:fillColor="#FACA0C" android:pathData="M14.5 9a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0 -5 0Z" />
+        </group>
+    </group>
+</vector>
