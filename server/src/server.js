@@ -36,7 +36,10 @@ export async function startServer({
   };
 
   const app = createApp(dependencies, appOptions);
-  const httpServer = createAdaptorServer({fetch: app.fetch, serverOptions: {requestTimeout: REQUEST_TIMEOUT_MS}});
+  const httpServer = createAdaptorServer({
+    fetch: app.fetch,
+    serverOptions: {requestTimeout: REQUEST_TIMEOUT_MS},
+  });
   io.on('connection', socket => registerChatEvents(dependencies, socket));
   io.attach(httpServer);
   await once(httpServer.listen(config.port, config.host), 'listening');
