@@ -1,3 +1,4 @@
+import {useImperativeHandle} from 'react';
 import {Image, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
@@ -7,6 +8,11 @@ const WINDOW_METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
   insets: {top: 47, bottom: 34, left: 0, right: 0},
 };
+
+function TestMap({ref, ...mapProps}) {
+  useImperativeHandle(ref, () => ({showArea() {}}));
+  return <View testID="map" {...mapProps} />;
+}
 
 /** An adapter on which every method is a Jest mock. Listeners return an unsubscribe function, and the rest resolve to undefined. */
 function createMockAdapter(methods = {}) {
@@ -44,7 +50,7 @@ export function createTestPlatform(overrides = {}) {
     Image: ({uri, ...imageProps}) => (
       <Image testID="image" source={{uri}} {...imageProps} />
     ),
-    Map: props => <View testID="map" {...props} />,
+    Map: TestMap,
     SafeAreaProvider: ({children}) => (
       <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
         {children}
