@@ -101,7 +101,7 @@ describe('POST /blocks', () => {
 
   it.each([
     [BLOCK_INTERVAL.start, 'invalid_range'],
-    ['2029-03-02T15:00:00Z', 'too_big'],
+    ['2029-03-02T15:00:00Z', 'block_too_long'],
   ])('rejects end %s with %s', async (end, expectedCode) => {
     expect((await postBlock({end})).body.error.fields).toEqual({
       end: expectedCode,

@@ -60,7 +60,7 @@ function assertValidInterval({start, end}) {
   }
   if (end - start > LIMITS.maxBlockDays * DAY_MS) {
     throw new ValidationError(
-      {end: 'too_big'},
+      {end: 'block_too_long'},
       `end must be within ${LIMITS.maxBlockDays} days of start`,
     );
   }

@@ -1,0 +1,79 @@
+import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
+
+import {formatCount} from '../../format/numbers';
+import {joinDetails} from '../../format/text';
+import {usePlatform} from '../../platform/PlatformContext';
+import {createThemedStyles, RADIUS, SPACING} from '../../theme';
+import {Avatar} from '../Avatar';
+import {DetailRow} from '../calendar/DetailRow';
+import {getCustomerName} from '../calendar/entryLabels';
+import {IconButton} from '../IconButton';
+import {useToast} from '../ToastProvider';
+
+function describeCustomer({source, clientHistory}) {
+  if (!clientHistory) {
+    return source === 'manual' && 'Guest';
+  }
+  const {visitCount, noShowCount} = clientHistory;
+  return visitCount + noShowCount === 0
+    ? 'First visit'
+    : joinDetails(
+        formatCount(visitCount, 'visit'),
+        formatCount(noShowCount, 'no-show'),
+      );
+}
+
+/** The client or guest of an appointment, with the ways to reach them. */
+export function CustomerRow({appointment}) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const {links} = usePlatform();
+  const phone = appointment.clientPhone ?? appointment.guestPhone;
+  const buttonProps = {color: 'brand', size: 20, style: styles.button};
+
+  function callCustomer() {
+    links
+      .openUrl(`tel:${phone}`)
+      .catch(() => showToast(`This device can't make calls. Dial ${phone}.`));
+  }
+
+  const contactButtons = (
+    <View style={styles.buttons}>
+      {Boolean(phone) && (
+        <IconButton
+          icon="call-outline"
+          label="Call"
+          onPress={callCustomer}
+          {...buttonProps}
+        />
+      )}
+      {appointment.allowedActions?.includes('message') && (
+        <IconButton
+          icon="chatbubble-outline"
+          label="Message"
+          onPress={() =>
+            navigation.navigate('ChatThread', {
+              userId: appointment.clientUserId,
+            })
+          }
+          {...buttonProps}
+        />
+      )}
+    </View>
+  );
+  return (
+    <DetailRow
+      leading={<Avatar user={appointment.client} size={48} />}
+      title={getCustomerName(appointment)}
+      subtitle={describeCustomer(appointment)}
+      trailing={contactButtons}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  buttons: {flexDirection: 'row', gap: SPACING.sm},
+  button: {borderRadius: RADIUS.full, backgroundColor: colors.brandSurface},
+}));

@@ -1,0 +1,22 @@
+import {formatPrice} from '../../format/money';
+import {useStaffActionMutation} from '../../queries/calendar';
+import {getCustomerName} from '../calendar/entryLabels';
+import {ConfirmSheet} from '../ConfirmSheet';
+
+export function RefundDepositSheet({appointment, ...sheetProps}) {
+  const refundMutation = useStaffActionMutation(appointment.id, 'refund');
+  const deposit = formatPrice(appointment.depositCents, appointment.currency);
+  return (
+    <ConfirmSheet
+      title="Refund this deposit?"
+      message={`${getCustomerName(appointment)} gets ${deposit} back on the card they paid with. This can't be undone.`}
+      dismissLabel="Keep the deposit"
+      confirmLabel={`Refund ${deposit}`}
+      mutation={refundMutation}
+      onConfirm={() =>
+        refundMutation.mutate(undefined, {onSuccess: sheetProps.onClose})
+      }
+      {...sheetProps}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import {isMidnight, parseInterval} from './schedule';
+import {formatDate, getLocalDate} from '../../format/dates';
+import {formatDateTime, formatTimeRange} from '../../format/time';
+
+export function getCustomerName({client, guestName}) {
+  return client?.displayName ?? guestName ?? 'Former client';
+}
+
+export function getStaffName(user) {
+  return user?.displayName ?? 'Unassigned';
+}
+
+export function getBlockTitle({note}) {
+  return note ?? 'Blocked time';
+}
+
+export function isAllDayBlock(block, timezone) {
+  const {start, end} = parseInterval(block);
+  return isMidnight(start, timezone) && isMidnight(end, timezone);
+}
+
+/** Returns when `block` applies, as two lines. */
+export function describeBlockTime(block, timezone) {
+  const {start, end} = parseInterval(block);
+  const firstDate = getLocalDate(start, timezone);
+  const lastDate = getLocalDate(end - 1, timezone);
+  const isAllDay = isAllDayBlock(block, timezone);
+  if (firstDate === lastDate) {
+    return {
+      title: formatDate(firstDate, 'long'),
+      subtitle: isAllDay ? 'All day' : formatTimeRange(start, end, timezone),
+    };
+  }
+  return isAllDay
+    ? {
+        title: `${formatDate(firstDate)} – ${formatDate(lastDate)}`,
+        subtitle: 'All day',
+      }
+    : {
+        title: `From ${formatDateTime(start, timezone)}`,
+        subtitle: `Until ${formatDateTime(end, timezone)}`,
+      };
+}

@@ -1,0 +1,121 @@
+import {addDays, getLocalDate, moment} from '../../format/dates';
+import {MINUTE_MS} from '../../format/time';
+
+// An interval is a half-open `{start, end}` in epoch milliseconds.
+
+const STAFF_STEP_MS = 5 * MINUTE_MS;
+const SUGGESTION_STEP_MS = 30 * MINUTE_MS;
+
+/** Epoch milliseconds of the wall-clock `time` ("HH:mm") on `date`. */
+export function convertLocalTime(date, time, timezone) {
+  return moment.tz(`${date} ${time}`, timezone).valueOf();
+}
+
+export function getDayInterval(date, timezone) {
+  return {
+    start: convertLocalTime(date, '00:00', timezone),
+    end: convertLocalTime(addDays(date, 1), '00:00', timezone),
+  };
+}
+
+export function isMidnight(instant, timezone) {
+  const date = getLocalDate(instant, timezone);
+  return getDayInterval(date, timezone).start === instant;
+}
+
+export function roundDownToStaffStep(instant) {
+  return instant - (instant % STAFF_STEP_MS);
+}
+
+export function parseInterval({start, end}) {
+  return {start: Date.parse(start), end: Date.parse(end)};
+}
+
+export function hasOverlap(first, second) {
+  return first.start < second.end && second.start < first.end;
+}
+
+export function clipInterval(interval, bounds) {
+  return {
+    ...interval,
+    start: Math.max(interval.start, bounds.start),
+    end: Math.min(interval.end, bounds.end),
+  };
+}
+
+/** Returns the parts of `interval` that none of `removedIntervals` covers. */
+export function subtractIntervals(interval, removedIntervals) {
+  let parts = [interval];
+  for (const removed of removedIntervals) {
+    parts = parts
+      .flatMap(({start, end}) => [
+        {start, end: Math.min(end, removed.start)},
+        {start: Math.max(start, removed.end), end},
+      ])
+      .filter(({start, end}) => start < end);
+  }
+  return parts;
+}
+
+/**
+ * Returns what `calendar` holds for `staffUserId` within `range`. Each of
+ * `entries` is an interval with its `appointment` or `block`.
+ */
+export function selectSchedule(calendar, staffUserId, range) {
+  const isOwn = record => record.staffUserId === staffUserId;
+  const isInRange = interval => hasOverlap(interval, range);
+  const workingIntervals = calendar.staff.find(isOwn)?.workingIntervals ?? [];
+  return {
+    range,
+    workingIntervals: workingIntervals.map(parseInterval).filter(isInRange),
+    entries: [
+      ...calendar.appointments
+        .filter(isOwn)
+        .map(appointment => ({...parseInterval(appointment), appointment})),
+      ...calendar.blocks
+        .filter(isOwn)
+        .map(block => ({...parseInterval(block), block})),
+    ].filter(isInRange),
+  };
+}
+
+/** The working time within the schedule's range that no entry covers. */
+export function listFreeIntervals({range, workingIntervals, entries}) {
+  return workingIntervals.flatMap(interval =>
+    subtractIntervals(clipInterval(interval, range), entries),
+  );
+}
+
+/**
+ * Suggests starts on `date`, from `now` on, at which `durationMin` fits: the
+ * start of each free interval, then its half hours.
+ */
+export function listFreeStarts(
+  calendar,
+  {staffUserId, date, durationMin, now},
+) {
+  const day = getDayInterval(date, calendar.timezone);
+  const durationMs = durationMin * MINUTE_MS;
+  const schedule = selectSchedule(calendar, staffUserId, {
+    start: Math.max(day.start, roundDownToStaffStep(now)),
+    // The last start of the day may run past midnight.
+    end: day.end + durationMs - STAFF_STEP_MS,
+  });
+  const starts = [];
+  for (const interval of listFreeIntervals(schedule)) {
+    let {start} = interval;
+    while (start + durationMs <= interval.end) {
+      starts.push(start);
+      start += SUGGESTION_STEP_MS - ((start - day.start) % SUGGESTION_STEP_MS);
+    }
+  }
+  return starts;
+}
+
+/** The schedule for the time that an appointment would take. Its `entries` are the conflicts. */
+export function selectScheduleAt(calendar, {staffUserId, start, durationMin}) {
+  return selectSchedule(calendar, staffUserId, {
+    start,
+    end: start + durationMin * MINUTE_MS,
+  });
+}
