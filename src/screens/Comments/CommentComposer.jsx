@@ -1,0 +1,96 @@
+import {useController, useWatch} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+
+import {getErrorMessage} from '../../api/errorMessages';
+import LIMITS from '../../api/limits.json';
+import {Avatar} from '../../components/Avatar';
+import {ComposerInput} from '../../components/ComposerInput';
+import {createTextRules} from '../../components/form/validationRules';
+import {Notice} from '../../components/Notice';
+import {ScreenFooter} from '../../components/ScreenFooter';
+import {Text} from '../../components/Text';
+import {countCodePoints} from '../../format/text';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useCurrentUser} from '../../queries/currentUser';
+import {SPACING} from '../../theme';
+
+const BODY_RULES = createTextRules({maxLength: LIMITS.maxCommentLength});
+
+export function CommentComposer({
+  control,
+  submitProps,
+  inputRef,
+  onCancelReply,
+}) {
+  const currentUser = useCurrentUser();
+  const isOnline = useIsOnline();
+  const {field, fieldState} = useController({
+    control,
+    name: 'body',
+    rules: BODY_RULES,
+  });
+  const parentComment = useWatch({control, name: 'parentComment'});
+  const {error, isPending, onPress} = submitProps;
+  const length = countCodePoints(field.value.trim());
+  const hasText = length > 0;
+
+  return (
+    <ScreenFooter>
+      {error && isOnline && hasText && (
+        <Notice tone="danger" message={getErrorMessage(error)} />
+      )}
+      {!isOnline && hasText && (
+        <Notice
+          tone="neutral"
+          icon="cloud-offline-outline"
+          message="Connect to send your comment."
+        />
+      )}
+      {parentComment && (
+        <Notice
+          icon="arrow-undo-outline"
+          message={`Replying to @${parentComment.author.handle}`}
+          actionLabel="Cancel"
+          onActionPress={onCancelReply}
+        />
+      )}
+      <ComposerInput
+        ref={inputRef}
+        label="Comment"
+        placeholder={isOnline ? 'Add a comment' : 'Connect to comment'}
+        value={field.value}
+        leading={<Avatar user={currentUser} size={36} style={styles.avatar} />}
+        sendLabel="Send comment"
+        canSend={isOnline && hasText && !fieldState.invalid}
+        isPending={isPending}
+        // A read-only input would close the keyboard while the comment is sent.
+        onChangeText={text => !isPending && field.onChange(text)}
+        onSend={onPress}
+      />
+      {hasText && (
+        <View style={styles.status}>
+          {fieldState.error && (
+            <Text
+              role="alert"
+              variant="caption"
+              color="danger"
+              style={styles.error}>
+              {fieldState.error.message}
+            </Text>
+          )}
+          <Text
+            variant="caption"
+            color={fieldState.invalid ? 'danger' : 'textMuted'}>
+            {`${length} / ${LIMITS.maxCommentLength}`}
+          </Text>
+        </View>
+      )}
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {marginBottom: SPACING.xs},
+  status: {flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm},
+  error: {flex: 1},
+});

@@ -1,0 +1,42 @@
+import {ScrollView} from 'react-native';
+
+import {PostCard} from '../../components/post/PostCard';
+import {PostCardSkeleton} from '../../components/post/PostCardSkeleton';
+import {PostMenu} from '../../components/post/PostMenu';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {useRefreshControl} from '../../components/useRefreshControl';
+import {useSheet} from '../../hooks/useSheet';
+import {usePostQuery} from '../../queries/posts';
+
+export function PostScreen({navigation, route}) {
+  const postQuery = usePostQuery(route.params.postId);
+  const refreshControl = useRefreshControl(postQuery);
+  const menu = useSheet();
+
+  return (
+    <Screen>
+      <ScreenHeader title="Post" />
+      <QueryBoundary query={postQuery} skeleton={<PostCardSkeleton />}>
+        {post => (
+          <ScrollView refreshControl={refreshControl}>
+            <PostCard
+              isVisible
+              isCaptionExpanded
+              post={post}
+              onMenuPress={menu.openWith}
+            />
+          </ScrollView>
+        )}
+      </QueryBoundary>
+      {menu.subject && (
+        <PostMenu
+          post={menu.subject}
+          onPostHidden={() => navigation.goBack()}
+          {...menu.props}
+        />
+      )}
+    </Screen>
+  );
+}
