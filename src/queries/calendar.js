@@ -30,9 +30,15 @@ export function useCalendarWeekQuery(businessId, date) {
   );
 }
 
-function selectCancellations({appointments}) {
+function selectCancellations({appointments, staff}) {
   return appointments
     .filter(({status}) => status === 'cancelled' || status === 'no_show')
+    .map(appointment => ({
+      ...appointment,
+      staff: staff.find(
+        ({staffUserId}) => staffUserId === appointment.staffUserId,
+      ).user,
+    }))
     .reverse();
 }
 

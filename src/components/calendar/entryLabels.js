@@ -10,10 +10,6 @@ export function getStaffName(user) {
   return user?.displayName ?? 'Unassigned';
 }
 
-export function getBlockTitle({note}) {
-  return note ?? 'Blocked time';
-}
-
 export function isAllDayBlock(block, timezone) {
   const {start, end} = parseInterval(block);
   return isMidnight(start, timezone) && isMidnight(end, timezone);

@@ -119,3 +119,12 @@ export function selectScheduleAt(calendar, {staffUserId, start, durationMin}) {
     end: start + durationMin * MINUTE_MS,
   });
 }
+
+export function listActiveUsers(calendar) {
+  return calendar.staff.filter(({isActive}) => isActive).map(({user}) => user);
+}
+
+export function findStaffUser(calendar, staffUserId) {
+  return calendar.staff.find(member => member.staffUserId === staffUserId)
+    ?.user;
+}

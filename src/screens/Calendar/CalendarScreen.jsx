@@ -1,10 +1,17 @@
+import {BusinessCalendar} from './BusinessCalendar';
+import {NoBusinessState} from './NoBusinessState';
 import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
+import {useCurrentUser} from '../../queries/currentUser';
 
 export function CalendarScreen() {
+  const {business} = useCurrentUser();
   return (
     <Screen>
-      <ScreenHeader title="Calendar" left={null} />
+      {business ? (
+        <BusinessCalendar key={business.id} business={business} />
+      ) : (
+        <NoBusinessState />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,155 @@
+import {
+  addGuestBooking,
+  addLateCancellation,
+  addTeamMember,
+  getInstantToday,
+  tapRadio,
+} from '../support/calendar.js';
+import {createBookableBusiness, createUser} from '../support/factories.js';
+import {LOGINS, test} from '../support/fixtures.js';
+
+const LONG_NAME =
+  'Maximiliana Featherstonehaugh-Cholmondeley of Williamsburg II';
+
+test('Calendar views', async ({phone, capturer}) => {
+  await capturer.captureQueryStates('calendar', {
+    pathPattern: /\/calendar$/,
+    async openScreen() {
+      await phone.launchApp({login: LOGINS.owner});
+      await phone.findButton('More').waitFor();
+    },
+  });
+  await phone.expectText('Imani');
+  await capturer.captureScreen('calendar-day');
+
+  await tapRadio(phone, 'Week');
+  await capturer.captureScreen('calendar-week');
+  await phone.tapButton('Team member, Nora');
+  await capturer.captureScreen('calendar-staff-filter');
+  await tapRadio(phone, 'Everyone');
+  await capturer.captureScreen('calendar-team-week');
+
+  await phone.tapButton(/pick a date/);
+  await capturer.captureScreen('calendar-month-picker');
+  await phone.tapButton('Close');
+  await phone.tapButton('More');
+  await capturer.captureScreen('calendar-menu');
+});
+
+test('Calendar appointment sheet', async ({phone, capturer}) => {
+  await phone.launchApp({login: LOGINS.owner});
+  await tapRadio(phone, 'Sunday, January 17');
+  await phone.findButton(/^Maya Reed, Balayage/).scrollIntoViewIfNeeded();
+  await capturer.captureScreen('calendar-other-day');
+  await capturer.captureQueryStates('calendar-sheet', {
+    pathPattern: /^\/bookings\//,
+    openScreen: () => phone.tapButton(/^Maya Reed, Balayage/),
+  });
+  await phone.expectText('Available once the appointment starts.');
+  await capturer.captureScreen('calendar-sheet-upcoming');
+
+  await phone.tapButton('Move or reassign');
+  await phone.expectText('Openings');
+  await capturer.captureScreen('calendar-move');
+  await phone.tapButton('Back');
+
+  await tapRadio(phone, 'Wednesday, January 13');
+  await phone.tapButton(/^Maya Reed, Occasion styling/);
+  await phone.expectText('Post the look');
+  await capturer.captureScreen('calendar-sheet-completed');
+  await phone.tapButton('Change to no-show');
+  await capturer.captureScreen('calendar-no-show-sheet');
+});
+
+test('Calendar forms', async ({phone, page, capturer}) => {
+  await phone.launchApp({login: LOGINS.owner});
+  await phone.tapButton('Add to calendar');
+  await phone.expectText('Openings');
+  await capturer.captureScreen('calendar-add-booking');
+  await phone.tapButton(/^Service/);
+  await tapRadio(phone, /^Balayage/);
+  await phone.tapButton('Add booking');
+  await phone.expectText("Enter the guest's name.");
+  await capturer.captureScreen('calendar-add-booking-invalid');
+
+  await phone.tapTab('Blocked time');
+  await capturer.captureScreen('calendar-add-block');
+  await page.getByRole('switch', {name: 'All day'}).click();
+  await phone.fillField('Reason (optional)', 'Color course');
+  await phone.tapButton('Block time');
+  await phone.expectText('still booked');
+  await capturer.captureScreen('calendar-block-details');
+  await phone.tapButton('Edit');
+  await capturer.captureScreen('calendar-edit-block');
+  await phone.tapButton('Back');
+  await phone.tapButton('Remove');
+  await capturer.captureScreen('calendar-remove-block');
+  await phone.tapButton('Keep it blocked');
+  await phone.tapButton('Back');
+  await phone.expectText('Color course');
+  await phone.setOffline(true);
+  await capturer.captureScreen('calendar-covered-offline');
+});
+
+test('Calendar lists', async ({phone, server, capturer}) => {
+  const salon = await createBookableBusiness(server);
+  const member = await addTeamMember(server, salon, LONG_NAME);
+  await addGuestBooking(server, salon, {
+    staffUserId: member.id,
+    start: getInstantToday('11:00'),
+    guestName: LONG_NAME,
+    guestPhone: '+17185550142',
+  });
+  await addLateCancellation(server, salon);
+  await server.sendRequest('DELETE', `/team-members/${member.teamMemberId}`, {
+    login: salon.owner.login,
+  });
+  await phone.launchApp({login: salon.owner.login});
+  await phone.expectText('Has left');
+  await capturer.captureScreen('calendar-former-staff');
+  await phone.tapButton('Review');
+  await capturer.captureScreen('calendar-unassigned');
+  await phone.tapButton(/Maximiliana/);
+  await phone.expectText('Move or reassign');
+  await capturer.captureScreen('calendar-sheet-long-name');
+  await phone.tapButton('Close');
+  await phone.tapButton('Back');
+
+  await phone.tapButton('More');
+  await capturer.captureQueryStates('calendar-cancellations', {
+    pathPattern: /\/calendar$/,
+    openScreen: () => phone.tapButton('Cancelled and no-shows'),
+  });
+  await phone.expectText('$20 kept');
+  await capturer.captureScreen('calendar-cancellations-full');
+  await phone.tapButton('Next month');
+  await phone.expectText('None in February');
+  await capturer.captureScreen('calendar-cancellations-empty');
+  await phone.tapButton('Previous month');
+  await phone.tapButton(/Kim Lee/);
+  await phone.tapButton('Refund the deposit');
+  await capturer.captureScreen('calendar-refund-sheet');
+});
+
+test('Calendar before listing', async ({phone, server, capturer}) => {
+  const {login} = await createUser(server, {role: 'pro'});
+  await phone.launchApp({login});
+  await phone.expectText('Your calendar starts here');
+  await capturer.captureScreen('calendar-no-business');
+
+  await server.sendRequest('POST', '/businesses', {
+    login,
+    body: {
+      name: 'Lee Nails',
+      categories: ['nails'],
+      address: '160 Grand St, Brooklyn, NY 11249',
+      phone: '+17185550199',
+    },
+  });
+  await phone.restartApp();
+  await phone.expectText("Clients can't book you yet");
+  await capturer.captureScreen('calendar-unlisted');
+  await phone.tapButton('Add to calendar');
+  await phone.expectText('No services yet');
+  await capturer.captureScreen('calendar-no-services');
+});

@@ -1,0 +1,37 @@
+import {CalendarEntryForm} from './CalendarEntryForm';
+import {CalendarFormSkeleton} from '../../components/calendar/CalendarFormSkeleton';
+import {StaffScreen} from '../../components/calendar/StaffScreen';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {useBusinessQuery} from '../../queries/businesses';
+import {useCalendarWeekQuery} from '../../queries/calendar';
+
+function FormLoader({business, target}) {
+  const businessQuery = useBusinessQuery(business.id);
+  const calendarQuery = useCalendarWeekQuery(business.id, target.date);
+  const skeleton = <CalendarFormSkeleton />;
+  return (
+    <QueryBoundary query={businessQuery} skeleton={skeleton}>
+      {({services}) => (
+        <QueryBoundary query={calendarQuery} skeleton={skeleton}>
+          {calendar => (
+            <CalendarEntryForm
+              business={business}
+              calendar={calendar}
+              services={services.filter(({active}) => active)}
+              target={target}
+            />
+          )}
+        </QueryBoundary>
+      )}
+    </QueryBoundary>
+  );
+}
+
+/** Params: `date`, and the `staffUserId` and `start` of a tapped time. */
+export function AddToCalendarScreen({route}) {
+  return (
+    <StaffScreen title="Add to calendar">
+      {business => <FormLoader business={business} target={route.params} />}
+    </StaffScreen>
+  );
+}

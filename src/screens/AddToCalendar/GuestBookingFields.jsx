@@ -1,0 +1,104 @@
+import {useController} from 'react-hook-form';
+
+import LIMITS from '../../api/limits.json';
+import {StartField} from '../../components/calendar/StartField';
+import {SelectField} from '../../components/form/SelectField';
+import {TextField} from '../../components/form/TextField';
+import {
+  createNameRules,
+  createTextRules,
+} from '../../components/form/validationRules';
+import {OptionSheet} from '../../components/OptionSheet';
+import {formatPrice} from '../../format/money';
+import {joinDetails} from '../../format/text';
+import {formatDuration} from '../../format/time';
+import {useSheet} from '../../hooks/useSheet';
+
+function buildServiceOption({id, name, durationMin, priceCents, currency}) {
+  return {
+    value: id,
+    title: name,
+    subtitle: joinDetails(
+      formatDuration(durationMin),
+      formatPrice(priceCents, currency),
+    ),
+  };
+}
+
+export function GuestBookingFields({
+  control,
+  business,
+  services,
+  appointmentId,
+  staffField,
+}) {
+  const serviceSheet = useSheet();
+  const findService = serviceId => services.find(({id}) => id === serviceId);
+  const {field, fieldState} = useController({
+    control,
+    name: 'serviceId',
+    rules: {
+      validate: serviceId =>
+        Boolean(findService(serviceId)) || 'Choose a service.',
+    },
+  });
+  const service = findService(field.value);
+
+  // Autofill is off because it would offer the professional's own name and number.
+  return (
+    <>
+      <TextField
+        control={control}
+        name="guestName"
+        label="Guest's name"
+        rules={createNameRules("Enter the guest's name.")}
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <SelectField
+        label="Service"
+        valueText={
+          service &&
+          joinDetails(service.name, formatDuration(service.durationMin))
+        }
+        placeholder="Choose a service"
+        errorMessage={fieldState.error?.message}
+        onPress={serviceSheet.open}
+      />
+      {staffField}
+      {service && (
+        <StartField
+          control={control}
+          business={business}
+          appointmentId={appointmentId}
+          durationMin={service.durationMin}
+        />
+      )}
+      <TextField
+        control={control}
+        name="guestPhone"
+        label="Phone (optional)"
+        keyboardType="phone-pad"
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <TextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        rules={createTextRules({maxLength: LIMITS.maxNoteLength})}
+        returnKeyType="done"
+      />
+      <OptionSheet
+        {...serviceSheet.props}
+        title="Service"
+        options={services.map(buildServiceOption)}
+        selectedValue={field.value}
+        onSelect={field.onChange}
+      />
+    </>
+  );
+}
