@@ -11,6 +11,7 @@ export const MEDIA_MESSAGES = {
   storage_unavailable:
     "We can't save uploads right now. Try again in a moment.",
   file_missing: 'That file is no longer on this phone. Add it again.',
+  picker_failed: "We couldn't open that file. Try again, or choose another.",
   camera_unavailable: "This phone's camera isn't available.",
   camera_permission_denied:
     'Allow Preen to use the camera in your phone settings.',

@@ -1,10 +1,17 @@
-import {Screen} from '../../components/Screen';
-import {ScreenHeader} from '../../components/ScreenHeader';
+import {IconButton} from '../../components/IconButton';
+import {OwnProfile} from '../../components/profile/OwnProfile';
 
-export function ProfileScreen() {
+export function ProfileScreen({navigation}) {
   return (
-    <Screen>
-      <ScreenHeader title="Profile" left={null} />
-    </Screen>
+    <OwnProfile
+      headerLeft={
+        <IconButton
+          icon="add-circle-outline"
+          label="New post"
+          size={26}
+          onPress={() => navigation.navigate('NewPost')}
+        />
+      }
+    />
   );
 }

@@ -1,0 +1,87 @@
+import {LOGINS, test} from '../support/fixtures.js';
+import {
+  chooseFromLibrary,
+  CORRUPT_PHOTO,
+  downloadPhotos,
+  isUploadUrl,
+  openNewPost,
+  VIDEO_PATH,
+} from '../support/newPost.js';
+
+test('New post', async ({phone, page, server, capturer}) => {
+  await phone.launchApp({login: LOGINS.owner});
+  await openNewPost(phone);
+  await phone.expectText('Show the finished look');
+  await capturer.captureScreen('new-post-empty');
+
+  await phone.tapButton('Share');
+  await phone.expectText('Add a photo or a video to share.');
+  await capturer.captureScreen('new-post-invalid');
+
+  await chooseFromLibrary(phone, 'Add photos', await downloadPhotos(server, 2));
+  await phone.fillField(
+    'Caption',
+    'Soft copper with a gloss finish. Three hours, no regrets.',
+  );
+  await phone.tapButton('Tag someone');
+  await phone.expectText('People you follow');
+  await capturer.captureScreen('new-post-tag-sheet');
+
+  await phone.fillField('Search by handle or name', 'zzzzqq');
+  await phone.expectText('No one found');
+  await capturer.captureScreen('new-post-tag-sheet-empty');
+
+  await phone.fillField('Search by handle or name', 'maya');
+  await page.getByRole('checkbox', {name: 'Maya Reed'}).click();
+  await phone.tapButton(/^Category/);
+  await capturer.captureScreen('new-post-category-sheet');
+
+  await page.getByRole('radio', {name: 'Hair'}).click();
+  await phone.tapButton(/^Linked service/);
+  await capturer.captureScreen('new-post-service-sheet');
+
+  await page.getByRole('radio', {name: 'Balayage'}).click();
+  await phone.findButton('View photo 1').scrollIntoViewIfNeeded();
+  await capturer.captureScreen('new-post-full');
+
+  await phone.setOffline(true);
+  await capturer.captureScreen('new-post-offline');
+});
+
+test('New post uploads', async ({phone, page, server, capturer}) => {
+  await phone.launchApp({login: LOGINS.owner});
+  await openNewPost(phone);
+  const [firstPhoto, lastPhoto] = await downloadPhotos(server, 2);
+  await chooseFromLibrary(phone, 'Add photos', [
+    firstPhoto,
+    CORRUPT_PHOTO,
+    lastPhoto,
+  ]);
+  await phone.tapButton('Share');
+  await phone.expectText("Photo 2 can't be shared");
+  await capturer.captureScreen('new-post-rejected-file');
+
+  await phone.tapButton('Remove photo 2');
+  await page.route(isUploadUrl, route => route.abort());
+  await phone.tapButton('Share');
+  await phone.expectText('Your draft is saved');
+  await capturer.captureScreen('new-post-error');
+
+  await page.route(isUploadUrl, () => {});
+  await phone.tapButton('Share');
+  await phone.expectText('Uploading photo 2 of 2');
+  await capturer.captureScreen('new-post-uploading');
+
+  await phone.tapButton('Back');
+  await capturer.captureScreen('new-post-leave-sheet');
+
+  await phone.tapButton('Stop and leave');
+  await phone.tapButton('New post');
+  await phone.tapButton('Discard');
+  await capturer.captureScreen('new-post-discard-sheet');
+
+  await phone.tapButton('Discard draft');
+  await chooseFromLibrary(phone, 'Add a video', VIDEO_PATH);
+  await phone.findButton('View video').waitFor();
+  await capturer.captureScreen('new-post-video');
+});

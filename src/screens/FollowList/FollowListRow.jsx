@@ -1,0 +1,36 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+
+import {Avatar} from '../../components/Avatar';
+import {FollowButton} from '../../components/FollowButton';
+import {ListRow} from '../../components/ListRow';
+import {joinDetails} from '../../format/text';
+import {GUTTER, SPACING} from '../../theme';
+
+export function FollowListRow({user}) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      <ListRow
+        leading={<Avatar user={user} size={44} />}
+        title={user.displayName}
+        subtitle={joinDetails(`@${user.handle}`, user.business?.name)}
+        trailing={null}
+        style={styles.profileLink}
+        onPress={() => navigation.navigate('UserProfile', {userId: user.id})}
+      />
+      <FollowButton
+        isCompact
+        user={user}
+        isFollowing={user.isFollowing}
+        style={styles.followButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', paddingRight: GUTTER},
+  profileLink: {flex: 1, paddingRight: SPACING.sm},
+  followButton: {minWidth: 98},
+});

@@ -1,0 +1,72 @@
+import {AssetList} from './AssetList';
+import {MediaPrompt} from './MediaPrompt';
+import {getErrorMessage} from '../../api/errorMessages';
+import LIMITS from '../../api/limits.json';
+import {ActionSheet} from '../../components/ActionSheet';
+import {Field} from '../../components/form/Field';
+import {useSheet} from '../../hooks/useSheet';
+
+/** Picks, orders and removes the draft's files. `pickMutation` is the result of usePickAssetsMutation. */
+export function MediaField({
+  draftStore,
+  pickMutation,
+  rejectedUri,
+  errorMessage,
+  isDisabled,
+  onChange,
+}) {
+  const {draft, getDraft} = draftStore;
+  const sourceSheet = useSheet();
+  const mediaType = sourceSheet.subject;
+  const isVideo = mediaType === 'video';
+
+  function addAssets({assets, poster}) {
+    onChange({assets: [...getDraft().assets, ...assets], poster});
+  }
+
+  function pickAssets(source) {
+    const limit = isVideo ? 1 : LIMITS.maxPostPhotoCount - draft.assets.length;
+    pickMutation.mutate({source, mediaType, limit}, {onSuccess: addAssets});
+  }
+
+  const sourceActions = [
+    {
+      label: 'Choose from library',
+      icon: 'images-outline',
+      onPress: () => pickAssets('library'),
+    },
+    {
+      label: isVideo ? 'Record a video' : 'Take a photo',
+      icon: isVideo ? 'videocam-outline' : 'camera-outline',
+      onPress: () => pickAssets('camera'),
+    },
+  ];
+
+  return (
+    <Field
+      errorMessage={
+        pickMutation.error ? getErrorMessage(pickMutation.error) : errorMessage
+      }>
+      {draft.assets.length === 0 ? (
+        <MediaPrompt
+          pendingMediaType={pickMutation.isPending ? mediaType : null}
+          onAddPress={sourceSheet.openWith}
+        />
+      ) : (
+        <AssetList
+          draft={draft}
+          rejectedUri={rejectedUri}
+          isDisabled={isDisabled}
+          isPicking={pickMutation.isPending}
+          onAddPress={() => sourceSheet.openWith('photo')}
+          onChange={onChange}
+        />
+      )}
+      <ActionSheet
+        {...sourceSheet.props}
+        title={isVideo ? 'Add a video' : 'Add photos'}
+        actions={sourceActions}
+      />
+    </Field>
+  );
+}
