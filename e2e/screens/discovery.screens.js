@@ -1,0 +1,121 @@
+import {
+  changeLocation,
+  findCards,
+  openSearch,
+  panMapSouth,
+  SEARCH_LABEL,
+  submitField,
+} from '../support/discovery.js';
+import {createBookableBusiness} from '../support/factories.js';
+import {LOGINS, test} from '../support/fixtures.js';
+
+const LONG_NAME = 'The Extraordinarily Well-Groomed Gentlemen of North Brooklyn';
+
+test('Discover list', async ({phone, page, server, capturer}) => {
+  await capturer.captureQueryStates('discover', {
+    pathPattern: /^\/(businesses|trending-posts)$/,
+    openScreen: () => phone.launchApp({login: LOGINS.client}),
+  });
+  await findCards(phone).first().waitFor();
+  await phone.findButton(/^Look: /).first().waitFor();
+  await capturer.captureScreen('discover-full');
+
+  await createBookableBusiness(server, {
+    business: {name: LONG_NAME},
+    service: {name: 'Signature cut with a hot towel shave and a scalp treatment'},
+  });
+  await page.getByRole('radio', {name: 'Hair'}).click();
+  await phone.findButton(/^Book Signature cut/).first().waitFor();
+  await phone.findButton(/^Filters/).evaluate(element => element.scrollIntoView());
+  await capturer.captureScreen('discover-long-name');
+
+  await phone.tapButton(/^Filters/);
+  await capturer.captureScreen('discover-filter-sheet');
+  await phone.tapButton(/^Location/);
+  await phone.fillField('City or postcode', 'Portl');
+  await phone.findButton(/^Portland, Maine/).waitFor();
+  await capturer.captureScreen('discover-location-sheet');
+
+  await phone.tapButton(/^Portland, Maine/);
+  await phone.tapButton('Show results');
+  await phone.expectText('No providers within 10 km');
+  await capturer.captureScreen('discover-empty');
+});
+
+test('Discover without location', async ({phone, capturer}) => {
+  await phone.launchApp({login: LOGINS.client, isLocationAllowed: false});
+  await phone.expectText('Where should we look?');
+  await capturer.captureScreen('discover-location-denied');
+
+  await phone.tapButton('Use my current location');
+  await phone.expectText('Location is turned off');
+  await capturer.captureScreen('discover-location-blocked');
+
+  await submitField(phone, 'City or postcode', '00000');
+  await phone.expectText("We don't know that postcode");
+  await capturer.captureScreen('discover-unknown-postcode');
+});
+
+test('Discover map', async ({phone, capturer}) => {
+  await phone.launchApp({login: LOGINS.client});
+  await findCards(phone).first().waitFor();
+  await capturer.captureQueryStates('map', {
+    pathPattern: /^\/businesses$/,
+    openScreen: () => phone.tapButton('Show map'),
+  });
+  await phone.findButton(/^Copper & Comb, from/).waitFor();
+  await capturer.captureScreen('map-full');
+
+  await phone.tapButton(/^Copper & Comb, from/);
+  await capturer.captureScreen('map-selected');
+
+  await phone.tapButton('Close');
+  await panMapSouth(phone, 200);
+  await capturer.captureScreen('map-moved');
+
+  await changeLocation(phone, 'Yonkers');
+  await phone.expectText('No providers within 10 km');
+  await capturer.captureScreen('map-empty');
+});
+
+test('Search', async ({phone, capturer}) => {
+  await phone.launchApp({login: LOGINS.client});
+  await openSearch(phone);
+  await phone.fillField(SEARCH_LABEL, 'ma');
+  await phone.expectText('People');
+  await capturer.captureScreen('search-suggestions');
+
+  await capturer.captureQueryStates('search', {
+    pathPattern: /^\/businesses$/,
+    openScreen: () => submitField(phone, SEARCH_LABEL, 'balayage'),
+  });
+  await findCards(phone).first().waitFor();
+  await capturer.captureScreen('search-results');
+
+  await submitField(phone, SEARCH_LABEL, 'Maya');
+  await phone.expectText('No providers within 10 km');
+  await capturer.captureScreen('search-empty');
+
+  await phone.tapButton('Clear');
+  await phone.expectText('Recent');
+  await capturer.captureScreen('search-recent');
+});
+
+test('Trending looks', async ({phone, page, capturer}) => {
+  await phone.launchApp({login: LOGINS.client});
+  await phone.tapButton('See all');
+  await phone.findButton(/^Look: /).first().waitFor();
+  await capturer.captureScreen('trending-full');
+
+  await capturer.captureQueryStates('trending', {
+    pathPattern: /^\/trending-posts$/,
+    openScreen: () => page.getByRole('radio', {name: 'Nails'}).click(),
+  });
+
+  await page.route('**/trending-posts?*', route =>
+    route.fulfill({json: {items: [], nextCursor: null}}),
+  );
+  await page.getByRole('radio', {name: 'Barber'}).click();
+  await phone.expectText('No looks within 10 km');
+  await capturer.captureScreen('trending-empty');
+});

@@ -1,0 +1,73 @@
+import {View} from 'react-native';
+
+import {BusinessPhoto} from '../../components/BusinessPhoto';
+import {BusinessLink} from '../../components/discovery/BusinessLink';
+import {formatBusinessDetails, formatLowestPrice} from '../../components/discovery/businessText';
+import {NextSlots} from '../../components/discovery/NextSlots';
+import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
+import {Text} from '../../components/Text';
+import {formatNumber, formatRating} from '../../format/numbers';
+import {joinDetails} from '../../format/text';
+import {createThemedStyles, FLOATING_SHADOW, RADIUS, SPACING} from '../../theme';
+
+/** The card of the selected pin. */
+export function MapCard({business, onClose}) {
+  const styles = useStyles();
+  const {ratingAverage, ratingCount} = business;
+  const isRated = ratingCount > 0;
+  return (
+    <View style={styles.card}>
+      <BusinessLink business={business} style={styles.summary}>
+        <BusinessPhoto
+          uri={business.cover?.thumbnail}
+          categories={business.categories}
+          style={styles.photo}
+        />
+        <View style={styles.text}>
+          <Text variant="heading" numberOfLines={1} style={styles.name}>
+            {business.name}
+          </Text>
+          <Text variant="small" color="textMuted" numberOfLines={1}>
+            {formatBusinessDetails(business)}
+          </Text>
+          <View style={styles.rating}>
+            <Icon name={isRated ? 'star' : 'sparkles'} size={13} color="brand" />
+            <Text variant="small" weight="semibold" style={styles.text}>
+              {joinDetails(
+                isRated ? `${formatRating(ratingAverage)} (${formatNumber(ratingCount)})` : 'New',
+                `from ${formatLowestPrice(business)}`,
+              )}
+            </Text>
+          </View>
+        </View>
+      </BusinessLink>
+      <NextSlots business={business} />
+      <IconButton
+        icon="close"
+        label="Close"
+        size={20}
+        color="textMuted"
+        style={styles.closeButton}
+        onPress={onClose}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    paddingBottom: SPACING.sm,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+    boxShadow: FLOATING_SHADOW,
+  },
+  summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  photo: {width: 80, height: 64, borderRadius: RADIUS.control},
+  text: {flex: 1},
+  name: {marginRight: SPACING.xl},
+  rating: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  closeButton: {position: 'absolute', top: 0, right: 0},
+}));
