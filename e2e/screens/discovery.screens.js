@@ -9,7 +9,8 @@ import {
 import {createBookableBusiness} from '../support/factories.js';
 import {LOGINS, test} from '../support/fixtures.js';
 
-const LONG_NAME = 'The Extraordinarily Well-Groomed Gentlemen of North Brooklyn';
+const LONG_NAME =
+  'The Extraordinarily Well-Groomed Gentlemen of North Brooklyn';
 
 test('Discover list', async ({phone, page, server, capturer}) => {
   await capturer.captureQueryStates('discover', {
@@ -17,16 +18,26 @@ test('Discover list', async ({phone, page, server, capturer}) => {
     openScreen: () => phone.launchApp({login: LOGINS.client}),
   });
   await findCards(phone).first().waitFor();
-  await phone.findButton(/^Look: /).first().waitFor();
+  await phone
+    .findButton(/^Look: /)
+    .first()
+    .waitFor();
   await capturer.captureScreen('discover-full');
 
   await createBookableBusiness(server, {
     business: {name: LONG_NAME},
-    service: {name: 'Signature cut with a hot towel shave and a scalp treatment'},
+    service: {
+      name: 'Signature cut with a hot towel shave and a scalp treatment',
+    },
   });
   await page.getByRole('radio', {name: 'Hair'}).click();
-  await phone.findButton(/^Book Signature cut/).first().waitFor();
-  await phone.findButton(/^Filters/).evaluate(element => element.scrollIntoView());
+  await phone
+    .findButton(/^Book Signature cut/)
+    .first()
+    .waitFor();
+  await phone
+    .findButton(/^Filters/)
+    .evaluate(element => element.scrollIntoView());
   await capturer.captureScreen('discover-long-name');
 
   await phone.tapButton(/^Filters/);
@@ -104,7 +115,10 @@ test('Search', async ({phone, capturer}) => {
 test('Trending looks', async ({phone, page, capturer}) => {
   await phone.launchApp({login: LOGINS.client});
   await phone.tapButton('See all');
-  await phone.findButton(/^Look: /).first().waitFor();
+  await phone
+    .findButton(/^Look: /)
+    .first()
+    .waitFor();
   await capturer.captureScreen('trending-full');
 
   await capturer.captureQueryStates('trending', {

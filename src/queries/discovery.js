@@ -44,7 +44,8 @@ export function useSearchSuggestionsQuery({location: {lat, lng}, radiusKm, q}) {
   return useQuery({
     queryKey: [QUERY_KEYS.discovery, 'suggestions', params],
     /** @returns {Promise<import('../api/schema').components['schemas']['SearchSuggestions']>} */
-    queryFn: ({signal}) => apiClient.get('/search-suggestions', {params, signal}),
+    queryFn: ({signal}) =>
+      apiClient.get('/search-suggestions', {params, signal}),
     enabled: q !== '',
     placeholderData: keepPreviousData,
   });

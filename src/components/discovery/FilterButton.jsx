@@ -19,7 +19,11 @@ export function FilterButton({filters, style}) {
         style={[styles.button, style]}
         onPress={sheet.open}>
         <Icon name="location" size={16} color="brand" />
-        <Text weight="semibold" color="brand" numberOfLines={1} style={styles.name}>
+        <Text
+          weight="semibold"
+          color="brand"
+          numberOfLines={1}
+          style={styles.name}>
           {locationName}
         </Text>
         <Text weight="semibold" color="brand">
@@ -27,7 +31,11 @@ export function FilterButton({filters, style}) {
         </Text>
         <Icon name="chevron-down" size={16} color="brand" />
       </Touchable>
-      <FilterSheet filters={filters} locationName={locationName} {...sheet.props} />
+      <FilterSheet
+        filters={filters}
+        locationName={locationName}
+        {...sheet.props}
+      />
     </>
   );
 }

@@ -39,7 +39,11 @@ export function FilterSheet({filters, locationName, isOpen, onClose}) {
         isFullWidth
         isOpen={isOpen}
         onClose={() => setIsPickingLocation(false)}>
-        <LocationPicker autoFocus style={styles.picker} onSelect={selectLocation} />
+        <LocationPicker
+          autoFocus
+          style={styles.picker}
+          onSelect={selectLocation}
+        />
       </BottomSheet>
     );
   }

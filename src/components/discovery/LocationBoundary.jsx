@@ -27,7 +27,10 @@ function DeviceLocationTracker({onError}) {
     if (!locationMutation.isPending) {
       locationMutation.mutate(
         {shouldPrompt: locationMutation.isIdle},
-        {onSuccess: location => updateFilters({location}), onError: handleError},
+        {
+          onSuccess: location => updateFilters({location}),
+          onError: handleError,
+        },
       );
     }
   });
@@ -51,7 +54,9 @@ export function LocationBoundary({skeleton, children}) {
 
   const {location} = filters;
   const fallback = hasDeviceFailed ? (
-    <LocationPrompt onSelect={selection => updateFilters({location: selection})} />
+    <LocationPrompt
+      onSelect={selection => updateFilters({location: selection})}
+    />
   ) : (
     skeleton
   );

@@ -22,7 +22,9 @@ function DeviceLocationRow({onSelect}) {
         title="Use my current location"
         aria-busy={isPending}
         disabled={isPending}
-        trailing={isPending && <ActivityIndicator aria-hidden color={colors.brand} />}
+        trailing={
+          isPending && <ActivityIndicator aria-hidden color={colors.brand} />
+        }
         onPress={() => mutate({shouldPrompt: true}, {onSuccess: onSelect})}
       />
       {error && <LocationErrorNotice error={error} style={styles.inset} />}
@@ -78,7 +80,10 @@ export function LocationPicker({autoFocus, style, onSelect}) {
       {searchText === '' ? (
         <DeviceLocationRow onSelect={selectLocation} />
       ) : (
-        <LocalitySuggestions searchText={searchText} onSelect={selectLocality} />
+        <LocalitySuggestions
+          searchText={searchText}
+          onSelect={selectLocality}
+        />
       )}
     </View>
   );

@@ -42,7 +42,8 @@ export function NextSlots({business}) {
   const slots = business.nextSlots.filter(start => Date.parse(start) > now);
   const [firstSlot] = slots;
   const dateText =
-    firstSlot && formatRelativeDate(getLocalDate(firstSlot, timezone), timezone);
+    firstSlot &&
+    formatRelativeDate(getLocalDate(firstSlot, timezone), timezone);
   const bookingParams = {businessId: business.id, serviceId: service.id};
   const serviceLabel = `${service.name} at ${business.name}`;
 

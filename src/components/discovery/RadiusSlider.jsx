@@ -18,7 +18,7 @@ export function RadiusSlider({radiusKm, onChange}) {
         </Text>
       </View>
       <Slider
-        aria-label="Distance"
+        aria-label="Search radius"
         aria-valuemin={LIMITS.minRadiusKm}
         aria-valuemax={LIMITS.maxRadiusKm}
         aria-valuenow={radiusKm}

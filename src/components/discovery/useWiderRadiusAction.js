@@ -11,8 +11,9 @@ export function useWiderRadiusAction(radiusKm) {
     return null;
   }
   const widerRadiusKm =
-    INTERMEDIATE_RADII_KM.find(candidateKm => candidateKm >= radiusKm * MIN_WIDENING_FACTOR) ??
-    LIMITS.maxRadiusKm;
+    INTERMEDIATE_RADII_KM.find(
+      candidateKm => candidateKm >= radiusKm * MIN_WIDENING_FACTOR,
+    ) ?? LIMITS.maxRadiusKm;
   return {
     actionLabel: `Search within ${widerRadiusKm} km`,
     onActionPress: () => updateFilters({radiusKm: widerRadiusKm}),

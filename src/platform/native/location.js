@@ -30,7 +30,9 @@ async function requireAndroidPermission(shouldPrompt) {
     return;
   }
   const results = shouldPrompt
-    ? Object.values(await PermissionsAndroid.requestMultiple(ANDROID_PERMISSIONS))
+    ? Object.values(
+        await PermissionsAndroid.requestMultiple(ANDROID_PERMISSIONS),
+      )
     : ['denied'];
   if (!results.includes('granted')) {
     throw new PlatformError(
@@ -53,7 +55,9 @@ function waitForIosAuthorization() {
 
 function convertPositionError({code, message}) {
   return new PlatformError(
-    code === PERMISSION_DENIED_CODE ? 'location_blocked' : 'location_unavailable',
+    code === PERMISSION_DENIED_CODE
+      ? 'location_blocked'
+      : 'location_unavailable',
     message,
   );
 }

@@ -3,12 +3,17 @@ import {BusinessList} from '../../components/discovery/BusinessList';
 import {NoResultsState} from '../../components/discovery/NoResultsState';
 import {CATEGORIES} from '../../format/categories';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
-import {useNearbyBusinessesQuery, useTrendingPostsQuery} from '../../queries/discovery';
+import {
+  useNearbyBusinessesQuery,
+  useTrendingPostsQuery,
+} from '../../queries/discovery';
 
 export function DiscoverList({search}) {
   const {category, radiusKm} = search;
   // A launch opens on all categories, so only that list is worth storing.
-  const businessesQuery = useNearbyBusinessesQuery(search, {isPersisted: !category});
+  const businessesQuery = useNearbyBusinessesQuery(search, {
+    isPersisted: !category,
+  });
   const trendingQuery = useTrendingPostsQuery(search);
   useRefetchOnFocus(trendingQuery);
 

@@ -15,7 +15,12 @@ import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useNearbyBusinessesQuery} from '../../queries/discovery';
 import {useDiscoveryFilters} from '../../queries/discoveryPreferences';
-import {createThemedStyles, FLOATING_SHADOW, RADIUS, SPACING} from '../../theme';
+import {
+  createThemedStyles,
+  FLOATING_SHADOW,
+  RADIUS,
+  SPACING,
+} from '../../theme';
 
 // Google's terms require its logo, at the bottom left, to stay visible.
 const MAP_LOGO_CLEARANCE = 36;
@@ -25,7 +30,11 @@ export function DiscoverMap({search}) {
   const {Map} = usePlatform();
   const {updateFilters} = useDiscoveryFilters();
   const locationMutation = useDeviceLocationMutation();
-  const query = useNearbyBusinessesQuery({...search, sort: 'distance', limit: LIMITS.maxPageSize});
+  const query = useNearbyBusinessesQuery({
+    ...search,
+    sort: 'distance',
+    limit: LIMITS.maxPageSize,
+  });
   useRefetchOnFocus(query);
   const mapRef = useRef(null);
   const [selectedId, setSelectedId] = useState(null);
@@ -76,27 +85,44 @@ export function DiscoverMap({search}) {
       <Map
         ref={mapRef}
         initialArea={resultsArea}
-        markers={buildMarkers({businesses, location, selectedId, onSelect: setSelectedId})}
+        markers={buildMarkers({
+          businesses,
+          location,
+          selectedId,
+          onSelect: setSelectedId,
+        })}
         style={StyleSheet.absoluteFill}
         onPress={() => setSelectedId(null)}
         onUserMove={handleUserMove}
       />
       <View style={[styles.overlay, styles.topOverlay]}>
         <View style={styles.controls}>
-          <FilterButton filters={search} style={[styles.control, styles.filterButton]} />
+          <FilterButton
+            filters={search}
+            style={[styles.control, styles.filterButton]}
+          />
           <IconButton
-            icon={location.source === 'device' && !unsearchedArea ? 'navigate' : 'navigate-outline'}
+            icon={
+              location.source === 'device' && !unsearchedArea
+                ? 'navigate'
+                : 'navigate-outline'
+            }
             label="Back to my location"
             size={20}
             color="brand"
             isDisabled={locationMutation.isPending}
             style={styles.control}
             onPress={() =>
-              locationMutation.mutate({shouldPrompt: true}, {onSuccess: showDeviceLocation})
+              locationMutation.mutate(
+                {shouldPrompt: true},
+                {onSuccess: showDeviceLocation},
+              )
             }
           />
         </View>
-        {locationMutation.error && <LocationErrorNotice error={locationMutation.error} />}
+        {locationMutation.error && (
+          <LocationErrorNotice error={locationMutation.error} />
+        )}
         {unsearchedArea && (
           <Button
             label="Search this area"
@@ -110,7 +136,10 @@ export function DiscoverMap({search}) {
       </View>
       <View style={[styles.overlay, styles.bottomOverlay]}>
         {selectedBusiness ? (
-          <MapCard business={selectedBusiness} onClose={() => setSelectedId(null)} />
+          <MapCard
+            business={selectedBusiness}
+            onClose={() => setSelectedId(null)}
+          />
         ) : (
           <MapStatus query={query} radiusKm={radiusKm} />
         )}

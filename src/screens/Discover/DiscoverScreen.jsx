@@ -38,7 +38,11 @@ export function DiscoverScreen() {
         {filters => (
           <>
             <SearchButton />
-            <CategoryChips allLabel="All" category={category} onChange={setCategory} />
+            <CategoryChips
+              allLabel="All"
+              category={category}
+              onChange={setCategory}
+            />
             <Results search={{...filters, category}} />
           </>
         )}

@@ -2,14 +2,22 @@ import {View} from 'react-native';
 
 import {BusinessPhoto} from '../../components/BusinessPhoto';
 import {BusinessLink} from '../../components/discovery/BusinessLink';
-import {formatBusinessDetails, formatLowestPrice} from '../../components/discovery/businessText';
+import {
+  formatBusinessDetails,
+  formatLowestPrice,
+} from '../../components/discovery/businessText';
 import {NextSlots} from '../../components/discovery/NextSlots';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {formatNumber, formatRating} from '../../format/numbers';
 import {joinDetails} from '../../format/text';
-import {createThemedStyles, FLOATING_SHADOW, RADIUS, SPACING} from '../../theme';
+import {
+  createThemedStyles,
+  FLOATING_SHADOW,
+  RADIUS,
+  SPACING,
+} from '../../theme';
 
 /** The card of the selected pin. */
 export function MapCard({business, onClose}) {
@@ -32,10 +40,16 @@ export function MapCard({business, onClose}) {
             {formatBusinessDetails(business)}
           </Text>
           <View style={styles.rating}>
-            <Icon name={isRated ? 'star' : 'sparkles'} size={13} color="brand" />
+            <Icon
+              name={isRated ? 'star' : 'sparkles'}
+              size={13}
+              color="brand"
+            />
             <Text variant="small" weight="semibold" style={styles.text}>
               {joinDetails(
-                isRated ? `${formatRating(ratingAverage)} (${formatNumber(ratingCount)})` : 'New',
+                isRated
+                  ? `${formatRating(ratingAverage)} (${formatNumber(ratingCount)})`
+                  : 'New',
                 `from ${formatLowestPrice(business)}`,
               )}
             </Text>

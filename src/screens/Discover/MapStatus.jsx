@@ -18,12 +18,19 @@ function StatusPanel({message, isLoading, actionLabel, onActionPress}) {
   const colors = useColors();
   return (
     <View style={styles.panel}>
-      {isLoading && <ActivityIndicator aria-label="Loading" color={colors.brand} />}
+      {isLoading && (
+        <ActivityIndicator aria-label="Loading" color={colors.brand} />
+      )}
       <Text aria-live="polite" variant="small" style={styles.message}>
         {message}
       </Text>
       {actionLabel && (
-        <TextButton label={actionLabel} variant="small" style={styles.action} onPress={onActionPress} />
+        <TextButton
+          label={actionLabel}
+          variant="small"
+          style={styles.action}
+          onPress={onActionPress}
+        />
       )}
     </View>
   );
@@ -35,17 +42,26 @@ export function MapStatus({query, radiusKm}) {
   const widerRadiusAction = useWiderRadiusAction(radiusKm);
 
   if (query.data?.length === 0) {
-    return <StatusPanel message={`No providers within ${radiusKm} km`} {...widerRadiusAction} />;
+    return (
+      <StatusPanel
+        message={`No providers within ${radiusKm} km`}
+        {...widerRadiusAction}
+      />
+    );
   }
   if (query.data) {
     return (
       query.hasNextPage && (
-        <StatusPanel message={`Showing the ${query.data.length} nearest. Move the map to find more.`} />
+        <StatusPanel
+          message={`Showing the ${query.data.length} nearest. Move the map to find more.`}
+        />
       )
     );
   }
   if (!isOnline) {
-    return <StatusPanel message="Providers will load as soon as you reconnect." />;
+    return (
+      <StatusPanel message="Providers will load as soon as you reconnect." />
+    );
   }
   if (query.isError && !query.isFetching) {
     return (

@@ -3,7 +3,13 @@ import {useNavigation} from '@react-navigation/native';
 import {Icon} from '../../components/Icon';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {createThemedStyles, GUTTER, RADIUS, SPACING, TOUCH_TARGET} from '../../theme';
+import {
+  createThemedStyles,
+  GUTTER,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET,
+} from '../../theme';
 
 /** Looks like the search field of the screen that it opens. */
 export function SearchButton() {

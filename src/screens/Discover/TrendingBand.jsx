@@ -2,7 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {BrandGradient} from '../../components/BrandGradient';
-import {TILE_ASPECT_RATIO, TrendingTile} from '../../components/discovery/TrendingTile';
+import {
+  TILE_ASPECT_RATIO,
+  TrendingTile,
+} from '../../components/discovery/TrendingTile';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Skeleton, SkeletonBox} from '../../components/skeleton/Skeleton';
 import {TextButton} from '../../components/TextButton';
@@ -15,7 +18,11 @@ export function TrendingTilesSkeleton() {
   return (
     <Skeleton style={[styles.tiles, styles.clipped]}>
       {[0, 1, 2, 3].map(index => (
-        <SkeletonBox key={index} width={TILE_WIDTH} height={TILE_WIDTH / TILE_ASPECT_RATIO} />
+        <SkeletonBox
+          key={index}
+          width={TILE_WIDTH}
+          height={TILE_WIDTH / TILE_ASPECT_RATIO}
+        />
       ))}
     </Skeleton>
   );

@@ -7,7 +7,10 @@ const MIN_FRAME_RADIUS_KM = 0.5;
 const CORNER_RADIUS_FACTOR = 1.8;
 
 /** The area around the search's location that shows the nearest of `businesses`, which are sorted by distance. */
-export function calculateResultsArea({location: {lat, lng}, radiusKm}, businesses) {
+export function calculateResultsArea(
+  {location: {lat, lng}, radiusKm},
+  businesses,
+) {
   const furthestBusiness = businesses.slice(0, FRAMED_BUSINESS_COUNT).at(-1);
   const distanceKm = furthestBusiness?.distanceKm ?? radiusKm;
   return {

@@ -2,7 +2,13 @@ import {View} from 'react-native';
 
 import {formatLowestPrice} from '../../components/discovery/businessText';
 import {Text} from '../../components/Text';
-import {COMPACT_FONT_SCALE, createThemedStyles, RADIUS, SPACING, TOUCH_TARGET} from '../../theme';
+import {
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET,
+} from '../../theme';
 
 function PricePin({priceText, isSelected}) {
   const styles = useStyles();

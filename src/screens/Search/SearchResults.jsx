@@ -22,7 +22,9 @@ export function SearchResults({search}) {
           icon="search"
           subject="providers"
           radiusKm={radiusKm}
-          {...(q !== '' && {message: `No salon or service here matches “${q}”.`})}
+          {...(q !== '' && {
+            message: `No salon or service here matches “${q}”.`,
+          })}
         />
       }
     />

@@ -45,12 +45,21 @@ export function SearchScreen() {
       return <SearchResults search={{...filters, ...criteria}} />;
     }
     if (searchText !== '') {
-      return <SearchSuggestions filters={filters} searchText={searchText} debouncedText={debouncedText} onSearch={submitSearch} />;
+      return (
+        <SearchSuggestions
+          filters={filters}
+          searchText={searchText}
+          debouncedText={debouncedText}
+          onSearch={submitSearch}
+        />
+      );
     }
     return (
       <SearchShortcuts
         onSearch={submitSearch}
-        onCategorySelect={category => showResults(CATEGORIES[category].label, {category})}
+        onCategorySelect={category =>
+          showResults(CATEGORIES[category].label, {category})
+        }
       />
     );
   }
@@ -68,7 +77,9 @@ export function SearchScreen() {
           onSubmitEditing={() => !criteria && submitSearch(searchText)}
         />
       </View>
-      <LocationBoundary skeleton={<RowListSkeleton />}>{renderContent}</LocationBoundary>
+      <LocationBoundary skeleton={<RowListSkeleton />}>
+        {renderContent}
+      </LocationBoundary>
     </Screen>
   );
 }

@@ -15,7 +15,9 @@ import {GUTTER, RADIUS, SPACING, TOUCH_TARGET} from '../../theme';
 export function SearchShortcuts({onSearch, onCategorySelect}) {
   const {recentSearches, removeRecentSearch} = useRecentSearches();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag">
       {recentSearches.length > 0 && <SectionHeader title="Recent" />}
       {recentSearches.map(searchText => (
         <View key={searchText} style={styles.recentSearch}>
@@ -38,7 +40,10 @@ export function SearchShortcuts({onSearch, onCategorySelect}) {
       <SectionHeader title="Browse" />
       <View style={styles.categories}>
         {Object.entries(CATEGORIES).map(([category, {label, illustration}]) => (
-          <Touchable key={category} style={styles.category} onPress={() => onCategorySelect(category)}>
+          <Touchable
+            key={category}
+            style={styles.category}
+            onPress={() => onCategorySelect(category)}>
             <Illustration name={illustration} style={styles.illustration} />
             <Text variant="small" weight="semibold" align="center">
               {label}
@@ -51,8 +56,16 @@ export function SearchShortcuts({onSearch, onCategorySelect}) {
 }
 
 const styles = StyleSheet.create({
-  recentSearch: {flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs},
-  recentSearchRow: {flex: 1, minHeight: TOUCH_TARGET, paddingVertical: SPACING.sm},
+  recentSearch: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: SPACING.xs,
+  },
+  recentSearchRow: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    paddingVertical: SPACING.sm,
+  },
   categories: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -21,7 +21,12 @@ export function SuggestionSection({title, children}) {
   }
   return (
     <>
-      <Text role="heading" variant="small" weight="semibold" color="textMuted" style={styles.title}>
+      <Text
+        role="heading"
+        variant="small"
+        weight="semibold"
+        color="textMuted"
+        style={styles.title}>
         {title}
       </Text>
       {children}
@@ -65,7 +70,13 @@ export function BusinessRow({business}) {
   const {id, name, cover, categories, distanceKm} = business;
   return (
     <ProfileRow
-      leading={<BusinessPhoto uri={cover?.thumbnail} categories={categories} style={styles.thumbnail} />}
+      leading={
+        <BusinessPhoto
+          uri={cover?.thumbnail}
+          categories={categories}
+          style={styles.thumbnail}
+        />
+      }
       title={name}
       subtitle={formatBusinessDetails(business)}
       screenName="Provider"
@@ -94,7 +105,11 @@ export function PeopleSection({users}) {
 const useStyles = createThemedStyles(colors => ({
   title: {marginHorizontal: GUTTER, marginTop: SPACING.md},
   row: {paddingVertical: SPACING.sm},
-  thumbnail: {width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADIUS.control},
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: RADIUS.control,
+  },
   iconFrame: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,7 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 
 import {NoResultsState} from '../../components/discovery/NoResultsState';
-import {TILE_ASPECT_RATIO, TrendingTile} from '../../components/discovery/TrendingTile';
+import {
+  TILE_ASPECT_RATIO,
+  TrendingTile,
+} from '../../components/discovery/TrendingTile';
 import {PaginatedList} from '../../components/PaginatedList';
 import {Skeleton, SkeletonBox} from '../../components/skeleton/Skeleton';
 import {Text} from '../../components/Text';
@@ -59,7 +62,11 @@ export function TrendingGrid({search}) {
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: GUTTER - SPACING.xs},
-  cell: {gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingBottom: SPACING.lg},
+  cell: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
   skeleton: {flexDirection: 'row', flexWrap: 'wrap'},
   skeletonCell: {width: '50%'},
   skeletonPhoto: {aspectRatio: TILE_ASPECT_RATIO},

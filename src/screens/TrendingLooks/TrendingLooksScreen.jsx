@@ -11,9 +11,15 @@ export function TrendingLooksScreen({route}) {
   return (
     <Screen>
       <ScreenHeader title="Trending near you" />
-      <CategoryChips allLabel="All" category={category} onChange={setCategory} />
+      <CategoryChips
+        allLabel="All"
+        category={category}
+        onChange={setCategory}
+      />
       <LocationBoundary skeleton={<TrendingGridSkeleton />}>
-        {filters => <TrendingGrid key={category} search={{...filters, category}} />}
+        {filters => (
+          <TrendingGrid key={category} search={{...filters, category}} />
+        )}
       </LocationBoundary>
     </Screen>
   );

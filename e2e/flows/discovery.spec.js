@@ -1,0 +1,101 @@
+import {
+  changeLocation,
+  findCards,
+  openSearch,
+  panMapSouth,
+  SEARCH_LABEL,
+  submitField,
+} from '../support/discovery.js';
+import {createBookableBusiness} from '../support/factories.js';
+import {expect, LOGINS, test} from '../support/fixtures.js';
+
+test('acceptance check 11: a denied location asks for a city or postcode, and results load after entry', async ({
+  phone,
+}) => {
+  await phone.launchApp({login: LOGINS.client, isLocationAllowed: false});
+
+  await submitField(phone, 'City or postcode', '11249');
+
+  await expect(findCards(phone).first()).toBeVisible();
+  await expect(phone.findButton('Filters, Brooklyn, 10 km')).toBeVisible();
+});
+
+test('finds a service despite a typo', async ({phone, server}) => {
+  await createBookableBusiness(server);
+  await phone.launchApp({login: LOGINS.client});
+  await openSearch(phone);
+
+  await submitField(phone, SEARCH_LABEL, 'signture cut');
+
+  await expect(findCards(phone).first()).toHaveAccessibleName(/^Vale Hair/);
+});
+
+test('widens the radius of an empty result in one tap', async ({phone}) => {
+  await phone.launchApp({login: LOGINS.client});
+  await changeLocation(phone, 'Newark, NJ');
+  await phone.expectText('No providers within 10 km');
+
+  await phone.tapButton('Search within 25 km');
+
+  await expect(findCards(phone).first()).toBeVisible();
+  await expect(phone.findButton('Filters, Newark, 25 km')).toBeVisible();
+});
+
+test('shows the card and openings of a tapped map pin', async ({
+  phone,
+  server,
+}) => {
+  await createBookableBusiness(server);
+  await phone.launchApp({login: LOGINS.client});
+  await phone.tapButton('Show map');
+
+  await phone.tapButton('Vale Hair, from $80');
+
+  await expect(findCards(phone)).toHaveAccessibleName(/^Vale Hair, /);
+  await expect(phone.findButton(/^Book Signature cut/)).toHaveCount(3);
+});
+
+test('searches a panned map area, and returns to the device location', async ({
+  phone,
+}) => {
+  await phone.launchApp({login: LOGINS.client});
+  await phone.tapButton('Show map');
+  await phone.findButton(/^Copper & Comb, from/).waitFor();
+  const filterButton = phone.findButton(/^Filters/);
+
+  await panMapSouth(phone, 300);
+  await phone.tapButton('Search this area');
+  await expect(filterButton).not.toHaveAccessibleName(
+    /Williamsburg|Near you|Map area/,
+  );
+  await phone.tapButton('Show list');
+  await expect(findCards(phone).first()).not.toHaveAccessibleName(
+    /^Copper & Comb/,
+  );
+
+  await phone.tapButton('Show map');
+  await phone.tapButton('Back to my location');
+  await expect(filterButton).toHaveAccessibleName(/Williamsburg/);
+  await expect(phone.findButton(/^Copper & Comb, from/)).toBeInViewport();
+});
+
+test('opens offline on the cached list, without the openings that have passed', async ({
+  phone,
+  server,
+}) => {
+  await createBookableBusiness(server);
+  await phone.launchApp({login: LOGINS.client});
+  await phone
+    .findButton(/^Book Signature cut/)
+    .first()
+    .waitFor();
+
+  await phone.setOffline(true);
+  await phone.setClock('2027-01-14T22:00:00Z');
+  await phone.restartApp();
+
+  await expect(
+    phone.findButton('See times for Signature cut at Vale Hair'),
+  ).toBeVisible();
+  await expect(phone.findButton(/^Book Signature cut/)).toHaveCount(0);
+});
