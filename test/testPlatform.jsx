@@ -1,5 +1,5 @@
 import {useImperativeHandle} from 'react';
-import {Image, View} from 'react-native';
+import {Image, StatusBar, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {TEST_LOCALE} from './testLocale';
@@ -56,6 +56,7 @@ export function createTestPlatform(overrides = {}) {
         {children}
       </SafeAreaProvider>
     ),
+    StatusBar,
     Video: props => <View testID="video" {...props} />,
     clearImageCache: jest.fn(),
     readLocale: () => TEST_LOCALE,

@@ -6,6 +6,7 @@ import {readBrowserLocale} from './fakeLocale';
 import {fakeLocation} from './fakeLocation';
 import {fakeMediaPicker} from './fakeMediaPicker';
 import {FakeSafeAreaProvider} from './FakeSafeAreaProvider';
+import {FakeStatusBar} from './FakeStatusBar';
 import {FakeVideo} from './FakeVideo';
 import {FakeMap} from './map/FakeMap';
 import {fakeBackgroundFetch} from './notifications/fakeBackgroundFetch';
@@ -18,6 +19,7 @@ export function createPreviewPlatform() {
     Image: FakeImage,
     Map: FakeMap,
     SafeAreaProvider: FakeSafeAreaProvider,
+    StatusBar: FakeStatusBar,
     Video: FakeVideo,
     backgroundFetch: fakeBackgroundFetch,
     clearImageCache: async () => {},

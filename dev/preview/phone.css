@@ -19,3 +19,5 @@ input,
 textarea {
   outline: none;
 }
+/* A multiline input grows with its text, as on a phone. */
+textarea {field-sizing: content;}

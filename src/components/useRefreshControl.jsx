@@ -7,7 +7,7 @@ import {useColors} from '../theme';
 import {useToast} from './ToastProvider';
 
 /** Returns the `refreshControl` of a list or scroll view. A background refetch shows no spinner. */
-export function useRefreshControl(query) {
+export function useRefreshControl(query, controlProps) {
   const colors = useColors();
   const isOnline = useIsOnline();
   const showToast = useToast();
@@ -28,7 +28,7 @@ export function useRefreshControl(query) {
       tintColor={colors.brand}
       colors={[colors.brand]}
       progressBackgroundColor={colors.background}
-      onRefresh={refreshQuery}
+      onRefresh={refreshQuery} {...controlProps}
     />
   );
 }

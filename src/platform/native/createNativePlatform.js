@@ -1,5 +1,7 @@
 import 'react-native-get-random-values';
 
+import {StatusBar} from 'react-native';
+
 import {backgroundFetch} from './backgroundFetch';
 import {createConnectivity} from './connectivity';
 import {haptics} from './haptics';
@@ -22,6 +24,7 @@ export function createNativePlatform({apiUrl}) {
     Image: NativeImage,
     Map: NativeMap,
     SafeAreaProvider: NativeSafeAreaProvider,
+    StatusBar,
     Video: NativeVideo,
     backgroundFetch,
     clearImageCache,
