@@ -15,7 +15,7 @@ const SMALL_PHONE_INSETS = {top: 20, bottom: 0, left: 0, right: 0};
 const MIN_NOTCHED_PHONE_HEIGHT = 740;
 
 function SystemBars({insets, barStyle}) {
- const color = barStyle === 'light-content' ? 'onMedia' : 'text';
+  const color = barStyle === 'light-content' ? 'onMedia' : 'text';
   const styles = useStyles();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -43,9 +43,16 @@ export function FakeSafeAreaProvider({children}) {
       : NOTCHED_PHONE_INSETS;
   return (
     <SafeAreaFrameContext value={frame}>
-      <SafeAreaInsetsContext value={insets}><SetStatusBarEntriesContext value={setStatusBarEntries}>{children}</SetStatusBarEntriesContext></SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={insets}>
+        <SetStatusBarEntriesContext value={setStatusBarEntries}>
+          {children}
+        </SetStatusBarEntriesContext>
+      </SafeAreaInsetsContext>
       <ThemeProvider>
-        <SystemBars insets={insets} barStyle={statusBarEntries.at(-1)?.barStyle} />
+        <SystemBars
+          insets={insets}
+          barStyle={statusBarEntries.at(-1)?.barStyle}
+        />
       </ThemeProvider>
     </SafeAreaFrameContext>
   );

@@ -8,7 +8,8 @@ export function FakeStatusBar({barStyle}) {
   useEffect(() => {
     const entry = {barStyle};
     setEntries(entries => [...entries, entry]);
-    return () => setEntries(entries => entries.filter(other => other !== entry));
+    return () =>
+      setEntries(entries => entries.filter(other => other !== entry));
   }, [barStyle, setEntries]);
   return null;
 }

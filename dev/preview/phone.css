@@ -20,4 +20,6 @@ textarea {
   outline: none;
 }
 /* A multiline input grows with its text, as on a phone. */
-textarea {field-sizing: content;}
+textarea {
+  field-sizing: content;
+}

@@ -38,7 +38,8 @@ export class ScreenCapturer {
       await this.page.emulateMedia({colorScheme});
       await this.page.setViewportSize({width, height});
       await this.#waitForLayout();
-      await this.page.screenshot({style: '.notification-banner {display: none}',
+      await this.page.screenshot({
+        style: '.notification-banner {display: none}',
         path: path.join(
           OUTPUT_DIRECTORY,
           `${name}.${width}-${colorScheme}.png`,

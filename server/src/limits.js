@@ -31,6 +31,7 @@ export const LIMITS = {
   maxServiceCount: 300,
   maxTeamSize: 100,
   maxBlockDays: 366,
+  refundCutoffHours: 24,
   maxAdvanceDays: 365,
   maxRangeDays: 62,
   minRadiusKm: 1,

@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {CATEGORIES} from '../format/categories';
@@ -6,8 +7,19 @@ import {Chip} from './Chip';
 
 /** A scrolling category filter. The first chip, `allLabel`, selects null. */
 export function CategoryChips({allLabel, category, onChange}) {
+  const scrollViewRef = useRef(null);
+  const unrevealedCategory = useRef(category);
+
+  function revealInitialChip(value, {x}) {
+    if (value === unrevealedCategory.current) {
+      unrevealedCategory.current = null;
+      scrollViewRef.current.scrollTo({x: x - 4 * GUTTER, animated: false});
+    }
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label="Category"
@@ -25,6 +37,9 @@ export function CategoryChips({allLabel, category, onChange}) {
           key={value}
           label={label}
           isSelected={value === category}
+          onLayout={({nativeEvent}) =>
+            revealInitialChip(value, nativeEvent.layout)
+          }
           onPress={() => onChange(value)}
         />
       ))}

@@ -28,7 +28,8 @@ export function useRefreshControl(query, controlProps) {
       tintColor={colors.brand}
       colors={[colors.brand]}
       progressBackgroundColor={colors.background}
-      onRefresh={refreshQuery} {...controlProps}
+      onRefresh={refreshQuery}
+      {...controlProps}
     />
   );
 }

@@ -14,7 +14,7 @@ export function normalizeHandle(text) {
   return text.trim().replace(/^@/, '').toLowerCase();
 }
 
-function isValidHandle(handle) {
+export function isValidHandle(handle) {
   return (
     handle.length >= minHandleLength &&
     handle.length <= maxHandleLength &&
