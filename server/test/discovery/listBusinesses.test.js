@@ -197,3 +197,19 @@ describe('nextSlots', () => {
     expect((await getFirstCard()).nextSlots).toEqual(expectedSlots);
   });
 });
+
+describe('GET /businesses with q and sort=price', () => {
+  it('pages by the price of the matching service, not the lowest price', async () => {
+    await createListedBusiness({name: 'Prism'}, [
+      {name: 'Fringe trim', priceCents: 1000},
+      {name: 'Balayage', priceCents: 25000},
+    ]);
+    await createListedBusiness({name: 'Juniper'}, [
+      {name: 'Balayage', priceCents: 18000},
+    ]);
+
+    const cards = await listAllNearby('/businesses', user, {q: 'balayage', sort: 'price', limit: 1});
+
+    expect(cards.map(card => card.service.priceCents)).toEqual([18000, 25000]);
+  });
+});

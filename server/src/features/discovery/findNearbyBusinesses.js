@@ -1,7 +1,7 @@
 import {and, eq, isNull, not, or, sql} from 'drizzle-orm';
 
 import {defineCustomPlanQuery} from './customPlanQuery.js';
-import {matchesSearch, searchText} from './textSearch.js';
+import {cardServiceOrder, matchesSearch, searchText} from './textSearch.js';
 import {businesses} from '../../db/schema/businesses.js';
 import {searchDocuments} from '../../db/schema/search.js';
 import {
@@ -17,6 +17,13 @@ const RADIUS_INCREMENTS_KM = [1, 3, 10, 20, 30, 40];
 const distanceKm = calculateDistanceKm(businesses);
 const category = sql`${sql.placeholder('category')}::category`;
 
+// A search compares the prices of the service searched for.
+const cardPriceCents = sql`(case when ${searchText} is null then businesses.min_price_cents else (
+  select services.price_cents from services
+  where services.business_id = businesses.id and services.active
+  order by ${cardServiceOrder} limit 1
+) end)`;
+
 // Every key ascends, so that one row comparison is the keyset condition.
 const LEADING_KEYS_BY_SORT = {
   distance: {},
@@ -24,7 +31,7 @@ const LEADING_KEYS_BY_SORT = {
     ratingKey: sql`(-rating_sum::float8 / greatest(rating_count, 1))`,
     ratingCountKey: sql`(-rating_count)`,
   },
-  price: {priceKey: businesses.minPriceCents},
+  price: {priceKey: cardPriceCents},
 };
 
 function isAfterCursor(sortKeys) {

@@ -1,4 +1,4 @@
-import {and, desc, eq, sql} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 
 import {
   BUSINESS_SUMMARY_COLUMNS,
@@ -7,13 +7,12 @@ import {
 import {defineCustomPlanQuery} from './customPlanQuery.js';
 import {findNearbyBusinesses} from './findNearbyBusinesses.js';
 import {pickSpacedSlots} from './pickSpacedSlots.js';
-import {rankSearchMatch, serviceVector} from './textSearch.js';
+import {cardServiceOrder} from './textSearch.js';
 import {businesses, services} from '../../db/schema/businesses.js';
 import {buildPage} from '../../http/pagination.js';
 import {calculateRatingAverage} from '../businesses/ratingAverage.js';
 import {findNextSlots} from '../slots/findNextSlots.js';
 
-// Each business with the service that best matches `q`, or else its cheapest.
 const selectCards = defineCustomPlanQuery(db =>
   db
     .selectDistinctOn([businesses.id], {
@@ -41,9 +40,7 @@ const selectCards = defineCustomPlanQuery(db =>
     .where(sql`${businesses.id} = any(${sql.placeholder('businessIds')})`)
     .orderBy(
       businesses.id,
-      desc(rankSearchMatch(serviceVector)),
-      services.priceCents,
-      services.id,
+      cardServiceOrder,
     ),
 );
 

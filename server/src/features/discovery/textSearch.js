@@ -15,3 +15,6 @@ export function matchesSearch(vector, {allowsTypos = true} = {}) {
 export function rankSearchMatch(vector) {
   return sql`ts_rank(${vector}, build_search_query(${searchText}, '|', true))`;
 }
+
+/** SQL order in which a card's service is first: the best match for `q`, or else the cheapest. */
+export const cardServiceOrder = sql`${rankSearchMatch(serviceVector)} desc, services.price_cents, services.id`;
