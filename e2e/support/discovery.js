@@ -2,7 +2,7 @@ export const SEARCH_LABEL = 'Salon, service or artist';
 
 /** The business cards that are mounted on the current screen. */
 export function findCards(phone) {
-  return phone.findButton(/ km, (rated .*|new), from /);
+  return phone.findButton(/ km, (rated .*|new), /);
 }
 
 export async function submitField(phone, label, text) {

@@ -208,7 +208,11 @@ describe('GET /businesses with q and sort=price', () => {
       {name: 'Balayage', priceCents: 18000},
     ]);
 
-    const cards = await listAllNearby('/businesses', user, {q: 'balayage', sort: 'price', limit: 1});
+    const cards = await listAllNearby('/businesses', user, {
+      q: 'balayage',
+      sort: 'price',
+      limit: 1,
+    });
 
     expect(cards.map(card => card.service.priceCents)).toEqual([18000, 25000]);
   });

@@ -2,7 +2,11 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {BusinessLink} from './BusinessLink';
-import {formatBusinessDetails, formatLowestPrice} from './businessText';
+import {
+  formatBusinessDetails,
+  formatCardPrice,
+  getPricePrefix,
+} from './businessText';
 import {NextSlots} from './NextSlots';
 import {formatNumber, formatRating} from '../../format/numbers';
 import {joinDetails} from '../../format/text';
@@ -38,9 +42,9 @@ export const BusinessCard = memo(function BusinessCard({business}) {
             {business.name}
           </Text>
           <Text variant="small" color="textMuted">
-            from
+            {getPricePrefix(business)}
+            <Text variant="heading">{formatCardPrice(business)}</Text>
           </Text>
-          <Text variant="heading">{formatLowestPrice(business)}</Text>
         </View>
         <Text variant="small" color="textMuted">
           {joinDetails(formatBusinessDetails(business), business.localityName)}
@@ -72,8 +76,8 @@ const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
     alignItems: 'baseline',
-    gap: SPACING.xs,
+    gap: SPACING.md,
     marginTop: SPACING.sm,
   },
-  name: {flex: 1, marginRight: SPACING.sm},
+  name: {flex: 1},
 });

@@ -1,20 +1,20 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {LocationPicker} from './LocationPicker';
 import {RadiusSlider} from './RadiusSlider';
-import {SORT_OPTIONS} from './sortOptions';
+import {SortChips} from './SortChips';
 import {joinDetails} from '../../format/text';
 import {useDiscoveryFilters} from '../../queries/discoveryPreferences';
-import {SPACING} from '../../theme';
 import {BottomSheet} from '../BottomSheet';
 import {Button} from '../Button';
-import {Chip} from '../Chip';
 import {Field} from '../form/Field';
 import {SelectField} from '../form/SelectField';
 
 /** Edits the location, radius and sort. Closing it in any way keeps the changes. */
 export function FilterSheet({filters, locationName, isOpen, onClose}) {
+  const navigation = useNavigation();
   const {updateFilters} = useDiscoveryFilters();
   // Applied on closing, so that a drag does not send a request for each step.
   const [draftRadiusKm, setDraftRadiusKm] = useState(null);
@@ -25,6 +25,14 @@ export function FilterSheet({filters, locationName, isOpen, onClose}) {
     updateFilters({radiusKm});
     setDraftRadiusKm(null);
     onClose();
+  }
+
+  function closeLocationPicker() {
+    setIsPickingLocation(false);
+    // A deep link has opened another screen, which the filters must not cover.
+    if (!navigation.isFocused()) {
+      applyFilters();
+    }
   }
 
   function selectLocation(location) {
@@ -38,7 +46,7 @@ export function FilterSheet({filters, locationName, isOpen, onClose}) {
         title="Location"
         isFullWidth
         isOpen={isOpen}
-        onClose={() => setIsPickingLocation(false)}>
+        onClose={closeLocationPicker}>
         <LocationPicker
           autoFocus
           style={styles.picker}
@@ -65,17 +73,7 @@ export function FilterSheet({filters, locationName, isOpen, onClose}) {
       />
       <RadiusSlider radiusKm={radiusKm} onChange={setDraftRadiusKm} />
       <Field label="Sort by">
-        <View role="radiogroup" aria-label="Sort by" style={styles.sortOptions}>
-          {Object.entries(SORT_OPTIONS).map(([sort, {label}]) => (
-            <Chip
-              key={sort}
-              label={label}
-              isSelected={sort === filters.sort}
-              style={styles.sortOption}
-              onPress={() => updateFilters({sort})}
-            />
-          ))}
-        </View>
+        <SortChips />
       </Field>
     </BottomSheet>
   );
@@ -84,6 +82,4 @@ export function FilterSheet({filters, locationName, isOpen, onClose}) {
 const styles = StyleSheet.create({
   // Keeps the field still while suggestions come and go.
   picker: {minHeight: 480},
-  sortOptions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  sortOption: {flexGrow: 1},
 });

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
 import {formatRelativeDate, getLocalDate} from '../../format/dates';
-import {formatPrice} from '../../format/money';
 import {joinDetails} from '../../format/text';
 import {
   formatDuration,
@@ -62,9 +61,6 @@ export function NextSlots({business}) {
           {joinDetails(
             dateText ?? formatDuration(service.durationMin),
             firstSlot && formatZoneLabel(firstSlot, timezone),
-            // The card already shows the lowest price.
-            service.priceCents !== business.minPriceCents &&
-              formatPrice(service.priceCents, business.currency),
           )}
         </Text>
       </View>

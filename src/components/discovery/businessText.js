@@ -11,8 +11,13 @@ export function formatBusinessDetails({categories, distanceKm}) {
   );
 }
 
-export function formatLowestPrice({minPriceCents, currency}) {
-  return formatPrice(minPriceCents, currency);
+/** The price of the card's service: the one searched for, or else the cheapest. */
+export function formatCardPrice({service, currency}) {
+  return formatPrice(service.priceCents, currency);
+}
+
+export function getPricePrefix({service, minPriceCents}) {
+  return service.priceCents === minPriceCents ? 'from ' : '';
 }
 
 /** Everything on a card, as one label for screen readers. */
@@ -24,6 +29,6 @@ export function describeBusiness(business) {
     ratingCount > 0
       ? `rated ${formatRating(ratingAverage)} in ${formatCount(ratingCount, 'review')}`
       : 'new',
-    `from ${formatLowestPrice(business)}`,
+    getPricePrefix(business) + formatCardPrice(business),
   ].join(', ');
 }

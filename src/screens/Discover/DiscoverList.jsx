@@ -2,7 +2,6 @@ import {TrendingBand} from './TrendingBand';
 import {BusinessList} from '../../components/discovery/BusinessList';
 import {NoResultsState} from '../../components/discovery/NoResultsState';
 import {CATEGORIES} from '../../format/categories';
-import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {
   useNearbyBusinessesQuery,
   useTrendingPostsQuery,
@@ -15,7 +14,6 @@ export function DiscoverList({search}) {
     isPersisted: !category,
   });
   const trendingQuery = useTrendingPostsQuery(search);
-  useRefetchOnFocus(trendingQuery);
 
   function refetchBothQueries(options) {
     trendingQuery.refetch(options);

@@ -1,10 +1,11 @@
 import {View} from 'react-native';
 
+import {buildFloatingStyle} from './floatingStyle';
 import {BusinessPhoto} from '../../components/BusinessPhoto';
 import {BusinessLink} from '../../components/discovery/BusinessLink';
 import {
   formatBusinessDetails,
-  formatLowestPrice,
+  formatCardPrice,
 } from '../../components/discovery/businessText';
 import {NextSlots} from '../../components/discovery/NextSlots';
 import {Icon} from '../../components/Icon';
@@ -12,12 +13,7 @@ import {IconButton} from '../../components/IconButton';
 import {Text} from '../../components/Text';
 import {formatNumber, formatRating} from '../../format/numbers';
 import {joinDetails} from '../../format/text';
-import {
-  createThemedStyles,
-  FLOATING_SHADOW,
-  RADIUS,
-  SPACING,
-} from '../../theme';
+import {createThemedStyles, RADIUS, SPACING} from '../../theme';
 
 /** The card of the selected pin. */
 export function MapCard({business, onClose}) {
@@ -50,7 +46,7 @@ export function MapCard({business, onClose}) {
                 isRated
                   ? `${formatRating(ratingAverage)} (${formatNumber(ratingCount)})`
                   : 'New',
-                `from ${formatLowestPrice(business)}`,
+                `from ${formatCardPrice(business)}`,
               )}
             </Text>
           </View>
@@ -74,9 +70,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: SPACING.sm,
     padding: SPACING.md,
     paddingBottom: SPACING.sm,
-    borderRadius: RADIUS.sheet,
-    backgroundColor: colors.background,
-    boxShadow: FLOATING_SHADOW,
+    ...buildFloatingStyle(colors),
   },
   summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   photo: {width: 80, height: 64, borderRadius: RADIUS.control},

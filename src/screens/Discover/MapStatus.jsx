@@ -1,17 +1,12 @@
 import {ActivityIndicator, View} from 'react-native';
 
+import {buildFloatingStyle} from './floatingStyle';
 import {getErrorMessage} from '../../api/errorMessages';
 import {useWiderRadiusAction} from '../../components/discovery/useWiderRadiusAction';
 import {Text} from '../../components/Text';
 import {TextButton} from '../../components/TextButton';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {
-  createThemedStyles,
-  FLOATING_SHADOW,
-  RADIUS,
-  SPACING,
-  useColors,
-} from '../../theme';
+import {createThemedStyles, SPACING, useColors} from '../../theme';
 
 function StatusPanel({message, isLoading, actionLabel, onActionPress}) {
   const styles = useStyles();
@@ -81,9 +76,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.sheet,
-    backgroundColor: colors.background,
-    boxShadow: FLOATING_SHADOW,
+    ...buildFloatingStyle(colors),
   },
   message: {flex: 1, paddingVertical: SPACING.lg},
   action: {maxWidth: '60%'},

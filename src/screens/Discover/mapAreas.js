@@ -1,6 +1,11 @@
 import LIMITS from '../../api/limits.json';
+import {
+  calculateOffsetKm,
+  estimateDistanceKm,
+  KM_PER_LATITUDE_DEGREE,
+} from '../../platform/mapGeometry';
 
-const FRAMED_BUSINESS_COUNT = 12;
+const FRAMED_BUSINESS_COUNT = 9;
 const FRAME_MARGIN_FACTOR = 1.15;
 const MIN_FRAME_RADIUS_KM = 0.5;
 // From the circle that a portrait map shows whole to one that covers its corners.
@@ -27,4 +32,20 @@ export function buildAreaFilters(area, radiusKm) {
     location: {source: 'map', lat: area.lat, lng: area.lng},
     radiusKm: Math.min(LIMITS.maxRadiusKm, Math.max(radiusKm, visibleRadiusKm)),
   };
+}
+
+export function isInArea(area, position) {
+  return estimateDistanceKm(area, position) <= area.radiusKm;
+}
+
+/** Moves `area` south until `position` is at most `maxY` from the top of a map of `mapSize`. */
+export function calculateRevealingArea(area, position, {mapSize, maxY}) {
+  const kmPerPoint =
+    (2 * area.radiusKm) / Math.min(mapSize.width, mapSize.height);
+  const minNorthKm = (mapSize.height / 2 - maxY) * kmPerPoint;
+  const shiftKm = Math.max(
+    0,
+    minNorthKm - calculateOffsetKm(area, position).northKm,
+  );
+  return {...area, lat: area.lat - shiftKm / KM_PER_LATITUDE_DEGREE};
 }

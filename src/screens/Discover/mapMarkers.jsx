@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {formatLowestPrice} from '../../components/discovery/businessText';
+import {formatCardPrice} from '../../components/discovery/businessText';
 import {Text} from '../../components/Text';
 import {
   COMPACT_FONT_SCALE,
@@ -35,7 +35,7 @@ function DeviceDot() {
 export function buildMarkers({businesses, location, selectedId, onSelect}) {
   const markers = businesses.map((business, index) => {
     const {id, name, lat, lng} = business;
-    const priceText = formatLowestPrice(business);
+    const priceText = formatCardPrice(business);
     const isSelected = id === selectedId;
     return {
       id,

@@ -1,8 +1,12 @@
+import {StyleSheet} from 'react-native';
+
 import {PeopleSection} from './suggestionRows';
 import {BusinessList} from '../../components/discovery/BusinessList';
 import {NoResultsState} from '../../components/discovery/NoResultsState';
+import {SortChips} from '../../components/discovery/SortChips';
 import {useNearbyBusinessesQuery} from '../../queries/discovery';
 import {useUserSearchQuery} from '../../queries/users';
+import {GUTTER, SPACING} from '../../theme';
 
 const MAX_USER_COUNT = 5;
 
@@ -16,7 +20,13 @@ export function SearchResults({search}) {
     <BusinessList
       query={businessesQuery}
       search={search}
-      header={<PeopleSection users={users.slice(0, MAX_USER_COUNT)} />}
+      header={
+        isEmpty ? (
+          <PeopleSection users={users.slice(0, MAX_USER_COUNT)} />
+        ) : (
+          <SortChips style={styles.sortChips} />
+        )
+      }
       emptyState={
         <NoResultsState
           icon="search"
@@ -30,3 +40,7 @@ export function SearchResults({search}) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  sortChips: {marginHorizontal: GUTTER, marginTop: SPACING.sm},
+});

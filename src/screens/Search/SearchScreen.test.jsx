@@ -36,6 +36,9 @@ function submitText(text) {
   fireEvent(screen.getByLabelText('Salon, service or artist'), 'submitEditing');
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('requests suggestions once for a burst of keystrokes', async () => {
   const listSuggestions = mockRoute('GET /search-suggestions', SUGGESTIONS);
   await renderSearch();

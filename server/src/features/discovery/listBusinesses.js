@@ -38,10 +38,7 @@ const selectCards = defineCustomPlanQuery(db =>
       and(eq(services.businessId, businesses.id), services.active),
     )
     .where(sql`${businesses.id} = any(${sql.placeholder('businessIds')})`)
-    .orderBy(
-      businesses.id,
-      cardServiceOrder,
-    ),
+    .orderBy(businesses.id, cardServiceOrder),
 );
 
 function serializeCard({ratingSum, ...card}, slots) {
