@@ -1,10 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
 import {IconButton} from './IconButton';
+import {RATINGS} from './StarRating';
 import {formatCount} from '../format/numbers';
 import {usePlatform} from '../platform/PlatformContext';
-
-export const RATINGS = [1, 2, 3, 4, 5];
 
 /** Five stars that call `onChange(rating)`. `size`, the glyph's, is at most TOUCH_TARGET. */
 export function StarRatingInput({value = 0, size = 32, style, onChange}) {

@@ -38,6 +38,15 @@ it('returns the profile that a client sees', async () => {
     isBookable: true,
     isFollowing: false,
     isOwner: false,
+    canContactOwner: true,
+  });
+});
+
+it('formats the phone number for display', async () => {
+  const callableBusiness = await createTestBusiness({phone: '+17185550199'});
+
+  expect(await fetchBusiness(callableBusiness, {user})).toMatchObject({
+    formattedPhone: '(718) 555-0199',
   });
 });
 
@@ -108,6 +117,22 @@ it('is not bookable by a user whom the owner has blocked', async () => {
   expect((await fetchBusiness(business, {user})).isBookable).toBe(false);
 });
 
+it.each([
+  ['owner', 'user'],
+  ['user', 'owner'],
+])(
+  'clears canContactOwner when the %s blocks the %s',
+  async (blockerName, blockedName) => {
+    const parties = {owner: business.owner, user};
+    await createTestUserBlock({
+      blocker: parties[blockerName],
+      blocked: parties[blockedName],
+    });
+
+    expect((await fetchBusiness(business, {user})).canContactOwner).toBe(false);
+  },
+);
+
 it('returns a closed business that has no owner', async () => {
   const closedBusiness = await createTestBusiness({
     ownerId: null,
@@ -117,6 +142,7 @@ it('returns a closed business that has no owner', async () => {
   expect(await fetchBusiness(closedBusiness, {user})).toMatchObject({
     isClosed: true,
     isBookable: false,
+    canContactOwner: false,
     openState: {isOpen: false, opensAt: null},
   });
 });

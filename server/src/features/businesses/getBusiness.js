@@ -1,4 +1,5 @@
 import {eq, getTableColumns, sql} from 'drizzle-orm';
+import {parsePhoneNumberWithError} from 'libphonenumber-js';
 
 import {getOpenState} from './openState.js';
 import {buildOwnerFields} from './ownerFields.js';
@@ -27,6 +28,10 @@ const selectBusiness = definePreparedQuery('select_business_profile', db =>
         businesses.ownerId,
         sql.placeholder('viewerId'),
       ),
+      isOwnerBlocked: hasBlocked(
+        sql.placeholder('viewerId'),
+        businesses.ownerId,
+      ),
     })
     .from(businesses)
     .where(eq(businesses.id, sql.placeholder('businessId'))),
@@ -49,6 +54,8 @@ function serializePublicFields(config, row) {
     lng: row.lng,
     distanceKm: row.distanceKm,
     phone: row.phone,
+    formattedPhone:
+      row.phone && parsePhoneNumberWithError(row.phone).formatNational(),
     email: row.email,
     timezone: row.timezone,
     currency: row.currency,
@@ -84,6 +91,8 @@ export async function getBusiness(
     services: services.filter(({active}) => active || isOwner),
     staff: staff.map(({user}) => serializeUserSummary(config, user)),
     isOwner,
+    canContactOwner:
+      !isOwner && !row.closedAt && !row.isViewerBlocked && !row.isOwnerBlocked,
     ...(isOwner && buildOwnerFields(row, services)),
   };
 }

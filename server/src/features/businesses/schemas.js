@@ -124,6 +124,7 @@ export const businessSchema = z
     lng: z.number(),
     distanceKm: z.number().nullable(),
     phone: z.string().nullable(),
+    formattedPhone: z.string().nullable().describe('phone in national format'),
     email: z.string().nullable(),
     timezone: z.string(),
     currency: z.string(),
@@ -145,6 +146,9 @@ export const businessSchema = z
       .describe("The owner's account is suspended or deleted"),
     isBookable: z.boolean().describe('Whether the caller can book'),
     isOwner: z.boolean(),
+    canContactOwner: z
+      .boolean()
+      .describe('Whether the caller can follow and message the owner'),
     isFollowing: z.boolean().describe('Whether the caller follows the owner'),
     ...ownerFieldsSchema.partial().shape,
   })

@@ -1,0 +1,60 @@
+import {createUser} from '../support/factories.js';
+import {LOGINS, test} from '../support/fixtures.js';
+import {launchSettings, LONG_NAME} from '../support/trustScenarios.js';
+
+test('Settings for a client', async ({phone, capturer}) => {
+  await launchSettings(phone, LOGINS.client);
+  await capturer.captureScreen('settings-client');
+
+  await phone.tapButton(/^List your business/);
+  await capturer.captureScreen('settings-role-sheet');
+  await phone.tapButton('Close');
+
+  await capturer.captureQueryStates('delete-account', {
+    pathPattern: /deletion-preview$/,
+    openScreen: () => phone.tapButton('Delete account'),
+  });
+  await phone.expectText('Before you go');
+  await capturer.captureScreen('delete-account-client');
+  await phone.tapButton('Delete my account');
+  await capturer.captureScreen('delete-account-sheet');
+});
+
+for (const [role, login] of [
+  ['owner', LOGINS.owner],
+  ['team-member', LOGINS.teamMember],
+]) {
+  test(`Settings for the ${role}`, async ({phone, capturer}) => {
+    await launchSettings(phone, login);
+    await capturer.captureScreen(`settings-${role}`);
+
+    await phone.tapButton('Delete account');
+    await phone.expectText('Before you go');
+    await capturer.captureScreen(`delete-account-${role}`);
+  });
+}
+
+test('Blocked accounts', async ({phone, server, capturer}) => {
+  const displayNames = ['Kim Lee', LONG_NAME];
+  for (const displayName of displayNames) {
+    const {id} = await createUser(server, {displayName});
+    await server.sendRequest('PUT', `/user-blocks/${id}`, {
+      login: LOGINS.client,
+    });
+  }
+  await launchSettings(phone, LOGINS.client);
+  await capturer.captureQueryStates('blocked-users', {
+    pathPattern: /^\/user-blocks$/,
+    openScreen: () => phone.tapButton('Blocked accounts'),
+  });
+  await phone.expectText('Kim Lee');
+  await capturer.captureScreen('blocked-users-full');
+
+  await phone.tapButton(`Unblock ${LONG_NAME}`);
+  await capturer.captureScreen('unblock-sheet');
+  await phone.tapButton('Unblock');
+  await phone.tapButton('Unblock Kim Lee');
+  await phone.tapButton('Unblock');
+  await phone.expectText("You haven't blocked anyone");
+  await capturer.captureScreen('blocked-users-empty');
+});

@@ -1,0 +1,107 @@
+import {View} from 'react-native';
+
+import {Icon} from '../../components/Icon';
+import {StarRating} from '../../components/StarRating';
+import {Text} from '../../components/Text';
+import {formatCount, formatNumber, formatRating} from '../../format/numbers';
+import {
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  GUTTER,
+  RADIUS,
+  SPACING,
+} from '../../theme';
+
+function RatingBar({rating, reviewCount, totalCount}) {
+  const styles = useStyles();
+  const textProps = {
+    variant: 'caption',
+    maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+  };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${formatCount(rating, 'star')}: ${formatCount(reviewCount, 'review')}`}
+      style={styles.row}>
+      <Text
+        {...textProps}
+        weight="semibold"
+        align="center"
+        style={styles.barLabel}>
+        {rating}
+      </Text>
+      <View style={styles.track}>
+        <View
+          style={[styles.fill, {width: `${(100 * reviewCount) / totalCount}%`}]}
+        />
+      </View>
+      <Text
+        {...textProps}
+        color="textMuted"
+        align="right"
+        style={styles.barCount}>
+        {formatNumber(reviewCount)}
+      </Text>
+    </View>
+  );
+}
+
+export function RatingSummary({
+  summary: {ratingAverage, ratingCount, distribution},
+}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.summary}>
+      <View style={styles.columns}>
+        <View style={styles.average}>
+          <Text
+            variant="display"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.averageValue}>
+            {formatRating(ratingAverage)}
+          </Text>
+          <StarRating rating={ratingAverage} size={16} />
+          <Text
+            variant="small"
+            color="textMuted"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {formatCount(ratingCount, 'review')}
+          </Text>
+        </View>
+        <View style={styles.bars}>
+          {distribution.map(entry => (
+            <RatingBar key={entry.rating} totalCount={ratingCount} {...entry} />
+          ))}
+        </View>
+      </View>
+      <View style={styles.row}>
+        <Icon name="shield-checkmark-outline" size={16} color="brand" />
+        <Text variant="small" color="textMuted" style={styles.note}>
+          Every review follows a real appointment.
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  summary: {
+    gap: SPACING.lg,
+    marginHorizontal: GUTTER,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  columns: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xl},
+  average: {alignItems: 'center', gap: SPACING.xs},
+  averageValue: {fontSize: 44, lineHeight: 52},
+  bars: {flex: 1, gap: SPACING.xs},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  barLabel: {width: SPACING.md},
+  barCount: {minWidth: SPACING.xl},
+  track: {flex: 1, borderRadius: RADIUS.full, backgroundColor: colors.divider},
+  fill: {height: 6, borderRadius: RADIUS.full, backgroundColor: colors.brand},
+  note: {flex: 1},
+}));
