@@ -32,7 +32,7 @@ test('New post', async ({phone, page, server, capturer}) => {
   await capturer.captureScreen('new-post-tag-sheet-empty');
 
   await phone.fillField('Search by handle or name', 'maya');
-  await page.getByRole('checkbox', {name: 'Maya Reed'}).click();
+  await phone.tapButton(/^Maya Reed/);
   await phone.tapButton(/^Category/);
   await capturer.captureScreen('new-post-category-sheet');
 

@@ -52,5 +52,8 @@ export async function chooseFromLibrary(phone, buttonName, files) {
 export async function tagUser(phone, handle) {
   await phone.tapButton('Tag someone');
   await phone.fillField('Search by handle or name', `@${handle}`);
-  await phone.page.getByRole('checkbox', {name: `@${handle}`}).click();
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', {name: `@${handle}`})
+    .click();
 }

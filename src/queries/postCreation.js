@@ -1,4 +1,5 @@
-import {useMutation} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useEffect, useEffectEvent} from 'react';
 
 import {QUERY_KEYS} from './queryKeys';
 import {usePaginatedQuery} from './usePaginatedQuery';
@@ -19,6 +20,7 @@ export function useCreatePostMutation() {
     /** @returns {Promise<import('../api/schema').components['schemas']['Post']>} */
     mutationFn: body => apiClient.post('/posts', body),
     meta: {
+      isPostCreation: true,
       invalidates: [
         QUERY_KEYS.businesses,
         QUERY_KEYS.currentUser,
@@ -27,6 +29,21 @@ export function useCreatePostMutation() {
       ],
     },
   });
+}
+
+/** Calls `onPostCreated` each time the user publishes a post, from any screen. */
+export function usePostCreatedListener(onPostCreated) {
+  const queryClient = useQueryClient();
+  const notifyListener = useEffectEvent(onPostCreated);
+  useEffect(
+    () =>
+      queryClient.getMutationCache().subscribe(({mutation, action}) => {
+        if (action?.type === 'success' && mutation.meta?.isPostCreation) {
+          notifyListener();
+        }
+      }),
+    [queryClient],
+  );
 }
 
 export async function isPostPublished(postId) {

@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 
 import {ProfileButtonRow} from './ProfileButtonRow';
 import {ProfileGrid} from './ProfileGrid';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import {useCurrentUserQuery} from '../../queries/currentUser';
+import {usePostCreatedListener} from '../../queries/postCreation';
 import {TeamInviteBanner} from '../business/TeamInviteBanner';
 import {Button} from '../Button';
 import {IconButton} from '../IconButton';
@@ -42,6 +44,9 @@ export function OwnProfile({headerLeft}) {
   const userQuery = useCurrentUserQuery();
   const user = userQuery.data;
   useRefetchOnFocus(userQuery);
+  // A new key returns the grid to the top of its Posts tab.
+  const [gridKey, setGridKey] = useState(0);
+  usePostCreatedListener(() => setGridKey(gridKey + 1));
 
   return (
     <Screen>
@@ -56,7 +61,7 @@ export function OwnProfile({headerLeft}) {
           />
         }
       />
-      <ProfileGrid isOwnProfile userQuery={userQuery}>
+      <ProfileGrid key={gridKey} isOwnProfile userQuery={userQuery}>
         <ProfileButtonRow>
           <Button
             isCompact

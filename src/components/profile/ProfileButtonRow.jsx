@@ -17,6 +17,6 @@ export function ProfileButtonRow({children}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  // A label that needs more than half of the row moves its button to the next.
-  cell: {flexGrow: 1, minWidth: '46%'},
+  // minWidth exceeds "Following", so the row stays still when that label changes.
+  cell: {flexGrow: 1, minWidth: 116},
 });

@@ -20,12 +20,14 @@ function BusinessLink({business}) {
         navigation.navigate('Provider', {businessId: business.id})
       }>
       <Icon name="storefront-outline" size={16} color="brand" />
-      <Text color="textMuted" numberOfLines={2} style={styles.businessText}>
-        {business.isOwner ? 'Owner of ' : 'On the team at '}
-        <Text weight="semibold" color="brand">
-          {business.name}
-        </Text>
+      <Text
+        weight="semibold"
+        color="brand"
+        numberOfLines={2}
+        style={styles.businessName}>
+        {business.name}
       </Text>
+      <Icon name="chevron-forward" size={16} color="brand" />
     </Touchable>
   );
 }
@@ -59,10 +61,11 @@ const styles = StyleSheet.create({
   businessLink: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET,
   },
-  businessText: {flex: 1},
+  businessName: {flexShrink: 1, marginLeft: SPACING.sm},
   actions: {gap: SPACING.sm},
   spacedActions: {marginTop: SPACING.md},
 });

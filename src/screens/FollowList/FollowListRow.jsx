@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {FollowButton} from '../../components/FollowButton';
 import {ListRow} from '../../components/ListRow';
-import {joinDetails} from '../../format/text';
 import {GUTTER, SPACING} from '../../theme';
 
 export function FollowListRow({user}) {
@@ -14,7 +13,7 @@ export function FollowListRow({user}) {
       <ListRow
         leading={<Avatar user={user} size={44} />}
         title={user.displayName}
-        subtitle={joinDetails(`@${user.handle}`, user.business?.name)}
+        subtitle={user.business?.name ?? `@${user.handle}`}
         trailing={null}
         style={styles.profileLink}
         onPress={() => navigation.navigate('UserProfile', {userId: user.id})}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef} from 'react';
-import {ActivityIndicator, ScrollView} from 'react-native';
+import {ActivityIndicator, ScrollView, View} from 'react-native';
 
 import {ASSET_TILE_WIDTH, AssetTile} from './AssetTile';
 import LIMITS from '../../api/limits.json';
@@ -18,7 +18,7 @@ import {
 
 const TILE_GAP = SPACING.sm;
 
-function AddPhotosTile({remainingCount, isPending, onPress}) {
+function AddPhotosTile({isPending, onPress}) {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -34,10 +34,7 @@ function AddPhotosTile({remainingCount, isPending, onPress}) {
         <Icon name="add-circle-outline" size={32} color="brand" />
       )}
       <Text weight="semibold" color="brand" align="center">
-        Add photos
-      </Text>
-      <Text variant="small" color="textMuted" align="center">
-        Up to {remainingCount} more
+        Add
       </Text>
     </Touchable>
   );
@@ -57,7 +54,8 @@ export function AssetList({
   const isReducedMotion = useReducedMotion();
   const scrollViewRef = useRef(null);
   const {assets, poster, uploadKeyByUri} = draft;
-  const remainingCount = poster ? 0 : LIMITS.maxPostPhotoCount - assets.length;
+  const canAddPhotos =
+    !isDisabled && !poster && assets.length < LIMITS.maxPostPhotoCount;
   const rejectedIndex = assets.findIndex(({uri}) => uri === rejectedUri);
 
   function scrollToTile(index) {
@@ -129,12 +127,16 @@ export function AssetList({
           onRemove={() => removeAsset(asset)}
         />
       ))}
-      {remainingCount > 0 && !isDisabled && (
-        <AddPhotosTile
-          remainingCount={remainingCount}
-          isPending={isPicking}
-          onPress={onAddPress}
-        />
+      {poster && (
+        <View style={styles.videoNote}>
+          <Text weight="semibold">Your video</Text>
+          <Text variant="small" color="textMuted">
+            Tap it to play. Its first frame is the cover.
+          </Text>
+        </View>
+      )}
+      {canAddPhotos && (
+        <AddPhotosTile isPending={isPicking} onPress={onAddPress} />
       )}
     </ScrollView>
   );
@@ -142,12 +144,20 @@ export function AssetList({
 
 const useStyles = createThemedStyles(colors => ({
   list: {marginHorizontal: -GUTTER},
-  content: {gap: TILE_GAP, paddingHorizontal: GUTTER},
+  content: {flexGrow: 1, gap: TILE_GAP, paddingHorizontal: GUTTER},
+  videoNote: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    width: ASSET_TILE_WIDTH,
+    paddingLeft: SPACING.sm,
+  },
   addTile: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    width: ASSET_TILE_WIDTH,
+    flexGrow: 1,
+    minWidth: 60,
+    maxWidth: ASSET_TILE_WIDTH,
     padding: SPACING.sm,
     borderRadius: RADIUS.control,
     backgroundColor: colors.brandSurface,

@@ -1,21 +1,38 @@
 import {StyleSheet} from 'react-native';
 
 import {SelectField} from '../../components/form/SelectField';
+import {Icon} from '../../components/Icon';
 import {Illustration} from '../../components/Illustration';
 import {OptionSheet} from '../../components/OptionSheet';
 import {CATEGORIES} from '../../format/categories';
 import {useSheet} from '../../hooks/useSheet';
 import {RADIUS} from '../../theme';
 
-export function CategoryField({category, onChange}) {
-  const sheet = useSheet();
-  const options = Object.entries(CATEGORIES).map(
-    ([value, {label, illustration}]) => ({
+const THUMBNAIL_SIZE = 32;
+
+function listOptions() {
+  return [
+    ...Object.entries(CATEGORIES).map(([value, {label, illustration}]) => ({
       value,
       title: label,
       leading: <Illustration name={illustration} style={styles.thumbnail} />,
-    }),
-  );
+    })),
+    {
+      value: null,
+      title: 'No category',
+      leading: (
+        <Icon
+          name="remove-circle-outline"
+          size={THUMBNAIL_SIZE}
+          color="textMuted"
+        />
+      ),
+    },
+  ];
+}
+
+export function CategoryField({category, onChange}) {
+  const sheet = useSheet();
   return (
     <>
       <SelectField
@@ -27,7 +44,7 @@ export function CategoryField({category, onChange}) {
       <OptionSheet
         {...sheet.props}
         title="Category"
-        options={[...options, {value: null, title: 'No category'}]}
+        options={listOptions()}
         selectedValue={category}
         onSelect={onChange}
       />
@@ -36,5 +53,9 @@ export function CategoryField({category, onChange}) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: {width: 32, height: 32, borderRadius: RADIUS.full},
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: RADIUS.full,
+  },
 });

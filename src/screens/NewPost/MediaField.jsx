@@ -11,7 +11,6 @@ export function MediaField({
   draftStore,
   pickMutation,
   rejectedUri,
-  errorMessage,
   isDisabled,
   onChange,
 }) {
@@ -21,7 +20,9 @@ export function MediaField({
   const isVideo = mediaType === 'video';
 
   function addAssets({assets, poster}) {
-    onChange({assets: [...getDraft().assets, ...assets], poster});
+    if (assets.length > 0) {
+      onChange({assets: [...getDraft().assets, ...assets], poster});
+    }
   }
 
   function pickAssets(source) {
@@ -44,9 +45,7 @@ export function MediaField({
 
   return (
     <Field
-      errorMessage={
-        pickMutation.error ? getErrorMessage(pickMutation.error) : errorMessage
-      }>
+      errorMessage={pickMutation.error && getErrorMessage(pickMutation.error)}>
       {draft.assets.length === 0 ? (
         <MediaPrompt
           pendingMediaType={pickMutation.isPending ? mediaType : null}

@@ -49,7 +49,6 @@ export function PostEditor({initialDraft, isRestored, onDiscard, onPublished}) {
   const {progress, error, publishedPost} = publisher;
   const failure = error && describeFailure(error, draft);
   const isLocked = Boolean(progress || publishedPost);
-  const hasAssets = draft.assets.length > 0;
   const isSaved =
     hasDraftContent(draft) && (isRestored || draft !== initialDraft);
 
@@ -61,11 +60,9 @@ export function PostEditor({initialDraft, isRestored, onDiscard, onPublished}) {
   }
 
   const form = useCaptionForm(initialDraft.caption, editDraft);
-  const submit = useFormSubmit(form, async () => {
-    if (hasAssets) {
-      Keyboard.dismiss();
-      await publisher.startPublishing();
-    }
+  const submit = useFormSubmit(form, () => {
+    Keyboard.dismiss();
+    return publisher.startPublishing();
   });
 
   const reportPublished = useEffectEvent(onPublished);
@@ -95,11 +92,6 @@ export function PostEditor({initialDraft, isRestored, onDiscard, onPublished}) {
           draftStore={draftStore}
           pickMutation={pickMutation}
           rejectedUri={failure?.assetUri}
-          errorMessage={
-            form.formState.isSubmitted &&
-            !hasAssets &&
-            'Add a photo or a video to share.'
-          }
           isDisabled={isLocked}
           onChange={editDraft}
         />

@@ -12,10 +12,8 @@ export function TagField({taggedUsers, onChange}) {
   const sheet = useSheet();
   const isFull = taggedUsers.length >= LIMITS.maxPostTagCount;
 
-  function toggleTag({id, handle}) {
-    const otherUsers = taggedUsers.filter(user => user.id !== id);
-    const isTagged = otherUsers.length < taggedUsers.length;
-    onChange(isTagged ? otherUsers : [...taggedUsers, {id, handle}]);
+  function addTag({id, handle}) {
+    onChange([...taggedUsers, {id, handle}]);
     sheet.close();
   }
 
@@ -32,7 +30,9 @@ export function TagField({taggedUsers, onChange}) {
             icon="close"
             label={`@${user.handle}`}
             aria-label={`Remove tag @${user.handle}`}
-            onPress={() => toggleTag(user)}
+            onPress={() =>
+              onChange(taggedUsers.filter(other => other !== user))
+            }
           />
         ))}
         {!isFull && (
@@ -45,7 +45,7 @@ export function TagField({taggedUsers, onChange}) {
         )}
       </View>
       <BottomSheet {...sheet.props} hasOwnScrollView title="Tag someone">
-        <TagSearch taggedUsers={taggedUsers} onToggle={toggleTag} />
+        <TagSearch taggedUsers={taggedUsers} onSelect={addTag} />
       </BottomSheet>
     </Field>
   );

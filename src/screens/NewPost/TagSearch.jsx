@@ -3,10 +3,12 @@ import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {Avatar} from '../../components/Avatar';
 import {EmptyState} from '../../components/EmptyState';
-import {OptionRow} from '../../components/OptionRow';
+import {Icon} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
 import {QueryPlaceholder} from '../../components/QueryPlaceholder';
 import {SearchField} from '../../components/SearchField';
 import {RowListSkeleton} from '../../components/skeleton/RowListSkeleton';
+import {StatusTag} from '../../components/StatusTag';
 import {Text} from '../../components/Text';
 import {joinDetails} from '../../format/text';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
@@ -15,7 +17,26 @@ import {useFollowListQuery} from '../../queries/followLists';
 import {useUserSearchQuery} from '../../queries/users';
 import {GUTTER, SPACING} from '../../theme';
 
-function TagSuggestions({searchText, taggedUsers, onToggle}) {
+function SuggestionRow({user, isTagged, onSelect}) {
+  return (
+    <ListRow
+      leading={<Avatar user={user} size={44} />}
+      title={user.displayName}
+      subtitle={joinDetails(`@${user.handle}`, user.business?.name)}
+      trailing={
+        isTagged ? (
+          <StatusTag label="Tagged" />
+        ) : (
+          <Icon name="add-circle-outline" color="brand" />
+        )
+      }
+      disabled={isTagged}
+      onPress={() => onSelect(user)}
+    />
+  );
+}
+
+function TagSuggestions({searchText, taggedUsers, onSelect}) {
   const isSearching = searchText.trim() !== '';
   const searchQuery = useUserSearchQuery(searchText);
   const followingQuery = useFollowListQuery(useCurrentUser().id, 'following');
@@ -51,14 +72,11 @@ function TagSuggestions({searchText, taggedUsers, onToggle}) {
         </Text>
       )}
       {usersQuery.data.map(user => (
-        <OptionRow
+        <SuggestionRow
           key={user.id}
-          role="checkbox"
-          leading={<Avatar user={user} size={44} />}
-          title={user.displayName}
-          subtitle={joinDetails(`@${user.handle}`, user.business?.name)}
-          isSelected={taggedUsers.some(({id}) => id === user.id)}
-          onPress={() => onToggle(user)}
+          user={user}
+          isTagged={taggedUsers.some(({id}) => id === user.id)}
+          onSelect={onSelect}
         />
       ))}
     </>

@@ -9,14 +9,19 @@ const FILE_ERROR_CODES = [
   'video_too_long',
 ];
 
-/** Returns `{title, message, assetUri?}` for an error of publishDraft. `assetUri` is the rejected file. */
+const FAILURE_BY_CODE = {
+  assets_required: {message: 'Add a photo or a video to share.'},
+  already_published: {
+    title: 'This post was already shared',
+    message:
+      'It went out before your latest changes. Share again to post this version too, or discard it.',
+  },
+};
+
+/** Returns `{title?, message, assetUri?}` for an error of publishDraft. `assetUri` is the rejected file. */
 export function describeFailure(error, {assets, taggedUsers}) {
-  if (error.code === 'already_published') {
-    return {
-      title: 'This post was already shared',
-      message:
-        'It went out before your latest changes. Share again to post this version too, or discard it.',
-    };
+  if (FAILURE_BY_CODE[error.code]) {
+    return FAILURE_BY_CODE[error.code];
   }
   if (FILE_ERROR_CODES.includes(error.code)) {
     const isVideo = assets[0].type === 'video';

@@ -106,6 +106,12 @@ async function submitDraft(draftStore, options) {
  * 'uploading' or 'creating'.
  */
 export async function publishDraft(draftStore, options) {
+  if (draftStore.getDraft().assets.length === 0) {
+    throw new PublishError({
+      code: 'assets_required',
+      message: 'assets is empty',
+    });
+  }
   try {
     return await submitDraft(draftStore, options);
   } catch (error) {

@@ -2,6 +2,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 
 import {EmptyState} from '../../components/EmptyState';
 import {SubmitButton} from '../../components/form/SubmitButton';
+import {getFirstName} from '../../format/text';
 import {useUnblockUserMutation} from '../../queries/userBlocks';
 
 export function BlockedProfile({user}) {
@@ -10,7 +11,7 @@ export function BlockedProfile({user}) {
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
         icon="ban-outline"
-        title={`You blocked ${user.displayName}`}
+        title={`You blocked ${getFirstName(user.displayName)}`}
         message="You don't see each other's posts or comments, and neither of you can follow, tag or message the other.">
         <SubmitButton
           label="Unblock"
