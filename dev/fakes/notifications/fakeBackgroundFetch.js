@@ -1,1 +1,7 @@
-export const fakeBackgroundFetch = {};
+/** Tests run the scheduled task through `window.runBackgroundFetch()`. */
+export const fakeBackgroundFetch = {
+  async scheduleTask(task) {
+    window.runBackgroundFetch = task;
+    return true;
+  },
+};
