@@ -2,6 +2,7 @@ import {ACCOUNT_MESSAGES} from './accountMessages';
 import {BOOKING_MESSAGES} from './bookingMessages';
 import {BUSINESS_MESSAGES} from './businessMessages';
 import {CALENDAR_MESSAGES} from './calendarMessages';
+import {CHAT_MESSAGES} from './chatMessages';
 import {GENERAL_MESSAGES} from './generalMessages';
 import {MEDIA_MESSAGES} from './mediaMessages';
 import {POST_MESSAGES} from './postMessages';
@@ -16,6 +17,7 @@ const MESSAGES = {
   ...CALENDAR_MESSAGES,
   ...BUSINESS_MESSAGES,
   ...POST_MESSAGES,
+  ...CHAT_MESSAGES,
   ...SAFETY_MESSAGES,
 };
 

@@ -1,1 +1,10 @@
-export const CHAT_SCREENS = [];
+import {ChatThreadScreen} from '../../screens/ChatThread/ChatThreadScreen';
+
+export const CHAT_SCREENS = [
+  {
+    name: 'ChatThread',
+    component: ChatThreadScreen,
+    path: 'threads/:threadId',
+    idParam: 'threadId',
+  },
+];

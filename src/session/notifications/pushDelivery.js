@@ -22,12 +22,13 @@ function updateLog(notifications, task) {
   return enqueueTask(async () => {
     const submittedIds = new Set(await readStoredValue(LOG_KEY));
     const scheduledIds = new Set(await notifications.listScheduledIds());
-    await task({submittedIds, scheduledIds});
-    if (await readStoredSession()) {
-      await writeStoredValue(LOG_KEY, [...submittedIds].slice(-MAX_LOG_LENGTH));
-    } else {
-      // The user signed out while the task was running.
-      await notifications.cancelAll();
+    try {
+      await task({submittedIds, scheduledIds});
+    } finally {
+      // The user may have signed out while the task was running.
+      await ((await readStoredSession())
+        ? writeStoredValue(LOG_KEY, [...submittedIds].slice(-MAX_LOG_LENGTH))
+        : notifications.cancelAll());
     }
   });
 }

@@ -31,15 +31,18 @@ const selectNewerMessages = defineMessagePageQuery(
   asc,
 );
 
-/** Lists newest first or, with the message id `after`, oldest first from that message. */
+/**
+ * Lists newest first, from the latest message or from the message id `before`.
+ * With the message id `after`, lists oldest first from that message.
+ */
 export async function listMessages(
   {config, db},
-  {caller, threadId, after, cursor, limit},
+  {caller, threadId, after, before, cursor, limit},
 ) {
   const {lastSequence, messageSequence} = await getThreadAccess(db, {
     caller,
     threadId,
-    messageId: after,
+    messageId: after ?? before,
   });
   const {sequence, isOldestFirst} = cursor ?? {
     sequence: messageSequence ?? lastSequence + 1,

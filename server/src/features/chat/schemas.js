@@ -16,7 +16,12 @@ export const threadCreationSchema = z.object({userId: idSchema});
 
 export const messagePageQuerySchema = createPageQuerySchema(
   z.object({sequence: z.int32(), isOldestFirst: z.boolean()}),
-).extend({after: idSchema.optional()});
+)
+  .extend({after: idSchema.optional(), before: idSchema.optional()})
+  .refine(({after, before}) => !(after && before), {
+    path: ['before'],
+    message: 'after and before are mutually exclusive',
+  });
 
 export const messageSendSchema = z
   .object({
