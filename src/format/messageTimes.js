@@ -27,11 +27,16 @@ export function formatMessageDay(instant) {
   if (ageDays < 7) {
     return formatDate(date, 'weekday');
   }
-  return formatDate(date, moment(date).isSame(today, 'year') ? 'monthDay' : 'monthDayYear');
+  return formatDate(
+    date,
+    moment(date).isSame(today, 'year') ? 'monthDay' : 'monthDayYear',
+  );
 }
 
 export function isSameLocalDay(firstInstant, secondInstant) {
-  return moment.tz(firstInstant, getLocale().timezone).isSame(secondInstant, 'day');
+  return moment
+    .tz(firstInstant, getLocale().timezone)
+    .isSame(secondInstant, 'day');
 }
 
 /** The time for an instant today, otherwise its day. */

@@ -14,7 +14,9 @@ export function mergeMessages(messages, newMessages) {
 
 export function applyReadReceipt(messages, {sequence, readerId, readAt}) {
   return messages.map(message =>
-    message.senderId !== readerId && message.sequence <= sequence && !message.readAt
+    message.senderId !== readerId &&
+    message.sequence <= sequence &&
+    !message.readAt
       ? {...message, readAt}
       : message,
   );
@@ -33,7 +35,8 @@ export function hasSequenceGap(messages) {
 export function findCatchUpStart(messages) {
   let startMessage;
   for (const message of [...messages].reverse()) {
-    const isAfterGap = startMessage && message.sequence > startMessage.sequence + 1;
+    const isAfterGap =
+      startMessage && message.sequence > startMessage.sequence + 1;
     if (isAfterGap || !message.readAt) {
       break;
     }

@@ -22,7 +22,8 @@ function getHistoryKey(threadId) {
   return [QUERY_KEYS.messages, threadId];
 }
 
-// A history has the shape of a paginated query, so that only its newest pages are persisted.
+// A history has the shape of a paginated query, so that only its newest pages
+// are persisted. `loadedAt` is not, so a restored history is replaced, not extended.
 function buildHistory(messages, loadedAt) {
   const pages = Array.from(
     {length: Math.ceil(messages.length / PAGE_SIZE)},
@@ -64,7 +65,10 @@ async function fetchHistory({client, queryKey}) {
 
   if (startMessage && Date.now() - loadedAt < MAX_HISTORY_AGE_MS) {
     const missedMessages = await fetchMessagesAfter(threadId, startMessage.id);
-    return buildHistory(mergeMessages(listCachedMessages(), missedMessages), loadedAt);
+    return buildHistory(
+      mergeMessages(listCachedMessages(), missedMessages),
+      loadedAt,
+    );
   }
   const {items} = await fetchPage(threadId);
   const oldestSequence = items.at(-1)?.sequence ?? 0;
@@ -105,7 +109,10 @@ function updateHistory(queryClient, threadId, updateMessages) {
     queryKey,
     cachedHistory =>
       cachedHistory &&
-      buildHistory(updateMessages(listMessages(cachedHistory)), cachedHistory.loadedAt),
+      buildHistory(
+        updateMessages(listMessages(cachedHistory)),
+        cachedHistory.loadedAt,
+      ),
   );
   // A response in flight may predate this change.
   const isFetching = queryClient.isFetching({queryKey}) > 0;
@@ -115,7 +122,9 @@ function updateHistory(queryClient, threadId, updateMessages) {
 }
 
 export function cacheMessages(queryClient, threadId, newMessages) {
-  updateHistory(queryClient, threadId, messages => mergeMessages(messages, newMessages));
+  updateHistory(queryClient, threadId, messages =>
+    mergeMessages(messages, newMessages),
+  );
 }
 
 export function cacheReadReceipt(queryClient, receipt) {
@@ -129,6 +138,7 @@ export function useLoadOlderMessagesMutation() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({id, threadId}) => fetchPage(threadId, {before: id}),
-    onSuccess: ({items}, {threadId}) => cacheMessages(queryClient, threadId, items),
+    onSuccess: ({items}, {threadId}) =>
+      cacheMessages(queryClient, threadId, items),
   });
 }

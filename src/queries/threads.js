@@ -29,7 +29,12 @@ function findListedThread(queryClient, {threadId, userId}) {
     ?.pages.flatMap(page => page.items)
     .find(({id, otherMember}) => id === threadId || otherMember.id === userId);
   return (
-    summary && {...summary, canMessage: true, isBlocked: false, nextAppointment: null}
+    summary && {
+      ...summary,
+      canMessage: true,
+      isBlocked: false,
+      nextAppointment: null,
+    }
   );
 }
 

@@ -16,7 +16,10 @@ function readState() {
 }
 
 function updateState(changes) {
-  localStorage.setItem(STORAGE_KEY, JSON.stringify({...readState(), ...changes}));
+  localStorage.setItem(
+    STORAGE_KEY,
+    JSON.stringify({...readState(), ...changes}),
+  );
 }
 
 function addWindowListener(eventName, listener) {

@@ -61,6 +61,22 @@ describe('GET /threads/{id}/messages', () => {
     ]);
   });
 
+  it('pages newest first with before', async () => {
+    expect(await listSequencePages({before: sentMessages[3].id})).toEqual([
+      [3, 2],
+      [1],
+    ]);
+  });
+
+  it('rejects after together with before', async () => {
+    const {body} = await requestMessages(thread, thread.client, {
+      after: sentMessages[0].id,
+      before: sentMessages[3].id,
+    });
+
+    expect(body.error.code).toBe('invalid_input');
+  });
+
   it('returns 404 when after is a message of another thread', async () => {
     const otherThread = await createTestThread({client: thread.client});
 

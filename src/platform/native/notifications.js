@@ -91,7 +91,9 @@ export const notifications = {
   async getPermissionStatus() {
     const {authorizationStatus} = await notifee.getNotificationSettings();
     if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) {
-      return (await notifee.isChannelBlocked(CHANNEL.id)) ? 'denied' : 'granted';
+      return (await notifee.isChannelBlocked(CHANNEL.id))
+        ? 'denied'
+        : 'granted';
     }
     const isUndetermined =
       authorizationStatus === AuthorizationStatus.NOT_DETERMINED ||
@@ -140,7 +142,10 @@ export const notifications = {
 
   /** Removes the displayed pushes that open `link`. */
   async dismissPushes(link) {
-    for (const {id, notification} of await notifee.getDisplayedNotifications()) {
+    for (const {
+      id,
+      notification,
+    } of await notifee.getDisplayedNotifications()) {
       if (notification.data?.link === link) {
         await notifee.cancelDisplayedNotification(id);
       }

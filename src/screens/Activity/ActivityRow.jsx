@@ -39,7 +39,12 @@ function TypeIcon({type, size, style}) {
   const {icon, tone} = APPEARANCE_BY_TYPE[type] ?? DEFAULT_APPEARANCE;
   const backgroundColor = useColors()[TONES[tone].background];
   return (
-    <View style={[styles.disc, {width: size, height: size, backgroundColor}, style]}>
+    <View
+      style={[
+        styles.disc,
+        {width: size, height: size, backgroundColor},
+        style,
+      ]}>
       <Icon name={icon} size={size / 2} color={TONES[tone].foreground} />
     </View>
   );
@@ -119,5 +124,9 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'baseline',
     columnGap: SPACING.sm,
   },
-  thumbnail: {width: IMAGE_SIZE, height: IMAGE_SIZE, borderRadius: RADIUS.control},
+  thumbnail: {
+    width: IMAGE_SIZE,
+    height: IMAGE_SIZE,
+    borderRadius: RADIUS.control,
+  },
 }));

@@ -16,7 +16,14 @@ export function BlockedFooter({thread: {otherMember, isBlocked}}) {
           ? `You blocked ${getFirstName(otherMember.displayName)}. Neither of you can send messages.`
           : CHAT_MESSAGES.messaging_blocked}
       </Text>
-      {isBlocked && <Button isCompact variant="secondary" label="Unblock" onPress={unblockSheet.open} />}
+      {isBlocked && (
+        <Button
+          isCompact
+          variant="secondary"
+          label="Unblock"
+          onPress={unblockSheet.open}
+        />
+      )}
       <UnblockUserSheet {...unblockSheet.props} user={otherMember} />
     </ScreenFooter>
   );

@@ -2,7 +2,10 @@ import {Conversation} from './Conversation';
 import {MessageListSkeleton} from './MessageListSkeleton';
 import {ThreadHeader} from './ThreadHeader';
 import {EmptyState} from '../../components/EmptyState';
-import {hasDisplayableData, QueryBoundary} from '../../components/QueryBoundary';
+import {
+  hasDisplayableData,
+  QueryBoundary,
+} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useThreadQuery} from '../../queries/threads';

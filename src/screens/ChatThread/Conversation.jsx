@@ -12,13 +12,19 @@ export function Conversation({thread}) {
   const messagesQuery = useMessagesQuery(thread.id);
   return (
     <>
-      {thread.nextAppointment && <PinnedAppointment appointment={thread.nextAppointment} />}
+      {thread.nextAppointment && (
+        <PinnedAppointment appointment={thread.nextAppointment} />
+      )}
       <View style={styles.messages}>
         <QueryBoundary query={messagesQuery} skeleton={<MessageListSkeleton />}>
           {messages => <MessageList thread={thread} messages={messages} />}
         </QueryBoundary>
       </View>
-      {thread.canMessage ? <MessageComposer threadId={thread.id} /> : <BlockedFooter thread={thread} />}
+      {thread.canMessage ? (
+        <MessageComposer threadId={thread.id} />
+      ) : (
+        <BlockedFooter thread={thread} />
+      )}
     </>
   );
 }

@@ -16,14 +16,22 @@ export function MessageBubble({message: {id, text, image, asset}, isOwn}) {
   const width = useWindowDimensions().width * PHOTO_WIDTH_RATIO;
   const photo = image ?? asset;
   const aspectRatio =
-    photo && Math.min(Math.max(photo.width / photo.height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
+    photo &&
+    Math.min(
+      Math.max(photo.width / photo.height, MIN_ASPECT_RATIO),
+      MAX_ASPECT_RATIO,
+    );
 
   return (
     <>
       {photo && (
         <Photo
           uri={asset?.uri ?? outbox.getLocalUri(id) ?? image.urls.feed}
-          style={[styles.photo, text !== null && styles.captionedPhoto, {width, aspectRatio}]}
+          style={[
+            styles.photo,
+            text !== null && styles.captionedPhoto,
+            {width, aspectRatio},
+          ]}
         />
       )}
       {text !== null && (
@@ -45,5 +53,8 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.sheet,
   },
   own: {borderBottomRightRadius: RADIUS.tag, backgroundColor: colors.ribbon},
-  incoming: {borderBottomLeftRadius: RADIUS.tag, backgroundColor: colors.surface},
+  incoming: {
+    borderBottomLeftRadius: RADIUS.tag,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -10,7 +10,11 @@ import {formatNumber} from '../../format/numbers';
 import {countCodePoints, joinDetails} from '../../format/text';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useSheet} from '../../hooks/useSheet';
-import {EMPTY_DRAFT, useMessageDraft, useOutbox} from '../../session/chat/ChatProvider';
+import {
+  EMPTY_DRAFT,
+  useMessageDraft,
+  useOutbox,
+} from '../../session/chat/ChatProvider';
 import {
   createThemedStyles,
   MAX_FONT_SCALE,
@@ -35,7 +39,8 @@ export function MessageComposer({threadId}) {
   const [draft, updateDraft] = useMessageDraft(threadId);
   const length = countCodePoints(draft.text.trim());
   const isTooLong = length > LIMITS.maxMessageLength;
-  const canSend = isOnline && !isTooLong && (length > 0 || draft.asset !== null);
+  const canSend =
+    isOnline && !isTooLong && (length > 0 || draft.asset !== null);
 
   function sendDraft() {
     outbox.sendMessage({threadId, ...draft});
@@ -46,7 +51,11 @@ export function MessageComposer({threadId}) {
     <ScreenFooter style={styles.footer}>
       {draft.asset && (
         <View style={styles.attachment}>
-          <Photo uri={draft.asset.uri} label="Photo to send" style={styles.thumbnail} />
+          <Photo
+            uri={draft.asset.uri}
+            label="Photo to send"
+            style={styles.thumbnail}
+          />
           <IconButton
             icon="close-circle"
             label="Remove photo"
@@ -61,7 +70,10 @@ export function MessageComposer({threadId}) {
         </Text>
       )}
       {length > COUNTER_THRESHOLD && (
-        <Text variant="caption" color={isTooLong ? 'danger' : 'textMuted'} align="center">
+        <Text
+          variant="caption"
+          color={isTooLong ? 'danger' : 'textMuted'}
+          align="center">
           {joinDetails(
             isTooLong && 'Too long to send',
             `${formatNumber(length)} / ${formatNumber(LIMITS.maxMessageLength)}`,
@@ -69,7 +81,12 @@ export function MessageComposer({threadId}) {
         </Text>
       )}
       <View style={styles.controls}>
-        <IconButton icon="image-outline" label="Add a photo" isDisabled={!isOnline} onPress={photoSheet.open} />
+        <IconButton
+          icon="image-outline"
+          label="Add a photo"
+          isDisabled={!isOnline}
+          onPress={photoSheet.open}
+        />
         <TextInput
           multiline
           aria-label="Message"
@@ -90,13 +107,21 @@ export function MessageComposer({threadId}) {
           onPress={sendDraft}
         />
       </View>
-      <PhotoSourceSheet {...photoSheet.props} title="Send a photo" onPick={asset => updateDraft({asset})} />
+      <PhotoSourceSheet
+        {...photoSheet.props}
+        title="Send a photo"
+        onPick={asset => updateDraft({asset})}
+      />
     </ScreenFooter>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  footer: {paddingLeft: SPACING.xs, paddingRight: SPACING.md, paddingVertical: SPACING.sm},
+  footer: {
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
   attachment: {flexDirection: 'row', marginLeft: TOUCH_TARGET},
   thumbnail: {width: 64, height: 64, borderRadius: RADIUS.control},
   controls: {flexDirection: 'row', alignItems: 'flex-end'},
@@ -104,13 +129,18 @@ const useStyles = createThemedStyles(colors => ({
     ...TYPOGRAPHY.body,
     flex: 1,
     minHeight: TOUCH_TARGET,
-    maxHeight: MAX_VISIBLE_LINE_COUNT * TYPOGRAPHY.body.lineHeight + 2 * INPUT_PADDING,
+    maxHeight:
+      MAX_VISIBLE_LINE_COUNT * TYPOGRAPHY.body.lineHeight + 2 * INPUT_PADDING,
     paddingHorizontal: SPACING.md,
     paddingVertical: INPUT_PADDING,
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
     color: colors.text,
   },
-  sendButton: {marginLeft: SPACING.sm, borderRadius: RADIUS.full, backgroundColor: colors.surface},
+  sendButton: {
+    marginLeft: SPACING.sm,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.surface,
+  },
   enabledSendButton: {backgroundColor: colors.action},
 }));

@@ -12,11 +12,19 @@ import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {useSheet} from '../../hooks/useSheet';
 import {useCurrentUser} from '../../queries/currentUser';
 import {useOutbox, useUnsentMessages} from '../../session/chat/ChatProvider';
-import {createThemedStyles, FLOATING_SHADOW, GUTTER, SPACING} from '../../theme';
+import {
+  createThemedStyles,
+  FLOATING_SHADOW,
+  GUTTER,
+  SPACING,
+} from '../../theme';
 
 // Within this distance of the latest message, the list follows new ones.
 const AUTOSCROLL_DISTANCE = 160;
-const SCROLL_ANCHOR_CONFIG = {minIndexForVisible: 0, autoscrollToTopThreshold: AUTOSCROLL_DISTANCE};
+const SCROLL_ANCHOR_CONFIG = {
+  minIndexForVisible: 0,
+  autoscrollToTopThreshold: AUTOSCROLL_DISTANCE,
+};
 
 /** Inverted, so that older messages and the keyboard leave the scroll position unchanged. */
 export function MessageList({thread, messages}) {
@@ -36,10 +44,14 @@ export function MessageList({thread, messages}) {
   );
 
   // A fetch can return a message whose acknowledgement was lost.
-  useEffect(() => messages.forEach(({id}) => outbox.removeMessage(id)), [messages, outbox]);
+  useEffect(
+    () => messages.forEach(({id}) => outbox.removeMessage(id)),
+    [messages, outbox],
+  );
 
   const scrollToLatest = useCallback(
-    () => listRef.current?.scrollToOffset({offset: 0, animated: !isReducedMotion}),
+    () =>
+      listRef.current?.scrollToOffset({offset: 0, animated: !isReducedMotion}),
     [isReducedMotion],
   );
 
@@ -71,7 +83,9 @@ export function MessageList({thread, messages}) {
           initialNumToRender={20}
           maintainVisibleContentPosition={SCROLL_ANCHOR_CONFIG}
           contentContainerStyle={styles.content}
-          onScroll={({nativeEvent}) => setIsScrolledUp(nativeEvent.contentOffset.y > AUTOSCROLL_DISTANCE)}
+          onScroll={({nativeEvent}) =>
+            setIsScrolledUp(nativeEvent.contentOffset.y > AUTOSCROLL_DISTANCE)
+          }
           {...viewabilityProps}
           {...pagingProps}
         />
@@ -81,7 +95,9 @@ export function MessageList({thread, messages}) {
           isOverMedia
           icon="chevron-down"
           label="Go to latest message"
-          badgeCount={rows.filter(({isOwn, message}) => !isOwn && !message.readAt).length}
+          badgeCount={
+            rows.filter(({isOwn, message}) => !isOwn && !message.readAt).length
+          }
           style={styles.latestButton}
           onPress={scrollToLatest}
         />

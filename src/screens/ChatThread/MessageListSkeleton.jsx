@@ -15,7 +15,12 @@ export function MessageListSkeleton() {
   return (
     <Skeleton style={styles.list}>
       {BUBBLES.map(({isOwn, ...size}, index) => (
-        <SkeletonBox key={index} radius={RADIUS.sheet} style={isOwn && styles.own} {...size} />
+        <SkeletonBox
+          key={index}
+          radius={RADIUS.sheet}
+          style={isOwn && styles.own}
+          {...size}
+        />
       ))}
     </Skeleton>
   );

@@ -6,7 +6,11 @@ import {MessageBubble} from './MessageBubble';
 import {MessageStatus} from './MessageStatus';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {formatMessageDay, formatMessageTime, formatMessageTimestamp} from '../../format/messageTimes';
+import {
+  formatMessageDay,
+  formatMessageTime,
+  formatMessageTimestamp,
+} from '../../format/messageTimes';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useOutbox} from '../../session/chat/ChatProvider';
 import {isConnectionFailure} from '../../session/chat/createOutbox';
@@ -28,7 +32,11 @@ export const MessageRow = memo(function MessageRow({
   const canRetry = useIsOnline() && isConnectionFailure(message);
   const {text, image, asset, sentAt} = message;
   const time = formatMessageTime(sentAt);
-  const label = [(image || asset) && 'Photo', text, message.error ? 'not sent' : time];
+  const label = [
+    (image || asset) && 'Photo',
+    text,
+    message.error ? 'not sent' : time,
+  ];
   const showOptions = () => onOptionsPress(message);
 
   function handlePress() {
@@ -49,7 +57,11 @@ export const MessageRow = memo(function MessageRow({
   return (
     <View style={isFirstInGroup ? styles.firstInGroup : styles.row}>
       {hasSeparator && (
-        <Text variant="caption" color="textMuted" align="center" style={styles.separator}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="center"
+          style={styles.separator}>
           <Text variant="caption" weight="semibold" color="textMuted">
             {formatMessageDay(sentAt)}
           </Text>
@@ -65,10 +77,20 @@ export const MessageRow = memo(function MessageRow({
         onLongPress={showOptions}
         onAccessibilityAction={showOptions}>
         <MessageBubble message={message} isOwn={isOwn} />
-        {status === 'failed' && <MessageStatus status={status} detail={canRetry ? '· Tap to retry' : '· Tap for options'} />}
+        {status === 'failed' && (
+          <MessageStatus
+            status={status}
+            detail={canRetry ? '· Tap to retry' : '· Tap for options'}
+          />
+        )}
       </Touchable>
       {status && status !== 'failed' && (
-        <MessageStatus status={status} detail={message.sequence && formatMessageTimestamp(message.readAt ?? sentAt)} />
+        <MessageStatus
+          status={status}
+          detail={
+            message.sequence && formatMessageTimestamp(message.readAt ?? sentAt)
+          }
+        />
       )}
     </View>
   );

@@ -31,18 +31,31 @@ export function MessageSheet({message, isOwn, ...sheetProps}) {
         offlineMessage="Connect to send messages"
         onPress={() => runAction(() => outbox.resendMessage(message))}
       />
-      <Button variant="danger" label="Delete message" onPress={() => runAction(() => outbox.removeMessage(id))} />
+      <Button
+        variant="danger"
+        label="Delete message"
+        onPress={() => runAction(() => outbox.removeMessage(id))}
+      />
     </>
   );
   const reportAction = !isOwn && (
-    <Button variant="danger" icon="flag-outline" label="Report message" onPress={() => runAction(reportSheet.open)} />
+    <Button
+      variant="danger"
+      icon="flag-outline"
+      label="Report message"
+      onPress={() => runAction(reportSheet.open)}
+    />
   );
 
   return (
     <>
       <BottomSheet
         {...sheetProps}
-        title={error ? 'Message not sent' : `${formatMessageDay(sentAt)} at ${formatMessageTime(sentAt)}`}
+        title={
+          error
+            ? 'Message not sent'
+            : `${formatMessageDay(sentAt)} at ${formatMessageTime(sentAt)}`
+        }
         footer={error ? failureActions : reportAction}>
         {error && <Notice tone="danger" message={getErrorMessage(error)} />}
         {text !== null && (
@@ -51,11 +64,19 @@ export function MessageSheet({message, isOwn, ...sheetProps}) {
           </View>
         )}
       </BottomSheet>
-      <ReportSheet {...reportSheet.props} subjectType="message" subjectId={id} />
+      <ReportSheet
+        {...reportSheet.props}
+        subjectType="message"
+        subjectId={id}
+      />
     </>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  quote: {padding: SPACING.md, borderRadius: RADIUS.control, backgroundColor: colors.surface},
+  quote: {
+    padding: SPACING.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
 }));

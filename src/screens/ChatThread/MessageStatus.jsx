@@ -16,7 +16,10 @@ export function MessageStatus({status, detail}) {
   return (
     <View style={styles.status}>
       <Icon name={icon} size={14} color={iconColor} />
-      <Text variant="caption" color={status === 'failed' ? 'danger' : 'textMuted'} style={styles.label}>
+      <Text
+        variant="caption"
+        color={status === 'failed' ? 'danger' : 'textMuted'}
+        style={styles.label}>
         {detail ? `${label} ${detail}` : label}
       </Text>
     </View>

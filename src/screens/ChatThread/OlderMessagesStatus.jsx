@@ -9,7 +9,11 @@ import {GUTTER} from '../../theme';
 export function OlderMessagesStatus({mutation, onRetry}) {
   if (!useIsOnline()) {
     return (
-      <Text variant="caption" color="textMuted" align="center" style={styles.text}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        align="center"
+        style={styles.text}>
         Connect to see earlier messages
       </Text>
     );

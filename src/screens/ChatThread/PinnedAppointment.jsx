@@ -7,7 +7,9 @@ import {Touchable} from '../../components/Touchable';
 import {formatDateTime} from '../../format/time';
 import {createThemedStyles, GUTTER, SPACING, TOUCH_TARGET} from '../../theme';
 
-export function PinnedAppointment({appointment: {id, serviceName, start, timezone}}) {
+export function PinnedAppointment({
+  appointment: {id, serviceName, start, timezone},
+}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const startLabel = formatDateTime(start, timezone, ', ');
@@ -15,7 +17,9 @@ export function PinnedAppointment({appointment: {id, serviceName, start, timezon
     <Touchable
       aria-label={`Next appointment: ${serviceName}, ${startLabel}`}
       style={styles.bar}
-      onPress={() => navigation.navigate('BookingDetails', {appointmentId: id})}>
+      onPress={() =>
+        navigation.navigate('BookingDetails', {appointmentId: id})
+      }>
       <Icon name="calendar-outline" size={18} color="brand" />
       <View style={styles.text}>
         <Text variant="small" weight="semibold" numberOfLines={1}>
@@ -38,5 +42,10 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: SPACING.xs,
     backgroundColor: colors.brandSurface,
   },
-  text: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+  },
 }));

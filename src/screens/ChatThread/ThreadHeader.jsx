@@ -56,9 +56,17 @@ export function ThreadHeader({thread: {otherMember, isBlocked}}) {
           </Text>
         </View>
       </Touchable>
-      <IconButton icon="ellipsis-horizontal" label="Chat options" onPress={menuSheet.open} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Chat options"
+        onPress={menuSheet.open}
+      />
       <ActionSheet {...menuSheet.props} title={displayName} actions={actions} />
-      <ReportSheet {...reportSheet.props} subjectType="user" subjectId={userId} />
+      <ReportSheet
+        {...reportSheet.props}
+        subjectType="user"
+        subjectId={userId}
+      />
       <BlockUserSheet {...blockSheet.props} user={otherMember} />
       <UnblockUserSheet {...unblockSheet.props} user={otherMember} />
     </View>

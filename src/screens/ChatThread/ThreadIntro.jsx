@@ -11,7 +11,9 @@ export function ThreadIntro({thread: {otherMember, canMessage}}) {
     <ScrollView contentContainerStyle={styles.content}>
       <Avatar user={otherMember} size={88} style={styles.avatar} />
       <Text role="heading" variant="title" align="center">
-        {canMessage ? `Say hello to ${getFirstName(otherMember.displayName)}` : 'No messages'}
+        {canMessage
+          ? `Say hello to ${getFirstName(otherMember.displayName)}`
+          : 'No messages'}
       </Text>
       {canMessage && (
         <Text color="textMuted" align="center">
@@ -25,6 +27,11 @@ export function ThreadIntro({thread: {otherMember, canMessage}}) {
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, padding: SPACING.xxl},
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xxl,
+  },
   avatar: {alignSelf: 'center', marginBottom: SPACING.sm},
 });

@@ -25,11 +25,13 @@ export function buildMessageRows({messages, unsentMessages, userId}) {
     [ownMessages.find(({readAt}) => readAt), 'read'],
   ]);
 
-  return [...pendingMessages, ...messages].map((message, index, allMessages) => ({
-    message,
-    isOwn: message.senderId === userId,
-    status: message.error ? 'failed' : statusByMessage.get(message),
-    hasSeparator: requiresSeparator(message, allMessages[index + 1]),
-    isFirstInGroup: message.senderId !== allMessages[index + 1]?.senderId,
-  }));
+  return [...pendingMessages, ...messages].map(
+    (message, index, allMessages) => ({
+      message,
+      isOwn: message.senderId === userId,
+      status: message.error ? 'failed' : statusByMessage.get(message),
+      hasSeparator: requiresSeparator(message, allMessages[index + 1]),
+      isFirstInGroup: message.senderId !== allMessages[index + 1]?.senderId,
+    }),
+  );
 }

@@ -18,12 +18,22 @@ export function useOlderMessages(messages) {
     if (hasOlderMessages && isOnline && reachedMessageId === id) {
       loadMessagesBefore({id, threadId});
     }
-  }, [hasOlderMessages, isOnline, reachedMessageId, id, threadId, loadMessagesBefore]);
+  }, [
+    hasOlderMessages,
+    isOnline,
+    reachedMessageId,
+    id,
+    threadId,
+    loadMessagesBefore,
+  ]);
 
   return {
     onEndReached: () => setReachedMessageId(id),
     ListFooterComponent: hasOlderMessages ? (
-      <OlderMessagesStatus mutation={loadMutation} onRetry={() => loadMessagesBefore({id, threadId})} />
+      <OlderMessagesStatus
+        mutation={loadMutation}
+        onRetry={() => loadMessagesBefore({id, threadId})}
+      />
     ) : null,
   };
 }

@@ -17,12 +17,14 @@ const PREFETCHED_THREAD_COUNT = 5;
 
 const EMPTY_STATE_BY_ROLE = {
   client: {
-    message: 'Ask a provider about a look, a price or a time. Tap Message on their profile to start.',
+    message:
+      'Ask a provider about a look, a price or a time. Tap Message on their profile to start.',
     actionLabel: 'Find a provider',
     screenName: 'Discover',
   },
   pro: {
-    message: 'Questions from clients will show up here. Posting your work helps them find you.',
+    message:
+      'Questions from clients will show up here. Posting your work helps them find you.',
     actionLabel: 'Post a look',
     screenName: 'NewPost',
   },
@@ -31,7 +33,8 @@ const EMPTY_STATE_BY_ROLE = {
 export function ChatsScreen({navigation}) {
   const queryClient = useQueryClient();
   const listQuery = useThreadListQuery();
-  const {screenName, ...emptyStateProps} = EMPTY_STATE_BY_ROLE[useCurrentUser().role];
+  const {screenName, ...emptyStateProps} =
+    EMPTY_STATE_BY_ROLE[useCurrentUser().role];
 
   useEffect(() => {
     listQuery.data
@@ -47,7 +50,9 @@ export function ChatsScreen({navigation}) {
         renderItem={({item}) => (
           <ThreadRow
             thread={item}
-            onPress={() => navigation.navigate('ChatThread', {threadId: item.id})}
+            onPress={() =>
+              navigation.navigate('ChatThread', {threadId: item.id})
+            }
           />
         )}
         skeleton={<RowListSkeleton avatarSize={AVATAR_SIZE} />}

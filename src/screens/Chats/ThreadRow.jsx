@@ -4,8 +4,17 @@ import {Avatar} from '../../components/Avatar';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {formatMessageTimestamp} from '../../format/messageTimes';
-import {useMessageDraft, useUnsentMessages} from '../../session/chat/ChatProvider';
-import {COMPACT_FONT_SCALE, createThemedStyles, GUTTER, RADIUS, SPACING} from '../../theme';
+import {
+  useMessageDraft,
+  useUnsentMessages,
+} from '../../session/chat/ChatProvider';
+import {
+  COMPACT_FONT_SCALE,
+  createThemedStyles,
+  GUTTER,
+  RADIUS,
+  SPACING,
+} from '../../theme';
 
 export const AVATAR_SIZE = 52;
 const MAX_DISPLAYED_COUNT = 99;
@@ -17,7 +26,11 @@ function usePreview({id, otherMember, lastMessage, unreadCount}) {
     message => message.error && message.id !== lastMessage.id,
   );
   if (failedMessage) {
-    return {content: failedMessage, prefix: 'Not sent: ', prefixColor: 'danger'};
+    return {
+      content: failedMessage,
+      prefix: 'Not sent: ',
+      prefixColor: 'danger',
+    };
   }
   if ((draft.text.trim() || draft.asset) && unreadCount === 0) {
     return {content: draft, prefix: 'Draft: ', prefixColor: 'accent'};
@@ -44,7 +57,10 @@ export function ThreadRow({thread, onPress}) {
   ];
 
   return (
-    <Touchable aria-label={label.filter(Boolean).join(', ')} style={styles.row} onPress={onPress}>
+    <Touchable
+      aria-label={label.filter(Boolean).join(', ')}
+      style={styles.row}
+      onPress={onPress}>
       <Avatar user={otherMember} size={AVATAR_SIZE} />
       <View style={styles.text}>
         <View style={styles.line}>
@@ -71,8 +87,14 @@ export function ThreadRow({thread, onPress}) {
           </Text>
           {isUnread && (
             <View style={styles.badge}>
-              <Text variant="caption" weight="semibold" color="background" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                {unreadCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : unreadCount}
+              <Text
+                variant="caption"
+                weight="semibold"
+                color="background"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                {unreadCount > MAX_DISPLAYED_COUNT
+                  ? `${MAX_DISPLAYED_COUNT}+`
+                  : unreadCount}
               </Text>
             </View>
           )}

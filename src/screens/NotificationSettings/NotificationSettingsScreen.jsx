@@ -69,7 +69,10 @@ function GroupSwitches({settings}) {
 
   return (
     <ScrollView>
-      <ReminderBanner message="Notifications are off on this phone." style={styles.inset} />
+      <ReminderBanner
+        message="Notifications are off on this phone."
+        style={styles.inset}
+      />
       {!isOnline && (
         <Notice
           tone="neutral"

@@ -25,7 +25,10 @@ export function useOutbox() {
 /** @returns {import('./createOutbox').UnsentMessage[]} Oldest first. */
 export function useUnsentMessages(threadId) {
   const {unsentStore} = useContext(ChatContext);
-  const messages = useSyncExternalStore(unsentStore.addListener, unsentStore.getState);
+  const messages = useSyncExternalStore(
+    unsentStore.addListener,
+    unsentStore.getState,
+  );
   return useMemo(
     () => messages.filter(message => message.threadId === threadId),
     [messages, threadId],
@@ -62,7 +65,12 @@ export function ChatProvider({children}) {
       loadPersistentStore('unsentMessages', []),
     ]);
     storesPromise.then(([draftStore, unsentStore]) => {
-      const outbox = createOutbox({store: unsentStore, socket, queryClient, mediaPicker});
+      const outbox = createOutbox({
+        store: unsentStore,
+        socket,
+        queryClient,
+        mediaPicker,
+      });
       setChat({draftStore, unsentStore, outbox});
     });
     return () => {

@@ -37,13 +37,17 @@ export function createOutbox({store, socket, queryClient, mediaPicker}) {
 
   function updateMessage(id, changes) {
     store.updateState(messages =>
-      messages.map(message => (message.id === id ? {...message, ...changes} : message)),
+      messages.map(message =>
+        message.id === id ? {...message, ...changes} : message,
+      ),
     );
   }
 
   function removeMessage(id) {
     if (findMessage(id)) {
-      store.updateState(messages => messages.filter(message => message.id !== id));
+      store.updateState(messages =>
+        messages.filter(message => message.id !== id),
+      );
     }
   }
 
@@ -58,7 +62,12 @@ export function createOutbox({store, socket, queryClient, mediaPicker}) {
   }
 
   async function emitMessage({id, threadId, text, imageKey}) {
-    const {message} = await sendSocketRequest(socket, 'message:send', {id, threadId, text, imageKey});
+    const {message} = await sendSocketRequest(socket, 'message:send', {
+      id,
+      threadId,
+      text,
+      imageKey,
+    });
     cacheMessages(queryClient, threadId, [message]);
     removeMessage(id);
   }
@@ -120,13 +129,17 @@ export function createOutbox({store, socket, queryClient, mediaPicker}) {
     },
 
     resendMessage(message) {
-      updateMessage(message.id, {error: null, sentAt: new Date().toISOString()});
+      updateMessage(message.id, {
+        error: null,
+        sentAt: new Date().toISOString(),
+      });
       enqueueMessage(message);
     },
 
     resendInterruptedMessages() {
       for (const message of store.getState()) {
-        const isRecent = Date.now() - Date.parse(message.sentAt) < MAX_AUTOMATIC_RESEND_AGE_MS;
+        const isRecent =
+          Date.now() - Date.parse(message.sentAt) < MAX_AUTOMATIC_RESEND_AGE_MS;
         if (isRecent && isConnectionFailure(message)) {
           updateMessage(message.id, {error: null});
           enqueueMessage(message);

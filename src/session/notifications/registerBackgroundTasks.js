@@ -11,7 +11,10 @@ export function registerBackgroundTasks({platform, apiUrl}) {
     if (session) {
       setApiUrl(apiUrl);
       // A revoked session must stop reminding. The next launch signs it out.
-      setCredentials({token: session.token, onRejected: notifications.cancelAll});
+      setCredentials({
+        token: session.token,
+        onRejected: notifications.cancelAll,
+      });
       await runBackgroundSync(notifications);
     }
   });

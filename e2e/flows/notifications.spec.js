@@ -1,0 +1,162 @@
+import {sendMessages} from '../support/chat.js';
+import {
+  createAppointment,
+  createBookableBusiness,
+  createUser,
+} from '../support/factories.js';
+import {expect, LOGINS, test} from '../support/fixtures.js';
+import {
+  findPushBanner,
+  readNotificationCenter,
+  waitForPushRegistration,
+} from '../support/notifications.js';
+
+const START = '2027-01-14T19:00:00Z';
+const REMINDER_TITLE = 'Appointment reminder';
+
+async function launchWithAppointment(phone) {
+  const client = await createUser(phone.server);
+  const {owner, service} = await createBookableBusiness(phone.server);
+  const appointment = await createAppointment(phone.server, {
+    client,
+    service,
+    start: START,
+  });
+  await Promise.all([
+    waitForPushRegistration(phone),
+    phone.launchApp({login: client.login}),
+  ]);
+  await expect
+    .poll(() => listScheduledTimes(phone))
+    .toEqual(['2027-01-14T17:00:00.000Z']);
+  return {client, owner, appointment};
+}
+
+async function listScheduledTimes(phone) {
+  const {scheduledPushes} = await readNotificationCenter(phone);
+  return scheduledPushes.map(({timestamp}) =>
+    new Date(timestamp).toISOString(),
+  );
+}
+
+async function countDisplayedPushes(phone, title) {
+  const {displayedPushes} = await readNotificationCenter(phone);
+  return displayedPushes.filter(push => push.title === title).length;
+}
+
+async function listUndeliveredTitles(server, {login}) {
+  const {items} = await server.sendRequest(
+    'GET',
+    '/notifications/undelivered',
+    {login},
+  );
+  return items.map(push => push.title);
+}
+
+test('acceptance check 7: a reminder arrives 2 hours before the start, once', async ({
+  phone,
+  server,
+}) => {
+  await server.setClock('2027-01-14T16:55:00Z');
+  const {client} = await launchWithAppointment(phone);
+  expect(await countDisplayedPushes(phone, REMINDER_TITLE)).toBe(0);
+
+  await phone.setClock('2027-01-14T17:00:05Z');
+
+  await expect
+    .poll(() => listUndeliveredTitles(server, client))
+    .not.toContain(REMINDER_TITLE);
+  await expect.poll(() => listScheduledTimes(phone)).toEqual([]);
+  expect(await countDisplayedPushes(phone, REMINDER_TITLE)).toBe(1);
+});
+
+test('a scheduled reminder fires offline after a restart, and background fetch does not repeat it', async ({
+  phone,
+  page,
+  server,
+}) => {
+  const {client} = await launchWithAppointment(phone);
+  await phone.setOffline(true);
+  await phone.restartApp();
+
+  await phone.setClock('2027-01-14T17:00:05Z');
+  await expect.poll(() => countDisplayedPushes(phone, REMINDER_TITLE)).toBe(1);
+  expect(await listUndeliveredTitles(server, client)).toContain(REMINDER_TITLE);
+  await phone.setOffline(false);
+  await page.evaluate(() => window.runBackgroundFetch());
+
+  expect(await listUndeliveredTitles(server, client)).toEqual([]);
+  expect(await countDisplayedPushes(phone, REMINDER_TITLE)).toBe(1);
+});
+
+test('scheduled reminders follow a reschedule and the Reminders switch', async ({
+  phone,
+  page,
+  server,
+}) => {
+  const {owner, appointment} = await launchWithAppointment(phone);
+
+  await server.sendRequest('POST', `/bookings/${appointment.id}/reschedule`, {
+    login: owner.login,
+    body: {start: '2027-01-16T15:00:00Z'},
+  });
+  await expect
+    .poll(() => listScheduledTimes(phone))
+    .toEqual(['2027-01-15T15:00:00.000Z', '2027-01-16T13:00:00.000Z']);
+
+  await phone.tapTab('Chats');
+  await phone.tapButton(/^Activity/);
+  await phone.tapButton('Notification settings');
+  await page.getByRole('switch', {name: 'Reminders'}).click();
+  await expect.poll(() => listScheduledTimes(phone)).toEqual([]);
+});
+
+test('a tap on a push opens its subject', async ({phone, server}) => {
+  const {client, owner} = await launchWithAppointment(phone);
+
+  await sendMessages(server, {
+    sender: owner,
+    recipient: client,
+    texts: ['Ring the top bell'],
+  });
+  await findPushBanner(phone, 'Rosa Vale').click();
+
+  await expect(phone.findButton(/^Rosa Vale: Ring the top bell/)).toBeVisible();
+});
+
+test('the bell counts a new notification until Activity is opened', async ({
+  phone,
+  server,
+}) => {
+  const client = await createUser(server);
+  const {owner, service} = await createBookableBusiness(server);
+  await Promise.all([
+    waitForPushRegistration(phone),
+    phone.launchApp({login: owner.login}),
+  ]);
+  await phone.tapTab('Chats');
+
+  await createAppointment(server, {client, service, start: START});
+  await phone.tapButton('Activity, 1 unread');
+  await expect(phone.findButton(/^Unread. New booking/)).toBeVisible();
+  await phone.tapButton('Back');
+
+  await expect(phone.findButton('Activity')).toBeVisible();
+});
+
+test('Bookings shows a banner that opens the system settings while permission is denied', async ({
+  phone,
+}) => {
+  await phone.launchApp({login: LOGINS.client, areNotificationsAllowed: false});
+  await phone.tapTab('Bookings');
+  await phone.expectText('Reminders are off.');
+
+  await phone.tapButton('Turn on');
+  expect(await phone.listExternalUrls()).toEqual(['app-settings:']);
+  await Promise.all([
+    waitForPushRegistration(phone),
+    phone.updateSettings({areNotificationsAllowed: true}),
+  ]);
+
+  await expect(phone.findText('Reminders are off.')).toBeHidden();
+});
