@@ -1,6 +1,6 @@
 import {Portal} from '@gorhom/portal';
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useId, useState} from 'react';
 import {BackHandler, Keyboard, Platform} from 'react-native';
 
 import {useModalPresence} from './SheetHost';
@@ -15,6 +15,8 @@ import {SheetPanel} from './SheetPanel';
 export function BottomSheet({isOpen, onClose, ...panelProps}) {
   const navigation = useNavigation();
   const [isMounted, setIsMounted] = useState(isOpen);
+  // The portal host renders its nodes as a list, and adds no keys.
+  const panelKey = useId();
   const closeSheet = useEffectEvent(onClose);
   useModalPresence(isOpen);
 
@@ -50,6 +52,7 @@ export function BottomSheet({isOpen, onClose, ...panelProps}) {
   return (
     <Portal>
       <SheetPanel
+        key={panelKey}
         isOpen={isOpen}
         onClose={onClose}
         onHidden={() => setIsMounted(false)}
