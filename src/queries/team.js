@@ -56,9 +56,9 @@ export function useUpdateTeamMemberMutation(teamMemberId) {
   );
 }
 
-/** Removes a member, or withdraws an invite. */
-export function useRemoveTeamMemberMutation(teamMemberId) {
-  return useMembershipMutation(() =>
+/** Removes a member, or withdraws an invite. The variable is the teamMemberId. */
+export function useRemoveTeamMemberMutation() {
+  return useMembershipMutation(teamMemberId =>
     apiClient.delete(`/team-members/${teamMemberId}`),
   );
 }

@@ -7,7 +7,7 @@ import {Notice} from '../Notice';
 
 function MissingStepsNotice({businessId, style}) {
   const navigation = useNavigation();
-  const checklist = useBusinessQuery(businessId).data?.checklist ?? [];
+  const {checklist = [], services} = useBusinessQuery(businessId).data ?? {};
   const requirements = checklist
     .filter(({isRequired, isDone}) => isRequired && !isDone)
     .map(({step}) => CHECKLIST_STEPS[step].requirement);
@@ -22,7 +22,11 @@ function MissingStepsNotice({businessId, style}) {
       message={`Add ${requirements.join(' and ')}.`}
       actionLabel="Finish"
       style={style}
-      onActionPress={() => navigation.navigate('BusinessSetup')}
+      onActionPress={() =>
+        navigation.navigate(
+          services.length === 0 ? 'BusinessSetup' : 'BusinessSettings',
+        )
+      }
     />
   );
 }

@@ -1,0 +1,150 @@
+import {
+  BUSINESS_SETTINGS_LINK,
+  completePayoutOnboarding,
+  fillBusinessDetails,
+  pickTime,
+  startPayoutOnboarding,
+  tapControl,
+} from '../support/businessSteps.js';
+import {createBookableBusiness} from '../support/factories.js';
+import {LOGINS, test} from '../support/fixtures.js';
+
+const LONG_NAME =
+  'The Greenpoint and Williamsburg House of Hair, Nails & Brows';
+
+async function discardChanges(phone) {
+  await phone.tapButton('Back');
+  await phone.tapButton('Discard');
+}
+
+test('Business set-up', async ({phone, capturer}) => {
+  await phone.launchApp({login: 'rosa@example.com'});
+  await phone.tapButton(/I'm a professional/);
+  await phone.fillField('Your name', 'Rosa Vale');
+  await phone.tapButton('Continue');
+  await phone.expectText('About your business');
+  await capturer.captureScreen('business-setup-details');
+
+  await phone.tapButton('Continue');
+  await phone.expectText('Choose at least one category.');
+  await capturer.captureScreen('business-setup-invalid');
+
+  await fillBusinessDetails(phone, {
+    name: 'Vale Nails',
+    address: '12 Main St, Springfield',
+  });
+  await phone.page.getByRole('radio').nth(2).scrollIntoViewIfNeeded();
+  await capturer.captureScreen('business-setup-candidates');
+
+  await phone.fillField('Address', '160 Grand St, Brooklyn, NY 11249');
+  await phone.findText('Drag the pin').scrollIntoViewIfNeeded();
+  await capturer.captureScreen('business-setup-pin');
+
+  await phone.tapButton('Continue');
+  await phone.expectText('When are you open?');
+  await capturer.captureScreen('business-setup-hours');
+
+  await phone.tapButton('Continue');
+  await phone.expectText('Add your first service');
+  await capturer.captureScreen('business-setup-service');
+
+  await phone.openLink(BUSINESS_SETTINGS_LINK);
+  await phone.expectText('Get listed in Discover');
+  await capturer.captureScreen('business-settings-unlisted');
+  await phone.tapButton(/^Services/);
+  await capturer.captureScreen('services-empty');
+  await phone.tapButton('Back');
+  await phone.expectText('Get listed in Discover');
+  await phone.tapButton('Back');
+
+  await phone.fillField('Service name', 'Gel manicure');
+  await phone.fillField('Price', '45');
+  await phone.tapButton('Publish my business');
+  await phone.expectText("You're bookable");
+  await capturer.captureScreen('business-setup-finished');
+});
+
+test('Business settings', async ({phone, capturer}) => {
+  await capturer.captureQueryStates('business-settings', {
+    pathPattern: /^\/businesses\/[^/]+$/,
+    openScreen: () =>
+      phone.launchApp({login: LOGINS.owner, link: BUSINESS_SETTINGS_LINK}),
+  });
+  await phone.expectText('Listed in Discover');
+  await capturer.captureScreen('business-settings-full');
+
+  await phone.tapButton(/^Business profile/);
+  await capturer.captureScreen('business-profile-full');
+  await phone.tapButton('Back');
+
+  await phone.tapButton(/^Contact and address/);
+  await phone.expectText('Found in');
+  await capturer.captureScreen('business-contact-full');
+  await phone.tapButton('Back');
+
+  await phone.tapButton(/^Services/);
+  await capturer.captureScreen('services-full');
+  await phone.tapButton(/^Balayage/);
+  await capturer.captureScreen('service-editor-full');
+  await phone.page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
+  await capturer.captureScreen('service-editor-staff');
+});
+
+test('Booking rules and opening hours', async ({phone, capturer}) => {
+  await phone.launchApp({login: LOGINS.owner, link: BUSINESS_SETTINGS_LINK});
+  await phone.tapButton(/^Booking rules/);
+  await capturer.captureScreen('booking-rules-full');
+  await phone.tapButton(/^Minimum notice/);
+  await capturer.captureScreen('booking-rules-notice-sheet');
+  await tapControl(phone, 'radio', '2 h ahead');
+  await phone.tapButton(/^Time zone/);
+  await phone.fillField('Search by city', 'san');
+  await capturer.captureScreen('booking-rules-timezone-sheet');
+  await phone.tapButton('Close');
+  await discardChanges(phone);
+
+  await phone.tapButton(/^Opening hours/);
+  await pickTime(phone, /^Monday end/, '2:00 AM');
+  await pickTime(phone, /^Tuesday end/, '1:00 PM');
+  await phone.tapButton('Add hours on Tuesday');
+  await pickTime(phone, 'Tuesday start, 2:00 PM', '12:30 PM');
+  await phone.tapButton('Save');
+  await phone.expectText('These hours start before the earlier ones end.');
+  await capturer.captureScreen('business-hours-invalid');
+  await phone.tapButton(/^Wednesday end/);
+  await capturer.captureScreen('time-picker-sheet');
+  await phone.tapButton('Close');
+  await phone.tapButton('Copy Tuesday to other days');
+  await tapControl(phone, 'checkbox', 'Wednesday');
+  await capturer.captureScreen('business-hours-copy-sheet');
+  await phone.tapButton('Copy to 1 day');
+  await phone.setOffline(true);
+  await capturer.captureScreen('business-hours-offline');
+});
+
+test('Payouts and long names', async ({phone, server, capturer}) => {
+  const {owner, business} = await createBookableBusiness(server, {
+    business: {name: LONG_NAME},
+    service: {name: LONG_NAME, priceCents: 120_050},
+  });
+  await phone.launchApp({login: owner.login, link: BUSINESS_SETTINGS_LINK});
+  await phone.expectText('Finish your profile');
+  await capturer.captureScreen('business-settings-long-name');
+  await phone.tapButton(/^Services/);
+  await capturer.captureScreen('services-long-name');
+
+  await phone.tapButton('Add a service');
+  await phone.fillField('Duration in minutes', '2');
+  await phone.fillField('Price', '19.999');
+  await phone.tapButton('Add service');
+  await capturer.captureScreen('service-editor-invalid');
+
+  await phone.tapButton('Set up');
+  await capturer.captureScreen('payouts-sheet');
+  await startPayoutOnboarding(phone);
+  await capturer.captureScreen('payouts-sheet-pending');
+  await completePayoutOnboarding(server, business);
+  await phone.tapButton('Check again');
+  await phone.expectText('Payouts are on');
+  await capturer.captureScreen('payouts-sheet-active');
+});

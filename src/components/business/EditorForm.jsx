@@ -1,0 +1,54 @@
+import {useNavigation} from '@react-navigation/native';
+import {useFormState} from 'react-hook-form';
+
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {DiscardChangesSheet} from '../form/DiscardChangesSheet';
+import {FormScrollView} from '../form/FormScrollView';
+import {SubmitButton} from '../form/SubmitButton';
+import {useFormSubmit} from '../form/useFormSubmit';
+import {ScreenFooter} from '../ScreenFooter';
+import {Text} from '../Text';
+import {useToast} from '../ToastProvider';
+
+/**
+ * The fields of a react-hook-form `form` above its submit button. With a
+ * `successMessage`, a successful `onSubmit(values)` shows it and leaves the screen.
+ */
+export function EditorForm({
+  form,
+  submitLabel = 'Save',
+  successMessage,
+  onSubmit,
+  children,
+}) {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const {errors} = useFormState({control: form.control});
+  const submit = useFormSubmit(form, async values => {
+    await onSubmit(values);
+    if (successMessage) {
+      showToast(successMessage);
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    }
+  });
+  // Only a text field takes the focus, so any other invalid field may be scrolled out of view.
+  const hasErrorHint = Object.keys(errors).length > 0 && !isKeyboardVisible;
+
+  return (
+    <>
+      <FormScrollView>{children}</FormScrollView>
+      <ScreenFooter>
+        {hasErrorHint && (
+          <Text variant="small" color="danger" align="center">
+            Not saved yet. Check the messages above.
+          </Text>
+        )}
+        <SubmitButton label={submitLabel} {...submit} />
+      </ScreenFooter>
+      <DiscardChangesSheet control={form.control} />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+
+import {usePlatform} from '../../platform/PlatformContext';
+import {SPACING} from '../../theme';
+import {Button} from '../Button';
+
+/** Opens or shares the public profile of `business`. */
+export function ProfileActions({business}) {
+  const navigation = useNavigation();
+  const {share} = usePlatform();
+  const buttonProps = {
+    isCompact: true,
+    variant: 'secondary',
+    style: styles.button,
+  };
+  return (
+    <View style={styles.row}>
+      <Button
+        {...buttonProps}
+        icon="eye-outline"
+        label="View profile"
+        onPress={() =>
+          navigation.navigate('Provider', {businessId: business.id})
+        }
+      />
+      <Button
+        {...buttonProps}
+        icon="share-outline"
+        label="Share link"
+        onPress={() =>
+          share.shareLink({title: business.name, url: business.shareUrl})
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  button: {flexGrow: 1, flexBasis: 140},
+});

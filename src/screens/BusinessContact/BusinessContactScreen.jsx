@@ -1,0 +1,65 @@
+import {useForm} from 'react-hook-form';
+
+import {AddressField} from '../../components/business/AddressField';
+import {BusinessPhoneField} from '../../components/business/BusinessPhoneField';
+import {EditorForm} from '../../components/business/EditorForm';
+import {OwnerScreen} from '../../components/business/OwnerScreen';
+import {TextField} from '../../components/form/TextField';
+import {useUpdateBusinessMutation} from '../../queries/businessSettings';
+import {resolvePinCoordinates} from '../../queries/geocoding';
+
+function ContactForm({business}) {
+  const {countryCode, lat, lng} = business;
+  const updateMutation = useUpdateBusinessMutation(business.id);
+  const form = useForm({
+    defaultValues: {
+      phone: business.phone,
+      email: business.email ?? '',
+      address: business.address,
+      pin: {lat, lng, address: business.address},
+    },
+  });
+
+  async function saveContact({pin, address, ...changes}) {
+    await updateMutation.mutateAsync({
+      ...changes,
+      ...(await resolvePinCoordinates({address, pin, countryCode})),
+      address,
+    });
+  }
+
+  return (
+    <EditorForm
+      form={form}
+      successMessage="Contact details saved"
+      onSubmit={saveContact}>
+      <BusinessPhoneField
+        control={form.control}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <TextField
+        control={form.control}
+        name="email"
+        label="Business e-mail (optional)"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('address')}
+      />
+      <AddressField form={form} countryCode={countryCode} />
+    </EditorForm>
+  );
+}
+
+export function BusinessContactScreen() {
+  return (
+    <OwnerScreen title="Contact and address">
+      {business => <ContactForm business={business} />}
+    </OwnerScreen>
+  );
+}

@@ -1,0 +1,29 @@
+import {StyleSheet, View} from 'react-native';
+
+import {StepProgress} from '../../components/business/StepProgress';
+import {FormIntro} from '../../components/form/FormIntro';
+import {Text} from '../../components/Text';
+import {SPACING} from '../../theme';
+
+const STEP_COUNT = 3;
+
+export function StepIntro({stepNumber, ...introProps}) {
+  return (
+    <View style={styles.intro}>
+      <StepProgress
+        completedCount={stepNumber}
+        stepCount={STEP_COUNT}
+        style={styles.progress}
+      />
+      <Text aria-live="polite" variant="small" weight="semibold" color="brand">
+        {`Step ${stepNumber} of ${STEP_COUNT}`}
+      </Text>
+      <FormIntro {...introProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: {gap: SPACING.xs, marginTop: -SPACING.sm},
+  progress: {marginBottom: SPACING.md},
+});

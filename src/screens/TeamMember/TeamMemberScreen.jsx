@@ -1,0 +1,58 @@
+import {TeamMemberForm} from './TeamMemberForm';
+import {FormSkeleton} from '../../components/business/FormSkeleton';
+import {EmptyState} from '../../components/EmptyState';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {Screen} from '../../components/Screen';
+import {ScreenHeader} from '../../components/ScreenHeader';
+import {useCurrentUser} from '../../queries/currentUser';
+import {useTeamMemberQuery} from '../../queries/team';
+
+export function TeamMemberScreen({navigation, route}) {
+  const {teamMemberId} = route.params;
+  const currentUser = useCurrentUser();
+  const teamMemberQuery = useTeamMemberQuery(teamMemberId);
+  // currentUser.teamMemberId is known before the record loads, but is null after leaving.
+  const isOwnMembership =
+    teamMemberId === currentUser.teamMemberId ||
+    teamMemberQuery.data?.userId === currentUser.id;
+
+  function renderTeamMember(teamMember) {
+    const {user, business, status} = teamMember;
+    if (status !== 'removed') {
+      return (
+        <TeamMemberForm
+          teamMember={teamMember}
+          isOwnMembership={isOwnMembership}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon="person-remove-outline"
+        title={
+          isOwnMembership
+            ? `You're no longer at ${business.name}`
+            : `${user.displayName} isn't on your team`
+        }
+        message={
+          isOwnMembership
+            ? 'You can join another team, or set up your own business.'
+            : 'Any upcoming appointments are on your calendar, ready to reassign.'
+        }
+        actionLabel="Done"
+        onActionPress={() => navigation.goBack()}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={isOwnMembership ? 'My services and hours' : 'Team member'}
+      />
+      <QueryBoundary query={teamMemberQuery} skeleton={<FormSkeleton />}>
+        {renderTeamMember}
+      </QueryBoundary>
+    </Screen>
+  );
+}
