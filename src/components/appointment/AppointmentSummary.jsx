@@ -1,0 +1,83 @@
+import {View} from 'react-native';
+
+import {AppointmentStatusTag} from './AppointmentStatusTag';
+import {DepositSummary} from './DepositSummary';
+import {RefundTerms} from './RefundTerms';
+import {ServiceRow, ServiceRowSkeleton} from './ServiceRow';
+import {formatDate, getLocalDate} from '../../format/dates';
+import {getFirstName} from '../../format/text';
+import {formatDuration, formatTimeRange} from '../../format/time';
+import {createThemedStyles, GUTTER, RADIUS, SPACING} from '../../theme';
+import {Divider} from '../Divider';
+import {Icon} from '../Icon';
+import {ListRow} from '../ListRow';
+import {Skeleton, SkeletonBox} from '../skeleton/Skeleton';
+
+/** The client's card of an appointment: what, when, where and how much. */
+export function AppointmentSummary({appointment, onBusinessPress}) {
+  const styles = useStyles();
+  const {business, staff, start, end, allowedActions} = appointment;
+  const {timezone} = business;
+  return (
+    <View style={styles.card}>
+      <ServiceRow
+        business={business}
+        lookUrl={appointment.lookPhoto?.thumbnail}
+        title={appointment.serviceName}
+        subtitle={
+          staff
+            ? `with ${getFirstName(staff.displayName)}`
+            : formatDuration(appointment.durationMin)
+        }>
+        <AppointmentStatusTag appointment={appointment} />
+      </ServiceRow>
+      <Divider />
+      <View>
+        <ListRow
+          leading={<Icon name="calendar-outline" size={22} color="brand" />}
+          title={formatDate(getLocalDate(start, timezone), 'long')}
+          subtitle={formatTimeRange(start, end, timezone)}
+          style={styles.row}
+        />
+        <ListRow
+          leading={<Icon name="location-outline" size={22} color="brand" />}
+          title={business.name}
+          subtitle={business.address}
+          style={styles.row}
+          onPress={onBusinessPress}
+        />
+      </View>
+      <Divider />
+      <DepositSummary appointment={appointment} />
+      {appointment.depositCents > 0 && allowedActions.includes('cancel') && (
+        <RefundTerms deadline={appointment.refundDeadline} timezone={timezone} />
+      )}
+    </View>
+  );
+}
+
+export function AppointmentSummarySkeleton() {
+  const styles = useStyles();
+  return (
+    <Skeleton style={[styles.card, styles.skeleton]}>
+      <ServiceRowSkeleton />
+      <Divider />
+      <SkeletonBox width="60%" height={40} />
+      <SkeletonBox width="80%" height={40} />
+      <Divider />
+      <SkeletonBox height={22} />
+    </Skeleton>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: RADIUS.control,
+  },
+  row: {paddingHorizontal: 0, paddingVertical: SPACING.xs},
+  skeleton: {marginHorizontal: GUTTER, marginTop: SPACING.sm},
+}));

@@ -1,0 +1,49 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+
+import LIMITS from '../../api/limits.json';
+import {TextField} from '../../components/form/TextField';
+import {createTextRules} from '../../components/form/validationRules';
+import {TextButton} from '../../components/TextButton';
+import {getFirstName} from '../../format/text';
+import {GUTTER, SPACING} from '../../theme';
+
+/** A link that expands into the form's `note` field. */
+export function NoteField({control, recipient, hasInitialNote}) {
+  const [isExpanded, setIsExpanded] = useState(hasInitialNote);
+  if (!isExpanded) {
+    return (
+      <TextButton
+        icon="create-outline"
+        label={
+          recipient
+            ? `Add a note for ${getFirstName(recipient.displayName)}`
+            : 'Add a note'
+        }
+        style={styles.button}
+        onPress={() => setIsExpanded(true)}
+      />
+    );
+  }
+  return (
+    <TextField
+      multiline
+      control={control}
+      name="note"
+      label="Note (optional)"
+      placeholder="Anything they should know before you arrive"
+      rules={createTextRules({maxLength: LIMITS.maxNoteLength})}
+      autoFocus={!hasInitialNote}
+      style={styles.field}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignSelf: 'flex-start',
+    marginHorizontal: GUTTER,
+    marginVertical: SPACING.sm,
+  },
+  field: {margin: GUTTER},
+});

@@ -1,0 +1,12 @@
+import {formatPrice} from '../../format/money';
+import {joinDetails} from '../../format/text';
+import {formatDuration} from '../../format/time';
+
+/** "$180 · 2 h 30 min · $40 deposit". */
+export function describeService({priceCents, depositCents, currency, durationMin}) {
+  return joinDetails(
+    formatPrice(priceCents, currency),
+    formatDuration(durationMin),
+    depositCents > 0 && `${formatPrice(depositCents, currency)} deposit`,
+  );
+}
