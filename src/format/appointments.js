@@ -1,3 +1,4 @@
+import {formatDate, getLocalDate, getToday} from './dates';
 import {formatPrice} from './money';
 import {getFirstName} from './text';
 
@@ -11,4 +12,11 @@ export function formatServiceWithStaff({serviceName, staff}) {
   return staff
     ? `${serviceName} with ${getFirstName(staff.displayName)}`
     : serviceName;
+}
+
+/** The date of the start in formatDate's `style`, or with its year if that is not the current one. */
+export function formatAppointmentDate({start, business: {timezone}}, style) {
+  const date = getLocalDate(start, timezone);
+  const isCurrentYear = date.slice(0, 4) === getToday(timezone).slice(0, 4);
+  return formatDate(date, isCurrentYear ? style : 'monthDayYear');
 }

@@ -59,6 +59,18 @@ export function useAppointmentQuery(appointmentId, queryOptions) {
   });
 }
 
+/** `data` is the instants at which the server will remind the user of the appointment. */
+export function useReminderTimesQuery(appointmentId) {
+  return useQuery({
+    queryKey: [QUERY_KEYS.appointments, appointmentId, 'reminders'],
+    queryFn: ({signal}) => apiClient.get('/me/reminders', {signal}),
+    select: ({items}) =>
+      items
+        .filter(reminder => reminder.appointmentId === appointmentId)
+        .map(reminder => reminder.sendAt),
+  });
+}
+
 /** A mutation whose `mutationFn` resolves to the changed appointment. */
 export function useAppointmentMutation(mutationFn) {
   const queryClient = useQueryClient();
@@ -89,7 +101,7 @@ export function useCreateBookingMutation() {
   );
 }
 
-/** Takes `{expectedRefundCents}`. */
+/** Takes `{expectedStatus, expectedRefundCents}`, and gets `refund_changed` if either is out of date. */
 export function useCancelAppointmentMutation(appointmentId) {
   return useAppointmentMutation(cancellation =>
     apiClient.post(`/bookings/${appointmentId}/cancel`, cancellation),

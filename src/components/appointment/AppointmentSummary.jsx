@@ -4,7 +4,7 @@ import {AppointmentStatusTag} from './AppointmentStatusTag';
 import {DepositSummary} from './DepositSummary';
 import {RefundTerms} from './RefundTerms';
 import {ServiceRow, ServiceRowSkeleton} from './ServiceRow';
-import {formatDate, getLocalDate} from '../../format/dates';
+import {formatAppointmentDate} from '../../format/appointments';
 import {getFirstName} from '../../format/text';
 import {formatDuration, formatTimeRange} from '../../format/time';
 import {createThemedStyles, GUTTER, RADIUS, SPACING} from '../../theme';
@@ -35,7 +35,7 @@ export function AppointmentSummary({appointment, onBusinessPress}) {
       <View>
         <ListRow
           leading={<Icon name="calendar-outline" size={22} color="brand" />}
-          title={formatDate(getLocalDate(start, timezone), 'long')}
+          title={formatAppointmentDate(appointment, 'long')}
           subtitle={formatTimeRange(start, end, timezone)}
           style={styles.row}
         />

@@ -1,3 +1,4 @@
+import {formatServiceWithStaff} from '../../format/appointments';
 import {formatPrice} from '../../format/money';
 import {getFirstName} from '../../format/text';
 import {formatDateTime} from '../../format/time';
@@ -7,13 +8,10 @@ import {ConfirmSheet} from '../ConfirmSheet';
 import {Notice} from '../Notice';
 
 function describeAppointment(appointment, isClient) {
-  const {serviceName, staff, client, guestName, start, business} = appointment;
-  const personName = isClient
-    ? staff && getFirstName(staff.displayName)
-    : (client?.displayName ?? guestName);
-  const subject = personName
-    ? `${serviceName} ${isClient ? 'with' : 'for'} ${personName}`
-    : serviceName;
+  const {serviceName, client, guestName, start, business} = appointment;
+  const subject = isClient
+    ? formatServiceWithStaff(appointment)
+    : `${serviceName} for ${client?.displayName ?? guestName ?? 'a client'}`;
   return `${subject}, ${formatDateTime(start, business.timezone, ' at ')}.`;
 }
 
@@ -66,7 +64,7 @@ export function CancelAppointmentSheet({
 
   function cancelAppointment() {
     cancelMutation.mutate(
-      {expectedRefundCents: refundCents ?? 0},
+      {expectedStatus: appointment.status, expectedRefundCents: refundCents ?? 0},
       {
         onSuccess(cancelledAppointment) {
           sheetProps.onClose();

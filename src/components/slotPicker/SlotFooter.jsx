@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {getErrorMessage} from '../../api/errorMessages';
@@ -14,6 +15,15 @@ import {Notice} from '../Notice';
 import {ScreenFooter} from '../ScreenFooter';
 
 const SLOT_UNAVAILABLE_ERROR = {code: 'slot_unavailable'};
+
+/** Returns `error` until `start` changes, and null from then on. */
+function useErrorUntilChange(error, start) {
+  const [lastChange, setLastChange] = useState({start});
+  if (lastChange.start !== start) {
+    setLastChange({start, outdatedError: error});
+  }
+  return error === lastChange.outdatedError ? null : error;
+}
 
 function SelectedSlot({start, timezone, durationMin, hasDeposit}) {
   const startMs = Date.parse(start);
@@ -59,12 +69,8 @@ export function SlotFooter({
     mutation.variables?.start === start && !(mutation.error?.status < 500);
   const isTaken = selection.isTaken && !mayOwnSlot;
   const canSubmit = Boolean(start) && !isTaken;
-  const isErrorOutdated =
-    error?.code === SLOT_UNAVAILABLE_ERROR.code &&
-    mutation.variables.start !== start;
-  const visibleError = isTaken
-    ? SLOT_UNAVAILABLE_ERROR
-    : !isErrorOutdated && error;
+  const currentError = useErrorUntilChange(error, start);
+  const visibleError = isTaken ? SLOT_UNAVAILABLE_ERROR : currentError;
 
   return (
     <ScreenFooter>

@@ -11,12 +11,19 @@ const DEPOSIT_STATUS_BY_OUTCOME = {completed: 'paid', no_show: 'kept'};
 
 export function cancelAppointment(
   dependencies,
-  {expectedRefundCents, ...request},
+  {expectedStatus, expectedRefundCents, ...request},
 ) {
   return performAction(
     dependencies,
     {...request, action: 'cancel'},
     async (tx, appointment, {viewer, now}) => {
+      // A hold and a non-refundable booking both refund 0, but only the booking costs a deposit.
+      if (expectedStatus && expectedStatus !== appointment.status) {
+        throw new ConflictError(
+          'refund_changed',
+          `expectedStatus (${expectedStatus}) differs from the status (${appointment.status})`,
+        );
+      }
       const refundCents = calculateRefundCents(appointment, {
         cancelledBy: viewer.party,
         now,

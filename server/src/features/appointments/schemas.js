@@ -43,6 +43,7 @@ export const manualBookingSchema = z.object({
 });
 
 export const cancellationSchema = z.object({
+  expectedStatus: z.enum(appointmentStatusEnum.enumValues).optional(),
   expectedRefundCents: z.int().min(0).optional(),
 });
 

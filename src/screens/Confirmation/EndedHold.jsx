@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {v4 as createUuid} from 'uuid';
+
+import {OutcomeLayout} from './OutcomeLayout';
+import {useReturnToBooking} from './useReturnToBooking';
+import {describeOutcome} from '../../components/appointment/describeOutcome';
+import {SubmitButton} from '../../components/form/SubmitButton';
+import {TextButton} from '../../components/TextButton';
+import {useCreateBookingMutation} from '../../queries/appointments';
+
+const RETRY_BY_REASON = {
+  payment_declined: {icon: 'card-outline', label: 'Try another card'},
+  hold_expired: {icon: 'time-outline', label: 'Hold this time again'},
+};
+
+export function EndedHold({appointment: hold}) {
+  const navigation = useNavigation();
+  const returnToBooking = useReturnToBooking(hold);
+  const bookingMutation = useCreateBookingMutation();
+  const [id] = useState(() => createUuid());
+  const retry = RETRY_BY_REASON[hold.cancellationReason];
+  const canRetry = retry && bookingMutation.error?.code !== 'slot_unavailable';
+
+  function holdSlotAgain() {
+    const {serviceId, staffUserId, start, postId, note} = hold;
+    bookingMutation.mutate(
+      {id, serviceId, staffUserId, start, postId, note},
+      {onSuccess: () => navigation.setParams({appointmentId: id, shouldOpenPayment: true})},
+    );
+  }
+
+  return (
+    <OutcomeLayout
+      {...describeOutcome(hold)}
+      appointment={hold}
+      icon={retry?.icon ?? 'close'}
+      tone="danger"
+      footer={
+        <>
+          <SubmitButton
+            label={canRetry ? retry.label : 'Pick another time'}
+            error={bookingMutation.error}
+            isPending={bookingMutation.isPending}
+            onPress={canRetry ? holdSlotAgain : returnToBooking}
+          />
+          {canRetry && (
+            <TextButton
+              label="Pick another time"
+              isDisabled={bookingMutation.isPending}
+              onPress={returnToBooking}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
