@@ -66,6 +66,18 @@ describe('cancel', () => {
     });
   });
 
+  it('returns 409 when a hold was paid after expectedStatus was read', async () => {
+    setClock(buildInstant('07:00'));
+
+    const response = await postAction(booking, 'cancel', {
+      expectedStatus: 'pending_payment',
+      expectedRefundCents: 0,
+    });
+
+    expect(describeFailure(response)).toBe('409 refund_changed');
+    expect((await fetchAppointment(booking)).status).toBe('confirmed');
+  });
+
   it('keeps the deposit when the client cancels 3 hours before the start', async () => {
     setClock(buildInstant('07:00'));
 
