@@ -9,7 +9,10 @@ const apiUrl = process.env.PREEN_API_URL ?? DEV_API_URL;
 const platform = createNativePlatform({apiUrl});
 
 registerApp({
-  platform: {...platform, paymentSheet: createDevPaymentSheet(platform.paymentSheet)},
+  platform: {
+    ...platform,
+    paymentSheet: createDevPaymentSheet(platform.paymentSheet),
+  },
   apiUrl,
   children: <FakeCardSheet />,
 });

@@ -1,4 +1,13 @@
-import {buildInstant, createBookingScenario, fetchAppointment, findOption, listUpcomingAppointments, openBooking, openBookingDetails, selectOptions} from '../support/booking.js';
+import {
+  buildInstant,
+  createBookingScenario,
+  fetchAppointment,
+  findOption,
+  listUpcomingAppointments,
+  openBooking,
+  openBookingDetails,
+  selectOptions,
+} from '../support/booking.js';
 import {createAppointment, createUser} from '../support/factories.js';
 import {expect, test} from '../support/fixtures.js';
 
@@ -21,17 +30,24 @@ function findTimes(phone) {
   return findOption(phone, /^\d+:\d\d [AP]M$/);
 }
 
-test('acceptance check 1: a new client sees empty Bookings with a link to Discover', async ({phone, page}) => {
+test('acceptance check 1: a new client sees empty Bookings with a link to Discover', async ({
+  phone,
+  page,
+}) => {
   await phone.launchApp({login: scenario.client.login});
   await phone.tapTab('Bookings');
   await phone.expectText('No appointments yet — find a provider');
 
   await phone.tapButton('Discover nearby');
 
-  await expect(page.getByRole('tab', {name: 'Discover', selected: true})).toBeVisible();
+  await expect(
+    page.getByRole('tab', {name: 'Discover', selected: true}),
+  ).toBeVisible();
 });
 
-test('acceptance check 2: the last 60-minute slot of 09:00–17:00 is 16:00', async ({phone}) => {
+test('acceptance check 2: the last 60-minute slot of 09:00–17:00 is 16:00', async ({
+  phone,
+}) => {
   await openBooking(phone, scenario);
 
   await selectOptions(phone, MONDAY);
@@ -40,7 +56,10 @@ test('acceptance check 2: the last 60-minute slot of 09:00–17:00 is 16:00', as
   await expect(findTimes(phone).last()).toHaveText('4:00 PM');
 });
 
-test('acceptance check 3: a 10:00–11:00 appointment removes the 10:30 slot', async ({phone, server}) => {
+test('acceptance check 3: a 10:00–11:00 appointment removes the 10:30 slot', async ({
+  phone,
+  server,
+}) => {
   await bookAsAnotherClient(server, '10:00');
   await openBooking(phone, scenario);
 
@@ -51,7 +70,10 @@ test('acceptance check 3: a 10:00–11:00 appointment removes the 10:30 slot', a
   await expect(findOption(phone, '10:30 AM')).toHaveCount(0);
 });
 
-test('books with a note and a phone number, and lists the appointment', async ({phone, server}) => {
+test('books with a note and a phone number, and lists the appointment', async ({
+  phone,
+  server,
+}) => {
   await openBooking(phone, scenario);
   await selectOptions(phone, MONDAY, '2:00 PM');
   await phone.tapButton('Add a note for Rosa');
@@ -64,7 +86,9 @@ test('books with a note and a phone number, and lists the appointment', async ({
 
   await phone.expectText('Mon, Jan 18 · 2:00 PM');
   const [appointment] = await listUpcomingAppointments(server, scenario.client);
-  expect(await fetchAppointment(server, scenario.owner, appointment)).toMatchObject({
+  expect(
+    await fetchAppointment(server, scenario.owner, appointment),
+  ).toMatchObject({
     note: 'Just a trim',
     clientPhone: '+13475550188',
   });
@@ -86,7 +110,10 @@ test('books a date months ahead through the month picker', async ({phone}) => {
   await phone.expectText('Thursday, May 20');
 });
 
-test('a lost race says that the time was taken and refreshes the slots', async ({phone, server}) => {
+test('a lost race says that the time was taken and refreshes the slots', async ({
+  phone,
+  server,
+}) => {
   await openBooking(phone, scenario);
   await selectOptions(phone, MONDAY, '2:00 PM');
   await bookAsAnotherClient(server, '14:00');
@@ -101,22 +128,36 @@ test('a lost race says that the time was taken and refreshes the slots', async (
   await phone.expectText("You're booked");
 });
 
-test('a retry after a lost response creates one appointment', async ({phone, page, server}) => {
+test('a retry after a lost response creates one appointment', async ({
+  phone,
+  page,
+  server,
+}) => {
   await openBooking(phone, scenario);
   await selectOptions(phone, MONDAY, '2:00 PM');
-  await page.route(`${server.url}/bookings`, route => route.fetch().then(() => route.abort()), {times: 1});
+  await page.route(
+    `${server.url}/bookings`,
+    route => route.fetch().then(() => route.abort()),
+    {times: 1},
+  );
   await phone.tapButton('Confirm booking');
   await phone.expectText("We can't reach Preen");
 
   await phone.tapButton('Confirm booking');
 
   await phone.expectText("You're booked");
-  expect(await listUpcomingAppointments(server, scenario.client)).toHaveLength(1);
+  expect(await listUpcomingAppointments(server, scenario.client)).toHaveLength(
+    1,
+  );
 });
 
 test('reschedules an appointment', async ({phone, server}) => {
   const {client, service} = scenario;
-  const appointment = await createAppointment(server, {client, service, start: buildInstant('14:00')});
+  const appointment = await createAppointment(server, {
+    client,
+    service,
+    start: buildInstant('14:00'),
+  });
   await openBookingDetails(phone, client, appointment);
 
   await phone.tapButton('Reschedule');
@@ -128,9 +169,16 @@ test('reschedules an appointment', async ({phone, server}) => {
   expect(start).toBe(buildInstant('11:00', '2027-01-19'));
 });
 
-test('opens a listed booking offline after a restart', async ({phone, server}) => {
+test('opens a listed booking offline after a restart', async ({
+  phone,
+  server,
+}) => {
   const {client, service} = scenario;
-  await createAppointment(server, {client, service, start: buildInstant('14:00')});
+  await createAppointment(server, {
+    client,
+    service,
+    start: buildInstant('14:00'),
+  });
   await phone.launchApp({login: client.login});
   await phone.tapTab('Bookings');
   await phone.expectText('Mon, Jan 18 · 2:00 PM');

@@ -1,10 +1,25 @@
-import {buildInstant, createBookingScenario, findOption, listUpcomingAppointments, openBooking, PAY_LABEL, payWithTestCard, selectOptions, tapSheetButton} from '../support/booking.js';
+import {
+  buildInstant,
+  createBookingScenario,
+  findOption,
+  listUpcomingAppointments,
+  openBooking,
+  PAY_LABEL,
+  payWithTestCard,
+  selectOptions,
+  tapSheetButton,
+} from '../support/booking.js';
 import {createAppointment, createUser} from '../support/factories.js';
 import {LOGINS, test} from '../support/fixtures.js';
 
 test('Booking', async ({phone, server, capturer}) => {
-  const {business} = await server.sendRequest('GET', '/me', {login: LOGINS.owner});
-  await phone.launchApp({login: LOGINS.client, link: `preen://businesses/${business.id}`});
+  const {business} = await server.sendRequest('GET', '/me', {
+    login: LOGINS.owner,
+  });
+  await phone.launchApp({
+    login: LOGINS.client,
+    link: `preen://businesses/${business.id}`,
+  });
   await phone.tapButton('Book');
   await phone.expectText('Choose a service');
   await capturer.captureScreen('booking-services');
@@ -34,7 +49,9 @@ test.describe('on a phone in another time zone', () => {
         name: 'The Very Long Established Williamsburg House of Hair & Color',
         hours: {1: [{start: '09:00', end: '13:00'}]},
       },
-      service: {name: 'Hand-painted balayage with gloss, bond repair and a blow-dry'},
+      service: {
+        name: 'Hand-painted balayage with gloss, bond repair and a blow-dry',
+      },
     });
     await openBooking(phone, scenario);
     await selectOptions(phone, 'Friday, January 15, no openings');
@@ -46,7 +63,11 @@ test.describe('on a phone in another time zone', () => {
     await phone.fillField('Note (optional)', 'I may be five minutes late.');
     await capturer.captureScreen('booking-long-names');
 
-    await createAppointment(server, {client: await createUser(server), service: scenario.service, start: buildInstant('09:00')});
+    await createAppointment(server, {
+      client: await createUser(server),
+      service: scenario.service,
+      start: buildInstant('09:00'),
+    });
     await phone.tapButton('Confirm booking');
     await phone.expectText('That time was just taken');
     await capturer.captureScreen('booking-taken');

@@ -1,12 +1,28 @@
-import {buildInstant, createBookingScenario, createPaidAppointment, findOption, listUpcomingAppointments, openBookingDetails, tapSheetButton} from '../support/booking.js';
+import {
+  buildInstant,
+  createBookingScenario,
+  createPaidAppointment,
+  findOption,
+  listUpcomingAppointments,
+  openBookingDetails,
+  tapSheetButton,
+} from '../support/booking.js';
 import {createAppointment} from '../support/factories.js';
 import {LOGINS, test} from '../support/fixtures.js';
 
 const DEMO_CLIENT = {login: LOGINS.client};
 
-test('Bookings, Booking details and Reschedule', async ({phone, server, capturer}) => {
+test('Bookings, Booking details and Reschedule', async ({
+  phone,
+  server,
+  capturer,
+}) => {
   const {service} = await createBookingScenario(server, {hasDeposit: true});
-  await createAppointment(server, {client: DEMO_CLIENT, service, start: buildInstant('11:00')});
+  await createAppointment(server, {
+    client: DEMO_CLIENT,
+    service,
+    start: buildInstant('11:00'),
+  });
   await phone.launchApp({...DEMO_CLIENT, areNotificationsAllowed: false});
   await phone.tapTab('Bookings');
   await phone.expectText('Reminders are off.');
@@ -30,12 +46,20 @@ test('Bookings, Booking details and Reschedule', async ({phone, server, capturer
   await tapSheetButton(phone, 'Keep my booking');
 
   await phone.tapButton('Reschedule');
-  await findOption(phone, /[AP]M$/).last().click();
+  await findOption(phone, /[AP]M$/)
+    .last()
+    .click();
   await capturer.captureScreen('reschedule-full');
 });
 
-test('empty Bookings and a late cancellation', async ({phone, server, capturer}) => {
-  const {client, service} = await createBookingScenario(server, {hasDeposit: true});
+test('empty Bookings and a late cancellation', async ({
+  phone,
+  server,
+  capturer,
+}) => {
+  const {client, service} = await createBookingScenario(server, {
+    hasDeposit: true,
+  });
   await phone.launchApp({login: client.login});
   await capturer.captureQueryStates('bookings', {
     pathPattern: /^\/bookings$/,
@@ -44,7 +68,11 @@ test('empty Bookings and a late cancellation', async ({phone, server, capturer})
   await phone.expectText('No appointments yet');
   await capturer.captureScreen('bookings-empty');
 
-  const {id} = await createPaidAppointment(server, {client, service, start: buildInstant('14:00', '2027-01-14')});
+  const {id} = await createPaidAppointment(server, {
+    client,
+    service,
+    start: buildInstant('14:00', '2027-01-14'),
+  });
   await phone.openLink(`preen://bookings/${id}`);
   await phone.tapButton('Cancel booking');
   await capturer.captureScreen('booking-details-late-cancel-sheet');

@@ -1,4 +1,8 @@
-import {createAppointment, createBookableBusiness, createUser} from './factories.js';
+import {
+  createAppointment,
+  createBookableBusiness,
+  createUser,
+} from './factories.js';
 
 export const DEPOSIT_CENTS = 2000;
 export const PAY_LABEL = 'Pay $20 deposit';
@@ -9,12 +13,26 @@ export function buildInstant(time, date = '2027-01-18') {
 }
 
 /** A bookable business and a new `client`. With `hasDeposit`, the service takes DEPOSIT_CENTS. */
-export async function createBookingScenario(server, {hasDeposit, ...fields} = {}) {
+export async function createBookingScenario(
+  server,
+  {hasDeposit, ...fields} = {},
+) {
   const scenario = await createBookableBusiness(server, fields);
-  const {owner: {login}, business, service} = scenario;
+  const {
+    owner: {login},
+    business,
+    service,
+  } = scenario;
   if (hasDeposit) {
-    await server.sendRequest('POST', `/businesses/${business.id}/stripe-onboarding-link`, {login});
-    await server.sendRequest('POST', `/dev/businesses/${business.id}/complete-onboarding`);
+    await server.sendRequest(
+      'POST',
+      `/businesses/${business.id}/stripe-onboarding-link`,
+      {login},
+    );
+    await server.sendRequest(
+      'POST',
+      `/dev/businesses/${business.id}/complete-onboarding`,
+    );
     await server.sendRequest('PATCH', `/services/${service.id}`, {
       login,
       body: {depositCents: DEPOSIT_CENTS},
@@ -41,7 +59,10 @@ export async function listUpcomingAppointments(server, {login}) {
 
 /** Opens Booking from the provider's profile. */
 export async function openBooking(phone, {client, business, service}) {
-  await phone.launchApp({login: client.login, link: `preen://businesses/${business.id}`});
+  await phone.launchApp({
+    login: client.login,
+    link: `preen://businesses/${business.id}`,
+  });
   await phone.tapButton(`Book ${service.name}`);
 }
 
@@ -61,7 +82,10 @@ export async function selectOptions(phone, ...names) {
 }
 
 export function tapSheetButton(phone, name) {
-  return phone.page.getByRole('dialog').getByRole('button', {name, exact: true}).click();
+  return phone.page
+    .getByRole('dialog')
+    .getByRole('button', {name, exact: true})
+    .click();
 }
 
 /** @param {'Succeeds' | 'Declines'} cardName */

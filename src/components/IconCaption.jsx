@@ -9,7 +9,12 @@ export function IconCaption({icon, iconColor = 'brand', ...textProps}) {
   return (
     <View style={styles.row}>
       <Icon name={icon} size={16} color={iconColor} />
-      <Text variant="small" color="textMuted" style={styles.text} {...textProps} />
+      <Text
+        variant="small"
+        color="textMuted"
+        style={styles.text}
+        {...textProps}
+      />
     </View>
   );
 }

@@ -21,14 +21,21 @@ const TEST_CARDS = [
 
 function findTestCard(text) {
   const removeSeparators = number => number.replace(/[\s-]/g, '');
-  return TEST_CARDS.find(card => removeSeparators(card.number) === removeSeparators(text));
+  return TEST_CARDS.find(
+    card => removeSeparators(card.number) === removeSeparators(text),
+  );
 }
 
 async function confirmPayment(clientSecret, cardNumber) {
   const [paymentId] = clientSecret.split('_secret');
-  const {status} = await apiClient.post(`/dev/payments/${paymentId}/confirm`, {cardNumber});
+  const {status} = await apiClient.post(`/dev/payments/${paymentId}/confirm`, {
+    cardNumber,
+  });
   if (status !== 'succeeded') {
-    throw new PlatformError('payment_failed', `payment ${paymentId} has status ${status}`);
+    throw new PlatformError(
+      'payment_failed',
+      `payment ${paymentId} has status ${status}`,
+    );
   }
   return {isSubmitted: true};
 }
@@ -62,14 +69,19 @@ export function FakeCardSheet() {
       title={request?.merchantName}
       footer={<SubmitButton label={request?.buttonLabel} {...submit} />}
       onClose={cancelPayment}>
-      <Notice tone="warning" icon="flask-outline" message="Test mode. No card is charged." />
+      <Notice
+        tone="warning"
+        icon="flask-outline"
+        message="Test mode. No card is charged."
+      />
       <TextField
         control={form.control}
         name="cardNumber"
         label="Card number"
         keyboardType="number-pad"
         rules={{
-          validate: text => Boolean(findTestCard(text)) || 'Use one of the test cards below.',
+          validate: text =>
+            Boolean(findTestCard(text)) || 'Use one of the test cards below.',
         }}
       />
       <View style={styles.cards}>
@@ -80,7 +92,9 @@ export function FakeCardSheet() {
             label={card.label}
             isSelected={card === selectedCard}
             style={styles.card}
-            onPress={() => form.setValue('cardNumber', card.number, {shouldValidate: true})}
+            onPress={() =>
+              form.setValue('cardNumber', card.number, {shouldValidate: true})
+            }
           />
         ))}
       </View>

@@ -7,7 +7,9 @@ export function setPaymentRequestListener(listener) {
 
 export const fakePaymentSheet = {
   collectPayment: request =>
-    new Promise((resolve, reject) => requestListener({...request, resolve, reject})),
+    new Promise((resolve, reject) =>
+      requestListener({...request, resolve, reject}),
+    ),
 };
 
 // The dev server's default, with which it talks to its fake Stripe.

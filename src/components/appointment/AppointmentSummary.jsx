@@ -8,9 +8,8 @@ import {formatAppointmentDate} from '../../format/appointments';
 import {getFirstName} from '../../format/text';
 import {formatDuration, formatTimeRange} from '../../format/time';
 import {createThemedStyles, GUTTER, RADIUS, SPACING} from '../../theme';
+import {DetailRow} from '../calendar/DetailRow';
 import {Divider} from '../Divider';
-import {Icon} from '../Icon';
-import {ListRow} from '../ListRow';
 import {Skeleton, SkeletonBox} from '../skeleton/Skeleton';
 
 /** The client's card of an appointment: what, when, where and how much. */
@@ -32,25 +31,24 @@ export function AppointmentSummary({appointment, onBusinessPress}) {
         <AppointmentStatusTag appointment={appointment} />
       </ServiceRow>
       <Divider />
-      <View>
-        <ListRow
-          leading={<Icon name="calendar-outline" size={22} color="brand" />}
-          title={formatAppointmentDate(appointment, 'long')}
-          subtitle={formatTimeRange(start, end, timezone)}
-          style={styles.row}
-        />
-        <ListRow
-          leading={<Icon name="location-outline" size={22} color="brand" />}
-          title={business.name}
-          subtitle={business.address}
-          style={styles.row}
-          onPress={onBusinessPress}
-        />
-      </View>
+      <DetailRow
+        icon="calendar-outline"
+        title={formatAppointmentDate(appointment, 'long')}
+        subtitle={formatTimeRange(start, end, timezone)}
+      />
+      <DetailRow
+        icon="location-outline"
+        title={business.name}
+        subtitle={business.address}
+        onPress={onBusinessPress}
+      />
       <Divider />
       <DepositSummary appointment={appointment} />
       {appointment.depositCents > 0 && allowedActions.includes('cancel') && (
-        <RefundTerms deadline={appointment.refundDeadline} timezone={timezone} />
+        <RefundTerms
+          deadline={appointment.refundDeadline}
+          timezone={timezone}
+        />
       )}
     </View>
   );
@@ -78,6 +76,5 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.divider,
     borderRadius: RADIUS.control,
   },
-  row: {paddingHorizontal: 0, paddingVertical: SPACING.xs},
   skeleton: {marginHorizontal: GUTTER, marginTop: SPACING.sm},
 }));

@@ -64,7 +64,10 @@ export function CancelAppointmentSheet({
 
   function cancelAppointment() {
     cancelMutation.mutate(
-      {expectedStatus: appointment.status, expectedRefundCents: refundCents ?? 0},
+      {
+        expectedStatus: appointment.status,
+        expectedRefundCents: refundCents ?? 0,
+      },
       {
         onSuccess(cancelledAppointment) {
           sheetProps.onClose();

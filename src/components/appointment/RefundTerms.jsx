@@ -7,7 +7,10 @@ import {IconCaption} from '../IconCaption';
 export function RefundTerms({deadline, timezone}) {
   if (useCurrentTime(10 * SECOND_MS) > new Date(deadline).getTime()) {
     return (
-      <IconCaption icon="alert-circle-outline" iconColor="warning" color="warning">
+      <IconCaption
+        icon="alert-circle-outline"
+        iconColor="warning"
+        color="warning">
         This close to the start, the deposit is non-refundable.
       </IconCaption>
     );

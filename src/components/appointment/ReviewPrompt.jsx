@@ -13,7 +13,9 @@ export function ReviewPrompt({appointmentId}) {
       <Text weight="semibold">How was it?</Text>
       <StarRatingInput
         size={28}
-        onChange={rating => navigation.navigate('WriteReview', {appointmentId, rating})}
+        onChange={rating =>
+          navigation.navigate('WriteReview', {appointmentId, rating})
+        }
       />
     </View>
   );

@@ -8,7 +8,14 @@ import {Text} from '../Text';
 const PHOTO_SIZE = 56;
 
 /** A service beside its look's photo, or else the business's cover. `children` end the row. */
-export function ServiceRow({business, lookUrl, title, subtitle, style, children}) {
+export function ServiceRow({
+  business,
+  lookUrl,
+  title,
+  subtitle,
+  style,
+  children,
+}) {
   return (
     <View style={[styles.row, style]}>
       <BusinessPhoto

@@ -11,13 +11,17 @@ export function useNextStep(appointment) {
       label: formatPayDepositLabel(appointment),
       requiresConnection: true,
       onPress: () =>
-        navigation.navigate('Confirmation', {appointmentId: appointment.id, shouldOpenPayment: true}),
+        navigation.navigate('Confirmation', {
+          appointmentId: appointment.id,
+          shouldOpenPayment: true,
+        }),
     };
   }
   if (appointment.allowedActions.includes('book_again')) {
     return {
       label: 'Book again',
-      onPress: () => navigation.navigate('Booking', buildBookingParams(appointment)),
+      onPress: () =>
+        navigation.navigate('Booking', buildBookingParams(appointment)),
     };
   }
   return null;

@@ -46,7 +46,9 @@ export function DaySlots({selection}) {
   if (nextFreeDate || (slotsQuery.data && !slotsQuery.hasNextPage)) {
     return <NoOpenings selection={selection} />;
   }
-  return <QueryPlaceholder query={slotsQuery} skeleton={<TimeGridSkeleton />} />;
+  return (
+    <QueryPlaceholder query={slotsQuery} skeleton={<TimeGridSkeleton />} />
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -11,7 +11,10 @@ function findFreeDate(days) {
  * free time until the user picks one. `isTaken` is true if the selected `start`
  * is not, or is no longer, listed.
  */
-export function useSlotSelection(slotsQuery, {timezone, initialStart, initialDate}) {
+export function useSlotSelection(
+  slotsQuery,
+  {timezone, initialStart, initialDate},
+) {
   const buildChoice = start => ({
     start: new Date(start).toISOString(),
     date: getLocalDate(start, timezone),

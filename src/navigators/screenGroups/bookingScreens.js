@@ -8,6 +8,11 @@ export const BOOKING_SCREENS = [
   {name: 'Booking', component: BookingScreen},
   {name: 'Confirmation', component: ConfirmationScreen},
   {name: 'MyBookings', component: MyBookingsScreen},
-  {name: 'BookingDetails', component: BookingDetailsScreen, path: 'bookings/:appointmentId', idParam: 'appointmentId'},
+  {
+    name: 'BookingDetails',
+    component: BookingDetailsScreen,
+    path: 'bookings/:appointmentId',
+    idParam: 'appointmentId',
+  },
   {name: 'Reschedule', component: RescheduleScreen},
 ];

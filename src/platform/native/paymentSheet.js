@@ -37,7 +37,12 @@ export const paymentSheet = {
    * Resolves to `{isSubmitted}`, which is false if the user cancelled. Rejects
    * with the code `payment_failed`.
    */
-  async collectPayment({publishableKey, clientSecret, merchantName, buttonLabel}) {
+  async collectPayment({
+    publishableKey,
+    clientSecret,
+    merchantName,
+    buttonLabel,
+  }) {
     await initStripe({publishableKey});
     checkStepResult(
       await initPaymentSheet({

@@ -22,12 +22,16 @@ const removeUrlListener = jest.fn();
 beforeEach(() => {
   jest.spyOn(links, 'addUrlListener').mockReturnValue(removeUrlListener);
   stripe.initPaymentSheet.mockResolvedValue({});
-  stripe.presentPaymentSheet.mockResolvedValue({paymentOption: {label: '4242'}});
+  stripe.presentPaymentSheet.mockResolvedValue({
+    paymentOption: {label: '4242'},
+  });
   stripe.confirmPaymentSheetPayment.mockResolvedValue({});
 });
 
 it('confirms the PaymentIntent in a custom flow', async () => {
-  expect(await paymentSheet.collectPayment(REQUEST)).toEqual({isSubmitted: true});
+  expect(await paymentSheet.collectPayment(REQUEST)).toEqual({
+    isSubmitted: true,
+  });
 
   expect(stripe.initStripe).toHaveBeenCalledWith({publishableKey: 'pk_test_1'});
   expect(stripe.initPaymentSheet.mock.lastCall[0]).toMatchObject({
@@ -43,24 +47,33 @@ it.each([
 ])('does not confirm after the sheet closes with %j', async result => {
   stripe.presentPaymentSheet.mockResolvedValue(result);
 
-  expect(await paymentSheet.collectPayment(REQUEST)).toEqual({isSubmitted: false});
+  expect(await paymentSheet.collectPayment(REQUEST)).toEqual({
+    isSubmitted: false,
+  });
   expect(stripe.confirmPaymentSheetPayment).not.toHaveBeenCalled();
 });
 
 it('reports a cancelled 3-D Secure challenge as not submitted', async () => {
-  stripe.confirmPaymentSheetPayment.mockResolvedValue({error: {code: 'Canceled'}});
+  stripe.confirmPaymentSheetPayment.mockResolvedValue({
+    error: {code: 'Canceled'},
+  });
 
-  expect(await paymentSheet.collectPayment(REQUEST)).toEqual({isSubmitted: false});
+  expect(await paymentSheet.collectPayment(REQUEST)).toEqual({
+    isSubmitted: false,
+  });
 });
 
-it.each(['initPaymentSheet', 'presentPaymentSheet', 'confirmPaymentSheetPayment'])(
-  'rejects with payment_failed if %s fails',
-  async functionName => {
-    stripe[functionName].mockResolvedValue({error: {code: 'Failed'}});
+it.each([
+  'initPaymentSheet',
+  'presentPaymentSheet',
+  'confirmPaymentSheetPayment',
+])('rejects with payment_failed if %s fails', async functionName => {
+  stripe[functionName].mockResolvedValue({error: {code: 'Failed'}});
 
-    await expect(paymentSheet.collectPayment(REQUEST)).rejects.toMatchObject({code: 'payment_failed'});
-  },
-);
+  await expect(paymentSheet.collectPayment(REQUEST)).rejects.toMatchObject({
+    code: 'payment_failed',
+  });
+});
 
 it('passes deep links to Stripe only during the payment', async () => {
   await paymentSheet.collectPayment(REQUEST);

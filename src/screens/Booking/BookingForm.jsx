@@ -59,7 +59,9 @@ export function BookingForm({
     staffUserId,
     postId,
   });
-  const staff = business.staff.filter(({id}) => service.staffUserIds.includes(id));
+  const staff = business.staff.filter(({id}) =>
+    service.staffUserIds.includes(id),
+  );
   const hasStaffChoice = staff.length > 1;
   const hasDeposit = service.depositCents > 0;
 
@@ -80,7 +82,10 @@ export function BookingForm({
           business={business}
           lookUrl={lookUrl}
           title={service.name}
-          subtitle={joinDetails(formatDuration(service.durationMin), business.name)}>
+          subtitle={joinDetails(
+            formatDuration(service.durationMin),
+            business.name,
+          )}>
           {services.length > 1 && (
             <TextButton
               label="Change"
@@ -90,12 +95,18 @@ export function BookingForm({
           )}
         </ServiceCard>
         {hasStaffChoice && (
-          <StaffPicker staff={staff} selectedId={staffUserId} onSelect={selectStaff} />
+          <StaffPicker
+            staff={staff}
+            selectedId={staffUserId}
+            onSelect={selectStaff}
+          />
         )}
         <SlotPicker selection={selection} />
         <NoteField
           control={form.control}
-          recipient={staff.find(({id}) => !hasStaffChoice || id === staffUserId)}
+          recipient={staff.find(
+            ({id}) => !hasStaffChoice || id === staffUserId,
+          )}
           hasInitialNote={Boolean(initialNote)}
         />
       </FormScrollView>

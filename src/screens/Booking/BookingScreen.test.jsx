@@ -3,7 +3,11 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {BookingScreen} from './BookingScreen';
 import {buildFixture} from '../../../test/fixtures';
-import {buildErrorResponse, mockRoute, TIMEOUT_FAILURE} from '../../../test/mockApi';
+import {
+  buildErrorResponse,
+  mockRoute,
+  TIMEOUT_FAILURE,
+} from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
 import {countDaysBetween, listDates} from '../../format/dates';
 
@@ -11,25 +15,48 @@ const NOW = '2027-01-14T15:20:00.000Z';
 const MONDAY_SLOTS = ['2027-01-18T15:00:00.000Z', '2027-01-18T19:00:00.000Z'];
 const PHONE_LABEL = 'Your phone number (optional)';
 const STAFF_MEMBER = buildFixture('UserSummary');
-const SERVICE = buildFixture('Service', {active: true, durationMin: 60, priceCents: 8000, depositCents: 2000, staffUserIds: [STAFF_MEMBER.id]});
-const BUSINESS = buildFixture('Business', {isBookable: true, services: [SERVICE], staff: [STAFF_MEMBER]});
+const SERVICE = buildFixture('Service', {
+  active: true,
+  durationMin: 60,
+  priceCents: 8000,
+  depositCents: 2000,
+  staffUserIds: [STAFF_MEMBER.id],
+});
+const BUSINESS = buildFixture('Business', {
+  isBookable: true,
+  services: [SERVICE],
+  staff: [STAFF_MEMBER],
+});
 
-function renderBooking({business = BUSINESS, slots = MONDAY_SLOTS, ...params} = {}) {
+function renderBooking({
+  business = BUSINESS,
+  slots = MONDAY_SLOTS,
+  ...params
+} = {}) {
   mockRoute('GET /businesses/{id}', business);
-  const listSlots = mockRoute('GET /services/{id}/slots', ({query: {startDate, endDate}}) => ({
-    timezone: BUSINESS.timezone,
-    days: listDates(startDate, countDaysBetween(startDate, endDate) + 1).map(date => ({
-      date,
-      slots: slots.filter(start => start.startsWith(date)),
-    })),
-  }));
-  const {navigate} = renderScreen(BookingScreen, {params: {businessId: BUSINESS.id, serviceId: SERVICE.id, ...params}});
+  const listSlots = mockRoute(
+    'GET /services/{id}/slots',
+    ({query: {startDate, endDate}}) => ({
+      timezone: BUSINESS.timezone,
+      days: listDates(startDate, countDaysBetween(startDate, endDate) + 1).map(
+        date => ({
+          date,
+          slots: slots.filter(start => start.startsWith(date)),
+        }),
+      ),
+    }),
+  );
+  const {navigate} = renderScreen(BookingScreen, {
+    params: {businessId: BUSINESS.id, serviceId: SERVICE.id, ...params},
+  });
   return {listSlots, navigate};
 }
 
 async function submitTime(name) {
   fireEvent.press(await screen.findByLabelText(name));
-  await act(async () => fireEvent.press(screen.getByLabelText('Pay $20 deposit')));
+  await act(async () =>
+    fireEvent.press(screen.getByLabelText('Pay $20 deposit')),
+  );
 }
 
 beforeEach(() => jest.useFakeTimers({now: new Date(NOW)}));
@@ -80,7 +107,9 @@ it('says that start was taken if it is not listed', async () => {
 it('offers the other services if serviceId is no longer listed', async () => {
   renderBooking({serviceId: buildFixture('Service').id});
 
-  expect(await screen.findByText('That service is no longer offered.')).toBeVisible();
+  expect(
+    await screen.findByText('That service is no longer offered.'),
+  ).toBeVisible();
 });
 
 it('reuses the id after a timeout, also for another time', async () => {
@@ -101,12 +130,20 @@ it('records a blank phone number as answered', async () => {
 
   await submitTime('10:00 AM');
 
-  expect(updateProfile.mock.lastCall[0].body).toEqual({hasAnsweredPhonePrompt: true, countryCode: 'US'});
+  expect(updateProfile.mock.lastCall[0].body).toEqual({
+    hasAnsweredPhonePrompt: true,
+    countryCode: 'US',
+  });
 });
 
 it('does not book if the phone number is rejected', async () => {
   const createBooking = mockRoute('POST /bookings', TIMEOUT_FAILURE);
-  mockRoute('PATCH /me', buildErrorResponse(400, 'invalid_input', {fields: {phone: 'invalid_phone'}}));
+  mockRoute(
+    'PATCH /me',
+    buildErrorResponse(400, 'invalid_input', {
+      fields: {phone: 'invalid_phone'},
+    }),
+  );
   renderBooking({start: MONDAY_SLOTS[0]});
   fireEvent.changeText(await screen.findByLabelText(PHONE_LABEL), '12');
 

@@ -3,7 +3,12 @@ import {joinDetails} from '../../format/text';
 import {formatDuration} from '../../format/time';
 
 /** "$180 · 2 h 30 min · $40 deposit". */
-export function describeService({priceCents, depositCents, currency, durationMin}) {
+export function describeService({
+  priceCents,
+  depositCents,
+  currency,
+  durationMin,
+}) {
   return joinDetails(
     formatPrice(priceCents, currency),
     formatDuration(durationMin),

@@ -5,7 +5,10 @@ import {v4 as createUuid} from 'uuid';
 import {useFormSubmit} from '../../components/form/useFormSubmit';
 import {useToast} from '../../components/ToastProvider';
 import {useCreateBookingMutation} from '../../queries/appointments';
-import {useCurrentUser, useUpdateProfileMutation} from '../../queries/currentUser';
+import {
+  useCurrentUser,
+  useUpdateProfileMutation,
+} from '../../queries/currentUser';
 
 /** Saves the `form`'s phone number, creates `booking` with its note, and opens Confirmation. */
 export function useBookingSubmit(form, booking) {
@@ -23,7 +26,11 @@ export function useBookingSubmit(form, booking) {
     if (shouldAskForPhone && hasPhone) {
       await profileMutation.mutateAsync({phone, hasAnsweredPhonePrompt: true});
     }
-    const appointment = await bookingMutation.mutateAsync({...booking, id, note});
+    const appointment = await bookingMutation.mutateAsync({
+      ...booking,
+      id,
+      note,
+    });
     if (shouldAskForPhone && !hasPhone) {
       profileMutation.mutate({hasAnsweredPhonePrompt: true});
     }

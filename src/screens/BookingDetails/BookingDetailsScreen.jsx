@@ -20,7 +20,9 @@ function BookingDetails({appointment, refreshControl}) {
   const Panel = isClient ? ClientAppointmentPanel : StaffAppointmentPanel;
   return (
     <>
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}>
         <Panel appointment={appointment} />
       </ScrollView>
       {nextStep && (
@@ -40,7 +42,12 @@ export function BookingDetailsScreen({route}) {
     <Screen>
       <ScreenHeader title="Booking details" />
       <QueryBoundary query={query} skeleton={<AppointmentSummarySkeleton />}>
-        {appointment => <BookingDetails appointment={appointment} refreshControl={refreshControl} />}
+        {appointment => (
+          <BookingDetails
+            appointment={appointment}
+            refreshControl={refreshControl}
+          />
+        )}
       </QueryBoundary>
     </Screen>
   );

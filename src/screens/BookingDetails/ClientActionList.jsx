@@ -10,20 +10,28 @@ import {formatCount} from '../../format/numbers';
 import {useSheet} from '../../hooks/useSheet';
 
 function listRows(appointment, {navigate, openCancelSheet}) {
-  const {id: appointmentId, businessId, serviceId, postId, reviewRating} = appointment;
+  const {
+    id: appointmentId,
+    businessId,
+    serviceId,
+    postId,
+    reviewRating,
+  } = appointment;
   const isAllowed = action => appointment.allowedActions.includes(action);
   const isUpcoming = appointment.status === 'confirmed' && isAllowed('cancel');
   return [
-    appointment.lookPhoto && postId && {
-      icon: 'sparkles-outline',
-      title: 'See the look you booked',
-      onPress: () => navigate('Post', {postId}),
-    },
+    appointment.lookPhoto &&
+      postId && {
+        icon: 'sparkles-outline',
+        title: 'See the look you booked',
+        onPress: () => navigate('Post', {postId}),
+      },
     isAllowed('post_look') && {
       icon: 'camera-outline',
       title: 'Post the look',
       subtitle: 'Show how it turned out, so others can book it too.',
-      onPress: () => navigate('NewPost', {serviceId, taggedUser: appointment.staff}),
+      onPress: () =>
+        navigate('NewPost', {serviceId, taggedUser: appointment.staff}),
     },
     reviewRating && {
       icon: 'star-outline',
@@ -35,11 +43,13 @@ function listRows(appointment, {navigate, openCancelSheet}) {
       title: 'Reschedule',
       onPress: () => navigate('Reschedule', {appointmentId}),
     },
-    isUpcoming && !isAllowed('reschedule') && {
-      icon: 'time-outline',
-      title: 'Need another time?',
-      subtitle: "It's too close to the start to move it here. Message your provider to ask.",
-    },
+    isUpcoming &&
+      !isAllowed('reschedule') && {
+        icon: 'time-outline',
+        title: 'Need another time?',
+        subtitle:
+          "It's too close to the start to move it here. Message your provider to ask.",
+      },
     isAllowed('cancel') && {
       icon: 'close-circle-outline',
       title: 'Cancel booking',
@@ -54,7 +64,10 @@ export function ClientActionList({appointment}) {
   const {navigate} = useNavigation();
   const showToast = useToast();
   const cancelSheet = useSheet();
-  const rows = listRows(appointment, {navigate, openCancelSheet: cancelSheet.open});
+  const rows = listRows(appointment, {
+    navigate,
+    openCancelSheet: cancelSheet.open,
+  });
   return (
     <View>
       {rows.map((row, index) => (

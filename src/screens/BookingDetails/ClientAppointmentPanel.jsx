@@ -20,13 +20,22 @@ export function ClientAppointmentPanel({appointment}) {
           {...describeOutcome(appointment)}
         />
       )}
-      {allowedActions.includes('review') && <ReviewPrompt appointmentId={appointment.id} />}
+      {allowedActions.includes('review') && (
+        <ReviewPrompt appointmentId={appointment.id} />
+      )}
       <AppointmentSummary
         appointment={appointment}
         onBusinessPress={() => navigation.navigate('Provider', {businessId})}
       />
       <ProviderContactButtons canCall appointment={appointment} />
-      {Boolean(appointment.note) && <Notice tone="neutral" icon="create-outline" title="Your note" message={appointment.note} />}
+      {Boolean(appointment.note) && (
+        <Notice
+          tone="neutral"
+          icon="create-outline"
+          title="Your note"
+          message={appointment.note}
+        />
+      )}
       <ClientActionList appointment={appointment} />
     </>
   );

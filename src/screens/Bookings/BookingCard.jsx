@@ -3,7 +3,10 @@ import {View} from 'react-native';
 
 import {AppointmentStatusTag} from '../../components/appointment/AppointmentStatusTag';
 import {ReviewPrompt} from '../../components/appointment/ReviewPrompt';
-import {ServiceRow, ServiceRowSkeleton} from '../../components/appointment/ServiceRow';
+import {
+  ServiceRow,
+  ServiceRowSkeleton,
+} from '../../components/appointment/ServiceRow';
 import {useNextStep} from '../../components/appointment/useNextStep';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
@@ -39,11 +42,16 @@ export function BookingCard({appointment, style}) {
           business={business}
           lookUrl={appointment.lookPhoto?.thumbnail}
           title={appointment.serviceName}
-          subtitle={joinDetails(business.name, staff && getFirstName(staff.displayName))}>
+          subtitle={joinDetails(
+            business.name,
+            staff && getFirstName(staff.displayName),
+          )}>
           <Icon name="chevron-forward" size={18} color="textMuted" />
         </ServiceRow>
       </Touchable>
-      {allowedActions.includes('review') && <ReviewPrompt appointmentId={appointmentId} />}
+      {allowedActions.includes('review') && (
+        <ReviewPrompt appointmentId={appointmentId} />
+      )}
       {nextStep && (
         <Button
           isCompact

@@ -10,7 +10,8 @@ export function ReviewBanner({appointments, style}) {
   const navigation = useNavigation();
   const appointment = appointments.find(
     ({allowedActions, end}) =>
-      allowedActions.includes('review') && Date.now() - Date.parse(end) < INVITATION_DURATION_MS,
+      allowedActions.includes('review') &&
+      Date.now() - Date.parse(end) < INVITATION_DURATION_MS,
   );
   if (!appointment) {
     return null;
@@ -21,7 +22,9 @@ export function ReviewBanner({appointments, style}) {
       message={`How was ${appointment.business.name}?`}
       actionLabel="Review"
       style={style}
-      onActionPress={() => navigation.navigate('WriteReview', {appointmentId: appointment.id})}
+      onActionPress={() =>
+        navigation.navigate('WriteReview', {appointmentId: appointment.id})
+      }
     />
   );
 }

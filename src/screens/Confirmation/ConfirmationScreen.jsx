@@ -1,3 +1,5 @@
+import {StyleSheet} from 'react-native';
+
 import {ActiveHold} from './ActiveHold';
 import {ConfirmedBooking} from './ConfirmedBooking';
 import {EndedHold} from './EndedHold';
@@ -8,7 +10,6 @@ import {Screen} from '../../components/Screen';
 import {BackButton, ScreenHeader} from '../../components/ScreenHeader';
 import {SECOND_MS} from '../../format/time';
 import {useAppointmentQuery} from '../../queries/appointments';
-import {StyleSheet} from 'react-native';
 
 const HOLD_POLL_INTERVAL_MS = 3 * SECOND_MS;
 
@@ -29,7 +30,9 @@ export function ConfirmationScreen({route}) {
 
   return (
     <Screen>
-      {query.data && Content === ConfirmedBooking && <BrandGradient style={styles.gradient} />}
+      {query.data && Content === ConfirmedBooking && (
+        <BrandGradient style={styles.gradient} />
+      )}
       <ScreenHeader left={<BackButton icon="close" label="Done" />} />
       <QueryBoundary query={query} skeleton={<AppointmentSummarySkeleton />}>
         {appointment => (

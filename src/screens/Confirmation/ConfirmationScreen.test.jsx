@@ -13,15 +13,27 @@ const HOLD_FIELDS = {
   allowedActions: ['pay', 'cancel'],
 };
 
-function renderConfirmation(fields, {permissionStatus = 'granted', collectPayment} = {}) {
-  const appointment = buildFixture('AppointmentDetail', {start: '2027-01-14T19:00:00.000Z', ...fields});
+function renderConfirmation(
+  fields,
+  {permissionStatus = 'granted', collectPayment} = {},
+) {
+  const appointment = buildFixture('AppointmentDetail', {
+    start: '2027-01-14T19:00:00.000Z',
+    ...fields,
+  });
   const appointmentId = appointment.id;
   mockRoute('GET /bookings/{id}', appointment);
   mockRoute('GET /config', buildFixture('PublicConfig'));
-  mockRoute('GET /me/reminders', buildPage([
-    buildFixture('Reminder'),
-    buildFixture('Reminder', {appointmentId, sendAt: '2027-01-14T17:00:00.000Z'}),
-  ]));
+  mockRoute(
+    'GET /me/reminders',
+    buildPage([
+      buildFixture('Reminder'),
+      buildFixture('Reminder', {
+        appointmentId,
+        sendAt: '2027-01-14T17:00:00.000Z',
+      }),
+    ]),
+  );
   return renderScreen(ConfirmationScreen, {
     params: {appointmentId, shouldOpenPayment: true},
     platform: {
@@ -32,7 +44,9 @@ function renderConfirmation(fields, {permissionStatus = 'granted', collectPaymen
 }
 
 it("waits for the server's status after the payment sheet succeeds", async () => {
-  renderConfirmation(HOLD_FIELDS, {collectPayment: async () => ({isSubmitted: true})});
+  renderConfirmation(HOLD_FIELDS, {
+    collectPayment: async () => ({isSubmitted: true}),
+  });
 
   expect(await screen.findByText('Confirming your payment')).toBeVisible();
   expect(screen.getByLabelText('Pay $20 deposit')).toBeDisabled();
@@ -41,7 +55,9 @@ it("waits for the server's status after the payment sheet succeeds", async () =>
 it("promises only this appointment's scheduled reminders", async () => {
   renderConfirmation({status: 'confirmed'});
 
-  expect(await screen.findByText("We'll remind you 2 hours before.")).toBeVisible();
+  expect(
+    await screen.findByText("We'll remind you 2 hours before."),
+  ).toBeVisible();
 });
 
 it('promises no reminder if notifications are denied', async () => {
@@ -52,20 +68,35 @@ it('promises no reminder if notifications are denied', async () => {
 });
 
 it('requests an undetermined notification permission', async () => {
-  const {platform} = renderConfirmation({status: 'confirmed'}, {permissionStatus: 'undetermined'});
+  const {platform} = renderConfirmation(
+    {status: 'confirmed'},
+    {permissionStatus: 'undetermined'},
+  );
 
-  await waitFor(() => expect(platform.notifications.requestPermission).toHaveBeenCalledTimes(1));
+  await waitFor(() =>
+    expect(platform.notifications.requestPermission).toHaveBeenCalledTimes(1),
+  );
 });
 
 it('announces the refund of a payment that arrived after the hold expired', async () => {
-  renderConfirmation({status: 'cancelled', cancellationReason: 'hold_expired', depositCents: 2000, depositStatus: 'refund_pending'});
+  renderConfirmation({
+    status: 'cancelled',
+    cancellationReason: 'hold_expired',
+    depositCents: 2000,
+    depositStatus: 'refund_pending',
+  });
 
-  expect(await screen.findByText("We're refunding your $20 deposit.")).toBeVisible();
+  expect(
+    await screen.findByText("We're refunding your $20 deposit."),
+  ).toBeVisible();
 });
 
 it('stops offering another card once the slot is taken', async () => {
   mockRoute('POST /bookings', buildErrorResponse(409, 'slot_unavailable'));
-  renderConfirmation({status: 'cancelled', cancellationReason: 'payment_declined'});
+  renderConfirmation({
+    status: 'cancelled',
+    cancellationReason: 'payment_declined',
+  });
 
   await userEvent.press(await screen.findByLabelText('Try another card'));
 

@@ -23,7 +23,8 @@ export function ConfirmedBooking({appointment}) {
   const navigation = useNavigation();
   const {haptics} = usePlatform();
   const isProfessional = useCurrentUser().role === 'pro';
-  const {status: permissionStatus, requestPermission} = useNotificationPermission();
+  const {status: permissionStatus, requestPermission} =
+    useNotificationPermission();
   const {data: reminderTimes = []} = useReminderTimesQuery(appointment.id);
   const hasReminders = reminderTimes.length > 0;
 

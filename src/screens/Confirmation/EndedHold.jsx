@@ -26,7 +26,10 @@ export function EndedHold({appointment: hold}) {
     const {serviceId, staffUserId, start, postId, note} = hold;
     bookingMutation.mutate(
       {id, serviceId, staffUserId, start, postId, note},
-      {onSuccess: () => navigation.setParams({appointmentId: id, shouldOpenPayment: true})},
+      {
+        onSuccess: () =>
+          navigation.setParams({appointmentId: id, shouldOpenPayment: true}),
+      },
     );
   }
 

@@ -1,5 +1,11 @@
 import {useEffect, useState} from 'react';
-import {AccessibilityInfo, Animated, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import {AppointmentSummary} from '../../components/appointment/AppointmentSummary';
 import {Icon} from '../../components/Icon';
@@ -14,7 +20,11 @@ function OutcomeIcon({icon, tone}) {
   const [scale] = useState(() => new Animated.Value(isReducedMotion ? 1 : 0.5));
 
   useEffect(() => {
-    const animation = Animated.spring(scale, {toValue: 1, friction: 5, useNativeDriver: true});
+    const animation = Animated.spring(scale, {
+      toValue: 1,
+      friction: 5,
+      useNativeDriver: true,
+    });
     animation.start();
     return () => animation.stop();
   }, [scale]);
@@ -30,7 +40,15 @@ function OutcomeIcon({icon, tone}) {
 }
 
 /** A headline above the appointment's card. `children` follow the card. */
-export function OutcomeLayout({appointment, icon, tone, title, message, footer, children}) {
+export function OutcomeLayout({
+  appointment,
+  icon,
+  tone,
+  title,
+  message,
+  footer,
+  children,
+}) {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);

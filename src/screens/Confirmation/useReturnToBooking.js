@@ -5,5 +5,9 @@ import {buildBookingParams} from '../../components/appointment/buildBookingParam
 /** Returns a function that replaces the screen with Booking, filled in from `hold`. */
 export function useReturnToBooking(hold) {
   const navigation = useNavigation();
-  return () => navigation.replace('Booking', {...buildBookingParams(hold), note: hold.note});
+  return () =>
+    navigation.replace('Booking', {
+      ...buildBookingParams(hold),
+      note: hold.note,
+    });
 }

@@ -33,7 +33,9 @@ function RescheduleForm({appointment, slotsQuery}) {
   });
 
   function showResult(movedAppointment) {
-    showToast(`Moved to ${formatDateTime(movedAppointment.start, timezone, ' at ')}`);
+    showToast(
+      `Moved to ${formatDateTime(movedAppointment.start, timezone, ' at ')}`,
+    );
     navigation.goBack();
   }
 
@@ -64,9 +66,15 @@ function RescheduleForm({appointment, slotsQuery}) {
       <SlotFooter
         selection={selection}
         durationMin={appointment.durationMin}
-        hasDeposit={appointment.depositStatus === 'paid' && selection.start !== start}
+        hasDeposit={
+          appointment.depositStatus === 'paid' && selection.start !== start
+        }
         mutation={mutation}
-        label={selection.start === start && !isMoving ? 'Keep this time' : 'Move booking'}
+        label={
+          selection.start === start && !isMoving
+            ? 'Keep this time'
+            : 'Move booking'
+        }
         onPress={() =>
           selection.start === start
             ? navigation.goBack()

@@ -1,6 +1,7 @@
-import {addMilliseconds, DAY_MS} from '../../time.js';
+import {LIMITS} from '../../limits.js';
+import {addMilliseconds, HOUR_MS} from '../../time.js';
 
-const REFUND_CUTOFF_MS = DAY_MS;
+const REFUND_CUTOFF_MS = LIMITS.refundCutoffHours * HOUR_MS;
 
 export function calculateRefundDeadline(start) {
   return addMilliseconds(start, -REFUND_CUTOFF_MS);
