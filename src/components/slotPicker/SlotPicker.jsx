@@ -33,6 +33,7 @@ export function SlotPicker({selection}) {
   const {slotsQuery, timezone, date} = selection;
   const today = getToday(timezone);
   const monthSheet = useSheet();
+  const [monthDate, setMonthDate] = useState(today);
   const [pageDate, setPageDate] = useState(null);
   const isSelectionInView =
     !pageDate || (date >= pageDate && date <= addDays(pageDate, 6));
@@ -41,7 +42,7 @@ export function SlotPicker({selection}) {
   useSlotPaging(
     selection,
     monthSheet.props.isOpen
-      ? addDays(monthSheet.subject, MONTH_LOOKAHEAD_DAYS)
+      ? addDays(monthDate, MONTH_LOOKAHEAD_DAYS)
       : addDays(visibleDate, STRIP_LOOKAHEAD_DAYS),
   );
 
@@ -57,6 +58,11 @@ export function SlotPicker({selection}) {
     onSelect: selection.selectDate,
   };
 
+  function openMonthSheet() {
+    setMonthDate(date ?? today);
+    monthSheet.open();
+  }
+
   return (
     <View>
       <SectionHeader
@@ -66,7 +72,7 @@ export function SlotPicker({selection}) {
           icon="calendar-outline"
           label="Pick a date"
           color="brand"
-          onPress={() => monthSheet.openWith(date ?? today)}
+          onPress={openMonthSheet}
         />
       </SectionHeader>
       <DateStrip {...dateProps} onPageChange={setPageDate} />
@@ -76,7 +82,7 @@ export function SlotPicker({selection}) {
       <MonthPickerSheet
         {...monthSheet.props}
         {...dateProps}
-        onMonthChange={monthSheet.openWith}
+        onMonthChange={setMonthDate}
       />
     </View>
   );
