@@ -18,7 +18,10 @@ function SystemBars({insets, barStyle}) {
   const color = barStyle === 'light-content' ? 'onMedia' : 'text';
   const styles = useStyles();
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View
+      id="system-bars"
+      aria-hidden
+      style={[StyleSheet.absoluteFill, styles.overlay]}>
       <View style={[styles.statusBar, {height: insets.top}]}>
         <Text color={color} weight="semibold" style={styles.clock}>
           9:41

@@ -52,6 +52,7 @@ export class ScreenCapturer {
     await this.#waitForLayout();
     const {violations} = await new AxeBuilder({page: this.page})
       .setLegacyMode()
+      .exclude('#system-bars')
       // A keyboard rule: phones scroll any region by touch and by screen reader.
       .disableRules('scrollable-region-focusable')
       .analyze();
