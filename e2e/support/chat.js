@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {io} from 'socket.io-client';
 
-import {LOGINS} from './fixtures.js';
+import {chooseFromLibrary, downloadPhotos} from './newPost.js';
 
 /** Sends each of `texts` from the user `sender` to the user `recipient`, and resolves to their thread. */
 export async function sendMessages(server, {sender, recipient, texts}) {
@@ -31,18 +31,7 @@ export async function submitMessage(phone, text) {
   await phone.tapButton('Send');
 }
 
-/** Attaches a demo user's avatar in the composer. */
 export async function attachPhoto(phone) {
-  const {avatarUrl} = await phone.server.sendRequest('GET', '/me', {
-    login: LOGINS.teamMember,
-  });
-  const response = await fetch(avatarUrl);
-  const file = {
-    name: 'photo',
-    mimeType: response.headers.get('Content-Type'),
-    buffer: Buffer.from(await response.arrayBuffer()),
-  };
-  await phone.tapButton('Add a photo');
-  await phone.pickFiles(file, () => phone.tapButton('Choose from library'));
+  await chooseFromLibrary(phone, 'Add a photo', await downloadPhotos(phone.server, 1));
   await phone.page.getByRole('img', {name: 'Photo to send'}).waitFor();
 }

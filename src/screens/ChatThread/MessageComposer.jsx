@@ -1,6 +1,7 @@
-import {TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import LIMITS from '../../api/limits.json';
+import {ComposerInput} from '../../components/ComposerInput';
 import {IconButton} from '../../components/IconButton';
 import {Photo} from '../../components/Photo';
 import {PhotoSourceSheet} from '../../components/PhotoSourceSheet';
@@ -15,24 +16,12 @@ import {
   useMessageDraft,
   useOutbox,
 } from '../../session/chat/ChatProvider';
-import {
-  createThemedStyles,
-  MAX_FONT_SCALE,
-  RADIUS,
-  SPACING,
-  TOUCH_TARGET,
-  TYPOGRAPHY,
-  useColors,
-} from '../../theme';
+import {RADIUS, SPACING, TOUCH_TARGET} from '../../theme';
 
 const OFFLINE_MESSAGE = 'Connect to send messages';
 const COUNTER_THRESHOLD = LIMITS.maxMessageLength * 0.9;
-const INPUT_PADDING = (TOUCH_TARGET - TYPOGRAPHY.body.lineHeight) / 2;
-const MAX_VISIBLE_LINE_COUNT = 4;
 
 export function MessageComposer({threadId}) {
-  const styles = useStyles();
-  const colors = useColors();
   const isOnline = useIsOnline();
   const outbox = useOutbox();
   const photoSheet = useSheet();
@@ -80,33 +69,18 @@ export function MessageComposer({threadId}) {
           )}
         </Text>
       )}
-      <View style={styles.controls}>
-        <IconButton
-          icon="image-outline"
-          label="Add a photo"
-          isDisabled={!isOnline}
-          onPress={photoSheet.open}
-        />
-        <TextInput
-          multiline
-          aria-label="Message"
-          placeholder={isOnline ? 'Message' : OFFLINE_MESSAGE}
-          placeholderTextColor={colors.textMuted}
-          value={draft.text}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.input}
-          onChangeText={text => updateDraft({text})}
-        />
-        <IconButton
-          icon="arrow-up"
-          label="Send"
-          color="actionText"
-          size={22}
-          isDisabled={!canSend}
-          style={[styles.sendButton, canSend && styles.enabledSendButton]}
-          onPress={sendDraft}
-        />
-      </View>
+      <ComposerInput
+        label="Message"
+        placeholder={isOnline ? 'Message' : OFFLINE_MESSAGE}
+        value={draft.text}
+        leading={
+          <IconButton icon="image-outline" label="Add a photo" isDisabled={!isOnline} style={styles.photoButton} onPress={photoSheet.open} />
+        }
+        sendLabel="Send"
+        canSend={canSend}
+        onChangeText={text => updateDraft({text})}
+        onSend={sendDraft}
+      />
       <PhotoSourceSheet
         {...photoSheet.props}
         title="Send a photo"
@@ -116,31 +90,9 @@ export function MessageComposer({threadId}) {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  footer: {
-    paddingLeft: SPACING.xs,
-    paddingRight: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
-  attachment: {flexDirection: 'row', marginLeft: TOUCH_TARGET},
+const styles = StyleSheet.create({
+  footer: {paddingHorizontal: SPACING.sm, paddingVertical: SPACING.sm},
+  attachment: {flexDirection: 'row', marginLeft: TOUCH_TARGET - SPACING.xs},
   thumbnail: {width: 64, height: 64, borderRadius: RADIUS.control},
-  controls: {flexDirection: 'row', alignItems: 'flex-end'},
-  input: {
-    ...TYPOGRAPHY.body,
-    flex: 1,
-    minHeight: TOUCH_TARGET,
-    maxHeight:
-      MAX_VISIBLE_LINE_COUNT * TYPOGRAPHY.body.lineHeight + 2 * INPUT_PADDING,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: INPUT_PADDING,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.surface,
-    color: colors.text,
-  },
-  sendButton: {
-    marginLeft: SPACING.sm,
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.surface,
-  },
-  enabledSendButton: {backgroundColor: colors.action},
-}));
+  photoButton: {marginLeft: -SPACING.xs, marginRight: -SPACING.sm},
+});

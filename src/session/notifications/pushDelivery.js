@@ -54,17 +54,19 @@ export function displayPushOnce(notifications, push) {
 /** Makes the system's schedule match `reminders`. */
 export function syncScheduledReminders(notifications, reminders) {
   return updateLog(notifications, async log => {
-    // Android loses its alarms on a force stop but still lists their ids, so all are replaced.
+    const futureReminders = reminders.filter(
+      ({sendAt}) => Date.parse(sendAt) > Date.now() + MIN_SCHEDULE_DELAY_MS,
+    );
     for (const id of log.scheduledIds) {
-      await notifications.cancelScheduledPush(id);
-      log.submittedIds.delete(id);
-    }
-    for (const reminder of reminders) {
-      const timestamp = Date.parse(reminder.sendAt);
-      if (timestamp > Date.now() + MIN_SCHEDULE_DELAY_MS) {
-        await notifications.schedulePush(reminder, timestamp);
-        log.submittedIds.add(reminder.id);
+      if (!reminders.some(reminder => reminder.id === id)) {
+        await notifications.cancelScheduledPush(id);
+        log.submittedIds.delete(id);
       }
+    }
+    // Android loses its alarms on a force stop but still lists their ids, so all are replaced.
+    for (const reminder of futureReminders) {
+      await notifications.schedulePush(reminder, Date.parse(reminder.sendAt));
+      log.submittedIds.add(reminder.id);
     }
   });
 }

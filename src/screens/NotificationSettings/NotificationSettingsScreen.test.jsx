@@ -1,0 +1,35 @@
+import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+
+import {NotificationSettingsScreen} from './NotificationSettingsScreen';
+import {buildFixture} from '../../../test/fixtures';
+import {mockRoute, NETWORK_FAILURE} from '../../../test/mockApi';
+import {renderScreen} from '../../../test/renderScreen';
+
+beforeEach(() => {
+  mockRoute('GET /me/notification-settings', buildFixture('NotificationSettings', {messages: true}));
+});
+
+it('restores a switch and explains when its change fails', async () => {
+  mockRoute('PATCH /me/notification-settings', NETWORK_FAILURE);
+  renderScreen(NotificationSettingsScreen);
+
+  fireEvent(await screen.findByRole('switch', {name: 'Messages'}), 'valueChange', false);
+
+  expect(await screen.findByText(/can't reach Preen/)).toBeVisible();
+  await waitFor(() => expect(screen.getByRole('switch', {name: 'Messages'})).toBeChecked());
+});
+
+it('prompts from the banner while the permission is undetermined', async () => {
+  let status = 'undetermined';
+  const notifications = {
+    getPermissionStatus: async () => status,
+    async requestPermission() {
+      status = 'granted';
+    },
+  };
+  renderScreen(NotificationSettingsScreen, {platform: {notifications}});
+
+  await userEvent.press(await screen.findByRole('button', {name: 'Turn on'}));
+
+  await waitFor(() => expect(screen.queryByText(/Notifications are off/)).not.toBeOnTheScreen());
+});
