@@ -44,49 +44,42 @@ async function countDisplayedPushes(phone, title) {
   return displayedPushes.filter(push => push.title === title).length;
 }
 
-async function listUndeliveredTitles(server, {login}) {
-  const {items} = await server.sendRequest(
-    'GET',
-    '/notifications/undelivered',
-    {login},
-  );
-  return items.map(push => push.title);
-}
-
-test('acceptance check 7: a reminder arrives 2 hours before the start, once', async ({
-  phone,
-  server,
-}) => {
+test('acceptance check 7: a reminder is pushed 2 hours before the start', async ({phone, server}) => {
   await server.setClock('2027-01-14T16:55:00Z');
-  const {client} = await launchWithAppointment(phone);
+  await launchWithAppointment(phone);
   expect(await countDisplayedPushes(phone, REMINDER_TITLE)).toBe(0);
 
-  await phone.setClock('2027-01-14T17:00:05Z');
+  // Only the server's clock moves, so the phone's own schedule cannot fire.
+  await server.setClock('2027-01-14T17:00:05Z');
 
-  await expect
-    .poll(() => listUndeliveredTitles(server, client))
-    .not.toContain(REMINDER_TITLE);
-  await expect.poll(() => listScheduledTimes(phone)).toEqual([]);
+  await expect.poll(() => countDisplayedPushes(phone, REMINDER_TITLE)).toBe(1);
+  expect(await listScheduledTimes(phone)).toEqual([]);
+});
+
+test("a scheduled reminder fires offline, and the server's push does not repeat it", async ({phone, page, server}) => {
+  const {client, owner} = await launchWithAppointment(phone);
+  await phone.setOffline(true);
+  await phone.restartApp();
+  await page.clock.setSystemTime(new Date('2027-01-14T17:00:05Z'));
+  await expect.poll(() => countDisplayedPushes(phone, REMINDER_TITLE)).toBe(1);
+
+  await Promise.all([waitForPushRegistration(phone), phone.setOffline(false)]);
+  await server.setClock('2027-01-14T17:00:05Z');
+  // Pushes are handled in order, so this one follows the reminder.
+  await server.sendRequest('PUT', `/users/${client.id}/follow`, {login: owner.login});
+
+  await expect.poll(() => countDisplayedPushes(phone, 'New follower')).toBe(1);
   expect(await countDisplayedPushes(phone, REMINDER_TITLE)).toBe(1);
 });
 
-test('a scheduled reminder fires offline after a restart, and background fetch does not repeat it', async ({
-  phone,
-  page,
-  server,
-}) => {
+test('background fetch displays and acknowledges a push that no socket delivered', async ({phone, page, server}) => {
   const {client} = await launchWithAppointment(phone);
-  await phone.setOffline(true);
-  await phone.restartApp();
 
-  await phone.setClock('2027-01-14T17:00:05Z');
-  await expect.poll(() => countDisplayedPushes(phone, REMINDER_TITLE)).toBe(1);
-  expect(await listUndeliveredTitles(server, client)).toContain(REMINDER_TITLE);
-  await phone.setOffline(false);
   await page.evaluate(() => window.runBackgroundFetch());
 
-  expect(await listUndeliveredTitles(server, client)).toEqual([]);
-  expect(await countDisplayedPushes(phone, REMINDER_TITLE)).toBe(1);
+  expect(await countDisplayedPushes(phone, 'Booking confirmed')).toBe(1);
+  const {items} = await server.sendRequest('GET', '/notifications/undelivered', {login: client.login});
+  expect(items).toEqual([]);
 });
 
 test('scheduled reminders follow a reschedule and the Reminders switch', async ({
@@ -142,6 +135,18 @@ test('the bell counts a new notification until Activity is opened', async ({
   await phone.tapButton('Back');
 
   await expect(phone.findButton('Activity')).toBeVisible();
+});
+
+test('a tap on an Activity row opens its subject', async ({phone, server}) => {
+  const [user, follower] = await Promise.all([createUser(server), createUser(server)]);
+  await server.sendRequest('PUT', `/users/${user.id}/follow`, {login: follower.login});
+  await phone.launchApp({login: user.login});
+  await phone.tapTab('Chats');
+  await phone.tapButton(/^Activity/);
+
+  await phone.tapButton(/New follower/);
+
+  await phone.expectText(`@${follower.handle}`);
 });
 
 test('Bookings shows a banner that opens the system settings while permission is denied', async ({

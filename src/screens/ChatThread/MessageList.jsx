@@ -114,7 +114,7 @@ export function MessageList({thread, messages}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  content: {paddingHorizontal: GUTTER, paddingVertical: SPACING.md},
+  content: {paddingHorizontal: GUTTER, paddingVertical: SPACING.sm},
   latestButton: {
     position: 'absolute',
     right: SPACING.md,

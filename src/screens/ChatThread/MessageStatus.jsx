@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'flex-end',
     gap: SPACING.xs,
-    marginTop: SPACING.xs,
+    marginVertical: SPACING.xs,
   },
   label: {flexShrink: 1},
 });

@@ -1,4 +1,5 @@
 import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 
 import {NotificationSettingsScreen} from './NotificationSettingsScreen';
 import {buildFixture} from '../../../test/fixtures';
@@ -13,10 +14,12 @@ it('restores a switch and explains when its change fails', async () => {
   mockRoute('PATCH /me/notification-settings', NETWORK_FAILURE);
   renderScreen(NotificationSettingsScreen);
 
-  fireEvent(await screen.findByRole('switch', {name: 'Messages'}), 'valueChange', false);
+  fireEvent(await screen.findByLabelText('Messages'), 'valueChange', false);
 
   expect(await screen.findByText(/can't reach Preen/)).toBeVisible();
-  await waitFor(() => expect(screen.getByRole('switch', {name: 'Messages'})).toBeChecked());
+  await waitFor(() =>
+    expect(screen.getByLabelText('Messages')).toHaveProp(Platform.OS === 'android' ? 'on' : 'value', true),
+  );
 });
 
 it('prompts from the banner while the permission is undetermined', async () => {
