@@ -36,11 +36,20 @@ function ChatThreadWithProvider(screenProps) {
 }
 
 /** Renders THREAD with `messages`, against a socket server with `handlers`. */
-export async function renderChatThread({messages = [buildMessage(1)], handlers, thread = THREAD, params = {threadId: THREAD.id}} = {}) {
+export async function renderChatThread({
+  messages = [buildMessage(1)],
+  handlers,
+  thread = THREAD,
+  params = {threadId: THREAD.id},
+} = {}) {
   mockRoute('GET /threads/{id}', thread);
   mockRoute('GET /threads/{id}/messages', buildPage(messages));
   const {server, socket} = await startSocketServer(handlers);
-  const result = renderScreen(ChatThreadWithProvider, {params, currentUser: CURRENT_USER, socket});
+  const result = renderScreen(ChatThreadWithProvider, {
+    params,
+    currentUser: CURRENT_USER,
+    socket,
+  });
   await screen.findByTestId('message-list');
 
   function waitForEvent(eventName, triggerEvent) {
@@ -55,7 +64,8 @@ export async function renderChatThread({messages = [buildMessage(1)], handlers, 
 
   return {
     ...result,
-    emitServerEvent: (eventName, payload) => waitForEvent(eventName, () => server.emit(eventName, payload)),
+    emitServerEvent: (eventName, payload) =>
+      waitForEvent(eventName, () => server.emit(eventName, payload)),
     async reconnectSocket() {
       await waitForEvent('disconnect', () => socket.disconnect());
       await waitForEvent('connect', () => socket.connect());

@@ -44,7 +44,10 @@ async function countDisplayedPushes(phone, title) {
   return displayedPushes.filter(push => push.title === title).length;
 }
 
-test('acceptance check 7: a reminder is pushed 2 hours before the start', async ({phone, server}) => {
+test('acceptance check 7: a reminder is pushed 2 hours before the start', async ({
+  phone,
+  server,
+}) => {
   await server.setClock('2027-01-14T16:55:00Z');
   await launchWithAppointment(phone);
   expect(await countDisplayedPushes(phone, REMINDER_TITLE)).toBe(0);
@@ -56,7 +59,11 @@ test('acceptance check 7: a reminder is pushed 2 hours before the start', async 
   expect(await listScheduledTimes(phone)).toEqual([]);
 });
 
-test("a scheduled reminder fires offline, and the server's push does not repeat it", async ({phone, page, server}) => {
+test("a scheduled reminder fires offline, and the server's push does not repeat it", async ({
+  phone,
+  page,
+  server,
+}) => {
   const {client, owner} = await launchWithAppointment(phone);
   await phone.setOffline(true);
   await phone.restartApp();
@@ -66,19 +73,29 @@ test("a scheduled reminder fires offline, and the server's push does not repeat 
   await Promise.all([waitForPushRegistration(phone), phone.setOffline(false)]);
   await server.setClock('2027-01-14T17:00:05Z');
   // Pushes are handled in order, so this one follows the reminder.
-  await server.sendRequest('PUT', `/users/${client.id}/follow`, {login: owner.login});
+  await server.sendRequest('PUT', `/users/${client.id}/follow`, {
+    login: owner.login,
+  });
 
   await expect.poll(() => countDisplayedPushes(phone, 'New follower')).toBe(1);
   expect(await countDisplayedPushes(phone, REMINDER_TITLE)).toBe(1);
 });
 
-test('background fetch displays and acknowledges a push that no socket delivered', async ({phone, page, server}) => {
+test('background fetch displays and acknowledges a push that no socket delivered', async ({
+  phone,
+  page,
+  server,
+}) => {
   const {client} = await launchWithAppointment(phone);
 
   await page.evaluate(() => window.runBackgroundFetch());
 
   expect(await countDisplayedPushes(phone, 'Booking confirmed')).toBe(1);
-  const {items} = await server.sendRequest('GET', '/notifications/undelivered', {login: client.login});
+  const {items} = await server.sendRequest(
+    'GET',
+    '/notifications/undelivered',
+    {login: client.login},
+  );
   expect(items).toEqual([]);
 });
 
@@ -138,8 +155,13 @@ test('the bell counts a new notification until Activity is opened', async ({
 });
 
 test('a tap on an Activity row opens its subject', async ({phone, server}) => {
-  const [user, follower] = await Promise.all([createUser(server), createUser(server)]);
-  await server.sendRequest('PUT', `/users/${user.id}/follow`, {login: follower.login});
+  const [user, follower] = await Promise.all([
+    createUser(server),
+    createUser(server),
+  ]);
+  await server.sendRequest('PUT', `/users/${user.id}/follow`, {
+    login: follower.login,
+  });
   await phone.launchApp({login: user.login});
   await phone.tapTab('Chats');
   await phone.tapButton(/^Activity/);

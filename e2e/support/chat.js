@@ -32,6 +32,10 @@ export async function submitMessage(phone, text) {
 }
 
 export async function attachPhoto(phone) {
-  await chooseFromLibrary(phone, 'Add a photo', await downloadPhotos(phone.server, 1));
+  await chooseFromLibrary(
+    phone,
+    'Add a photo',
+    await downloadPhotos(phone.server, 1),
+  );
   await phone.page.getByRole('img', {name: 'Photo to send'}).waitFor();
 }

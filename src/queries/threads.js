@@ -10,11 +10,12 @@ import {apiClient} from '../api/client';
 const LIST_KEY = [QUERY_KEYS.threads, 'list'];
 
 /** Pages of ThreadSummary, the latest message first. */
-export function useThreadListQuery() {
+export function useThreadListQuery(queryOptions) {
   return usePaginatedQuery({
     queryKey: LIST_KEY,
     path: '/threads',
     meta: {isPersisted: true, isEssential: true},
+    ...queryOptions,
   });
 }
 

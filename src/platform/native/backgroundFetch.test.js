@@ -9,7 +9,9 @@ jest.mock('react-native-background-fetch', () => ({
 }));
 
 it('finishes a task that fails', async () => {
-  await backgroundFetch.scheduleTask(() => Promise.reject(new Error('Request failed')));
+  await backgroundFetch.scheduleTask(() =>
+    Promise.reject(new Error('Request failed')),
+  );
   const [, handleEvent] = BackgroundFetch.configure.mock.lastCall;
 
   await handleEvent('task-id');
@@ -26,12 +28,18 @@ it('resolves to false when background refresh is disabled', async () => {
 it.each([
   [false, 1],
   [true, 0],
-])('finishes a headless event with timeout %s after %i runs', async (timeout, expectedRunCount) => {
-  const task = jest.fn();
-  backgroundFetch.registerHeadlessTask(task);
+])(
+  'finishes a headless event with timeout %s after %i runs',
+  async (timeout, expectedRunCount) => {
+    const task = jest.fn();
+    backgroundFetch.registerHeadlessTask(task);
 
-  await BackgroundFetch.registerHeadlessTask.mock.lastCall[0]({taskId: 'task-id', timeout});
+    await BackgroundFetch.registerHeadlessTask.mock.lastCall[0]({
+      taskId: 'task-id',
+      timeout,
+    });
 
-  expect(task).toHaveBeenCalledTimes(expectedRunCount);
-  expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-id');
-});
+    expect(task).toHaveBeenCalledTimes(expectedRunCount);
+    expect(BackgroundFetch.finish).toHaveBeenCalledWith('task-id');
+  },
+);

@@ -1,13 +1,23 @@
-import notifee, {AlarmType, AuthorizationStatus, EventType} from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AuthorizationStatus,
+  EventType,
+} from '@notifee/react-native';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {Platform} from 'react-native';
 
 import {notifications} from './notifications';
 
-jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () =>
+  require('@notifee/react-native/jest-mock'),
+);
 
 const LINK = 'preen://threads/1';
-const PUSH = {title: 'Nora', body: 'Cut & <b>color</b>', data: {notificationId: 'push-id', link: LINK}};
+const PUSH = {
+  title: 'Nora',
+  body: 'Cut & <b>color</b>',
+  data: {notificationId: 'push-id', link: LINK},
+};
 const IS_ANDROID = Platform.OS === 'android';
 
 function mockAuthorizationStatus(authorizationStatus) {
@@ -26,11 +36,14 @@ beforeEach(async () => {
 });
 
 describe('permission', () => {
-  it.each(['AUTHORIZED', 'PROVISIONAL'])('reports %s as granted', async statusName => {
-    mockAuthorizationStatus(AuthorizationStatus[statusName]);
+  it.each(['AUTHORIZED', 'PROVISIONAL'])(
+    'reports %s as granted',
+    async statusName => {
+      mockAuthorizationStatus(AuthorizationStatus[statusName]);
 
-    expect(await notifications.getPermissionStatus()).toBe('granted');
-  });
+      expect(await notifications.getPermissionStatus()).toBe('granted');
+    },
+  );
 
   it('reports a blocked channel as denied', async () => {
     mockAuthorizationStatus(AuthorizationStatus.AUTHORIZED);
@@ -40,7 +53,11 @@ describe('permission', () => {
   });
 
   it('is undetermined until the only prompt is declined', async () => {
-    mockAuthorizationStatus(IS_ANDROID ? AuthorizationStatus.DENIED : AuthorizationStatus.NOT_DETERMINED);
+    mockAuthorizationStatus(
+      IS_ANDROID
+        ? AuthorizationStatus.DENIED
+        : AuthorizationStatus.NOT_DETERMINED,
+    );
     expect(await notifications.getPermissionStatus()).toBe('undetermined');
 
     await notifications.requestPermission();
@@ -60,7 +77,9 @@ describe('permission', () => {
 });
 
 it('keeps one push token', async () => {
-  expect(await notifications.getPushToken()).toBe(await notifications.getPushToken());
+  expect(await notifications.getPushToken()).toBe(
+    await notifications.getPushToken(),
+  );
 });
 
 it('displays a push as plain text under its notificationId', async () => {
@@ -69,7 +88,10 @@ it('displays a push as plain text under its notificationId', async () => {
   expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
     id: 'push-id',
     body: IS_ANDROID ? 'Cut &amp; &lt;b>color&lt;/b>' : PUSH.body,
-    android: {channelId: notifee.createChannel.mock.lastCall[0].id, smallIcon: 'ic_notification'},
+    android: {
+      channelId: notifee.createChannel.mock.lastCall[0].id,
+      smallIcon: 'ic_notification',
+    },
   });
 });
 
@@ -96,16 +118,19 @@ it('dismisses only the pushes of a link', async () => {
 describe('taps', () => {
   const listener = jest.fn();
 
-  it.each(['onForegroundEvent', 'onBackgroundEvent'])('reports only a press from %s', async methodName => {
-    const [handleEvent] = notifee[methodName].mock.lastCall;
-    const removeListener = notifications.addUrlListener(listener);
+  it.each(['onForegroundEvent', 'onBackgroundEvent'])(
+    'reports only a press from %s',
+    async methodName => {
+      const [handleEvent] = notifee[methodName].mock.lastCall;
+      const removeListener = notifications.addUrlListener(listener);
 
-    await handleEvent(buildEvent('dismissed', EventType.DISMISSED));
-    await handleEvent(buildEvent(methodName));
-    removeListener();
+      await handleEvent(buildEvent('dismissed', EventType.DISMISSED));
+      await handleEvent(buildEvent(methodName));
+      removeListener();
 
-    expect(listener.mock.calls).toEqual([[LINK]]);
-  });
+      expect(listener.mock.calls).toEqual([[LINK]]);
+    },
+  );
 
   it('buffers a press that precedes the first listener', async () => {
     await notifee.onBackgroundEvent.mock.lastCall[0](buildEvent('early'));

@@ -1,35 +1,61 @@
 import {focusManager} from '@tanstack/react-query';
-import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import {buildPage} from '../../../test/fixtures';
 import {mockRoute} from '../../../test/mockApi';
-import {buildMessage, CURRENT_USER, renderChatThread, THREAD} from '../../../test/renderChatThread';
+import {
+  buildMessage,
+  CURRENT_USER,
+  renderChatThread,
+  THREAD,
+} from '../../../test/renderChatThread';
 
 function listDisplayedTexts() {
-  return screen.getAllByText(/^Message \d/).map(element => element.props.children);
+  return screen
+    .getAllByText(/^Message \d/)
+    .map(element => element.props.children);
 }
 
 function scrollToMessage(message) {
-  fireEvent(screen.getByTestId('message-list'), 'viewableItemsChanged', {viewableItems: [{item: {message}}]});
+  fireEvent(screen.getByTestId('message-list'), 'viewableItemsChanged', {
+    viewableItems: [{item: {message}}],
+  });
 }
 
 describe('catching up', () => {
-  const [first, second, third] = [1, 2, 3].map(sequence => buildMessage(sequence));
+  const [first, second, third] = [1, 2, 3].map(sequence =>
+    buildMessage(sequence),
+  );
 
   it('fetches the messages in a sequence gap', async () => {
     const {emitServerEvent} = await renderChatThread({messages: [first]});
-    const listMessages = mockRoute('GET /threads/{id}/messages', buildPage([second, third]));
+    const listMessages = mockRoute(
+      'GET /threads/{id}/messages',
+      buildPage([second, third]),
+    );
 
     await emitServerEvent('message:new', third);
 
     await screen.findByText('Message 2');
     expect(listMessages.mock.lastCall[0].query.after).toBe(first.id);
-    expect(listDisplayedTexts()).toEqual(['Message 3', 'Message 2', 'Message 1']);
+    expect(listDisplayedTexts()).toEqual([
+      'Message 3',
+      'Message 2',
+      'Message 1',
+    ]);
   });
 
   it('follows nextCursor after a reconnection', async () => {
     const {reconnectSocket} = await renderChatThread({messages: [first]});
-    mockRoute('GET /threads/{id}/messages', ({query}) => (query.cursor ? buildPage([third]) : buildPage([second], 'cursor')));
+    mockRoute('GET /threads/{id}/messages', ({query}) =>
+      query.cursor ? buildPage([third]) : buildPage([second], 'cursor'),
+    );
 
     await reconnectSocket();
 
@@ -50,7 +76,9 @@ describe('catching up', () => {
 });
 
 describe('read receipts', () => {
-  const [first, second] = [1, 2].map(sequence => buildMessage(sequence, {readAt: null}));
+  const [first, second] = [1, 2].map(sequence =>
+    buildMessage(sequence, {readAt: null}),
+  );
 
   it('reports only the newest message on screen', async () => {
     const {socket} = await renderChatThread({messages: [second, first]});
@@ -58,7 +86,9 @@ describe('read receipts', () => {
 
     scrollToMessage(first);
 
-    expect(emit.mock.calls).toEqual([['message:read', {threadId: THREAD.id, messageId: first.id}]]);
+    expect(emit.mock.calls).toEqual([
+      ['message:read', {threadId: THREAD.id, messageId: first.id}],
+    ]);
   });
 
   it('waits until the app is in the foreground', async () => {
@@ -79,16 +109,24 @@ it('opens the thread of a userId', async () => {
 
   await renderChatThread({params: {userId: THREAD.otherMember.id}});
 
-  expect(openThread.mock.lastCall[0].body).toEqual({userId: THREAD.otherMember.id});
+  expect(openThread.mock.lastCall[0].body).toEqual({
+    userId: THREAD.otherMember.id,
+  });
 });
 
 it('opens an image in MediaViewer', async () => {
-  const message = buildMessage(1, {text: null, image: {width: 800, height: 600}});
+  const message = buildMessage(1, {
+    text: null,
+    image: {width: 800, height: 600},
+  });
   const {navigate} = await renderChatThread({messages: [message]});
 
   await userEvent.press(screen.getByRole('button', {name: /Nora Lind: Photo/}));
 
-  expect(navigate.mock.lastCall).toMatchObject(['MediaViewer', {items: [{type: 'photo', url: message.image.urls.full}]}]);
+  expect(navigate.mock.lastCall).toMatchObject([
+    'MediaViewer',
+    {items: [{type: 'photo', url: message.image.urls.full}]},
+  ]);
 });
 
 it('reports a message', async () => {
@@ -96,12 +134,19 @@ it('reports a message', async () => {
   const createReport = mockRoute('POST /reports', () => new Promise(() => {}));
   await renderChatThread({messages: [message]});
 
-  await userEvent.press(screen.getByRole('button', {name: /Nora Lind: Message 1/}));
+  await userEvent.press(
+    screen.getByRole('button', {name: /Nora Lind: Message 1/}),
+  );
   await userEvent.press(await screen.findByText('Report message'));
   await userEvent.press(await screen.findByText('Spam or a scam'));
   await userEvent.press(await screen.findByText('Send report'));
 
-  await waitFor(() => expect(createReport.mock.lastCall[0].body).toMatchObject({subjectType: 'message', subjectId: message.id}));
+  await waitFor(() =>
+    expect(createReport.mock.lastCall[0].body).toMatchObject({
+      subjectType: 'message',
+      subjectId: message.id,
+    }),
+  );
 });
 
 it('does not reveal that the other member has blocked the user', async () => {

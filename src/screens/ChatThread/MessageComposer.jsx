@@ -74,7 +74,13 @@ export function MessageComposer({threadId}) {
         placeholder={isOnline ? 'Message' : OFFLINE_MESSAGE}
         value={draft.text}
         leading={
-          <IconButton icon="image-outline" label="Add a photo" isDisabled={!isOnline} style={styles.photoButton} onPress={photoSheet.open} />
+          <IconButton
+            icon="image-outline"
+            label="Add a photo"
+            isDisabled={!isOnline}
+            style={styles.photoButton}
+            onPress={photoSheet.open}
+          />
         }
         sendLabel="Send"
         canSend={canSend}

@@ -1,18 +1,37 @@
-import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
-import {buildMessage, CURRENT_USER, renderChatThread, submitMessage} from '../../../test/renderChatThread';
+import {
+  buildMessage,
+  CURRENT_USER,
+  renderChatThread,
+  submitMessage,
+} from '../../../test/renderChatThread';
 import {HOUR_MS} from '../../format/time';
 
 function createSendHandler() {
   return jest.fn(({id, text}) => ({
-    message: buildMessage(2, {id, text, senderId: CURRENT_USER.id, readAt: null}),
+    message: buildMessage(2, {
+      id,
+      text,
+      senderId: CURRENT_USER.id,
+      readAt: null,
+    }),
   }));
 }
 
 /** Leaves one message waiting for its acknowledgement. Later attempts succeed. */
 async function renderWithPendingMessage() {
-  const handleSend = createSendHandler().mockReturnValueOnce(new Promise(() => {}));
-  const result = await renderChatThread({handlers: {'message:send': handleSend}});
+  const handleSend = createSendHandler().mockReturnValueOnce(
+    new Promise(() => {}),
+  );
+  const result = await renderChatThread({
+    handlers: {'message:send': handleSend},
+  });
   await submitMessage('Hello');
   await waitFor(() => expect(handleSend).toHaveBeenCalled());
   return {...result, handleSend};

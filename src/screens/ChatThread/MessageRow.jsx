@@ -45,7 +45,9 @@ export const MessageRow = memo(function MessageRow({
     } else if (image) {
       const {urls, width, height} = image;
       navigation.navigate('MediaViewer', {
-        items: [{type: 'photo', url: urls.full, previewUrl: urls.feed, width, height}],
+        items: [
+          {type: 'photo', url: urls.full, previewUrl: urls.feed, width, height},
+        ],
         initialIndex: 0,
       });
     } else {

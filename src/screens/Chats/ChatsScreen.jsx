@@ -1,6 +1,3 @@
-import {useQueryClient} from '@tanstack/react-query';
-import {useEffect} from 'react';
-
 import {ThreadRow, AVATAR_SIZE} from './ThreadRow';
 import {ActivityButton} from '../../components/ActivityButton';
 import {EmptyState} from '../../components/EmptyState';
@@ -9,11 +6,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {RowListSkeleton} from '../../components/skeleton/RowListSkeleton';
 import {useCurrentUser} from '../../queries/currentUser';
-import {prefetchMessages} from '../../queries/messages';
 import {useThreadListQuery} from '../../queries/threads';
-
-// The latest threads open at once, and offline, without an earlier visit.
-const PREFETCHED_THREAD_COUNT = 5;
 
 const EMPTY_STATE_BY_ROLE = {
   client: {
@@ -31,16 +24,9 @@ const EMPTY_STATE_BY_ROLE = {
 };
 
 export function ChatsScreen({navigation}) {
-  const queryClient = useQueryClient();
   const listQuery = useThreadListQuery();
   const {screenName, ...emptyStateProps} =
     EMPTY_STATE_BY_ROLE[useCurrentUser().role];
-
-  useEffect(() => {
-    listQuery.data
-      ?.slice(0, PREFETCHED_THREAD_COUNT)
-      .forEach(thread => prefetchMessages(queryClient, thread));
-  }, [queryClient, listQuery.data]);
 
   return (
     <Screen>

@@ -1,4 +1,9 @@
-import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
 import {NotificationSettingsScreen} from './NotificationSettingsScreen';
@@ -7,7 +12,10 @@ import {mockRoute, NETWORK_FAILURE} from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
 
 beforeEach(() => {
-  mockRoute('GET /me/notification-settings', buildFixture('NotificationSettings', {messages: true}));
+  mockRoute(
+    'GET /me/notification-settings',
+    buildFixture('NotificationSettings', {messages: true}),
+  );
 });
 
 it('restores a switch and explains when its change fails', async () => {
@@ -18,7 +26,10 @@ it('restores a switch and explains when its change fails', async () => {
 
   expect(await screen.findByText(/can't reach Preen/)).toBeVisible();
   await waitFor(() =>
-    expect(screen.getByLabelText('Messages')).toHaveProp(Platform.OS === 'android' ? 'on' : 'value', true),
+    expect(screen.getByLabelText('Messages')).toHaveProp(
+      Platform.OS === 'android' ? 'on' : 'value',
+      true,
+    ),
   );
 });
 
@@ -34,5 +45,7 @@ it('prompts from the banner while the permission is undetermined', async () => {
 
   await userEvent.press(await screen.findByRole('button', {name: 'Turn on'}));
 
-  await waitFor(() => expect(screen.queryByText(/Notifications are off/)).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByText(/Notifications are off/)).not.toBeOnTheScreen(),
+  );
 });

@@ -11,6 +11,7 @@ import {
 import {createOutbox} from './createOutbox';
 import {loadPersistentStore} from './loadPersistentStore';
 import {useChatEvents} from './useChatEvents';
+import {useChatPrefetch} from './useChatPrefetch';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useSocket} from '../SocketProvider';
 
@@ -58,6 +59,7 @@ export function ChatProvider({children}) {
   const socket = useSocket();
   const [chat, setChat] = useState(null);
   useChatEvents(chat?.outbox);
+  useChatPrefetch();
 
   useEffect(() => {
     const storesPromise = Promise.all([

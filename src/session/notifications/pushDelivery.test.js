@@ -25,7 +25,11 @@ let platform;
 let notifications;
 
 beforeEach(async () => {
-  await writeStoredSession({id: 'session-id', token: 'stored-token', hasProfile: true});
+  await writeStoredSession({
+    id: 'session-id',
+    token: 'stored-token',
+    hasProfile: true,
+  });
   scheduledIds = new Set();
   platform = createTestPlatform({
     notifications: {
@@ -42,7 +46,10 @@ beforeEach(async () => {
 
 describe('displayPushOnce', () => {
   it('displays concurrent copies once', async () => {
-    await Promise.all([displayPushOnce(notifications, PUSH), displayPushOnce(notifications, PUSH)]);
+    await Promise.all([
+      displayPushOnce(notifications, PUSH),
+      displayPushOnce(notifications, PUSH),
+    ]);
 
     expect(notifications.displayPush).toHaveBeenCalledTimes(1);
   });
@@ -118,18 +125,27 @@ describe('useNotificationDelivery', () => {
   it("registers the token with the phone's clock settings", async () => {
     const {request} = await renderDelivery('PUT /me/push-token');
 
-    expect(request.body).toEqual({token: 'push-token', timezone: 'America/New_York', uses24HourClock: false});
+    expect(request.body).toEqual({
+      token: 'push-token',
+      timezone: 'America/New_York',
+      uses24HourClock: false,
+    });
   });
 
   it.each([
     ['granted', 'PUT /me/push-token', 'displayed'],
     ['denied', 'DELETE /me/push-token', 'refused'],
-  ])('with permission %s, sends %s and acknowledges a push as %s', async (permissionStatus, operation, expectedStatus) => {
-    notifications.getPermissionStatus = async () => permissionStatus;
-    const {server} = await renderDelivery(operation);
+  ])(
+    'with permission %s, sends %s and acknowledges a push as %s',
+    async (permissionStatus, operation, expectedStatus) => {
+      notifications.getPermissionStatus = async () => permissionStatus;
+      const {server} = await renderDelivery(operation);
 
-    const responses = await server.timeout(10_000).emitWithAck('notification:new', PUSH);
+      const responses = await server
+        .timeout(10_000)
+        .emitWithAck('notification:new', PUSH);
 
-    expect(responses).toEqual([{status: expectedStatus}]);
-  });
+      expect(responses).toEqual([{status: expectedStatus}]);
+    },
+  );
 });
