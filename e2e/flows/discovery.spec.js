@@ -1,3 +1,4 @@
+import {buildInstant, createBookingScenario, listUpcomingAppointments} from '../support/booking.js';
 import {
   changeLocation,
   findCards,
@@ -20,14 +21,28 @@ test('acceptance check 11: a denied location asks for a city or postcode, and re
   await expect(phone.findButton('Filters, Brooklyn, 10 km')).toBeVisible();
 });
 
-test('finds a service despite a typo', async ({phone, server}) => {
-  await createBookableBusiness(server);
-  await phone.launchApp({login: LOGINS.client});
+test('books an opening from a search with a typo', async ({phone, server}) => {
+  const {client} = await createBookingScenario(server);
+  await phone.launchApp({login: client.login});
   await openSearch(phone);
 
-  await submitField(phone, SEARCH_LABEL, 'signture cut');
+  await phone.fillField(SEARCH_LABEL, 'signture cut');
+  await phone.tapButton('Signature cut');
+  await phone.tapButton('Book Signature cut at Vale Hair, Today, 11:30 AM');
+  await phone.tapButton('Confirm booking');
 
-  await expect(findCards(phone).first()).toHaveAccessibleName(/^Vale Hair/);
+  await phone.expectText("You're booked");
+  expect(await listUpcomingAppointments(server, client)).toMatchObject([
+    {status: 'confirmed', start: buildInstant('11:30', '2027-01-14')},
+  ]);
+});
+
+test('opens a trending look as a bookable post', async ({phone}) => {
+  await phone.launchApp({login: LOGINS.client});
+
+  await phone.findButton(/^Look: /).first().click();
+
+  await phone.expectText('Book this look');
 });
 
 test('widens the radius of an empty result in one tap', async ({phone}) => {

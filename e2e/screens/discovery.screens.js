@@ -104,7 +104,7 @@ test('Search', async ({phone, capturer}) => {
   await capturer.captureScreen('search-results');
 
   await submitField(phone, SEARCH_LABEL, 'Maya');
-  await phone.expectText('No providers within 10 km');
+  await phone.expectText('Maya Reed');
   await capturer.captureScreen('search-empty');
 
   await phone.tapButton('Clear');

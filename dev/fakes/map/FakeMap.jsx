@@ -66,6 +66,15 @@ export function FakeMap({
     return updateArea({radiusKm: Math.min(MAX_RADIUS_KM, radiusKm)});
   }
 
+  function handleTap({target, nativeEvent: {offsetX: x, offsetY: y}}) {
+    const markerId = target.closest('[data-marker-id]')?.dataset.markerId;
+    if (markerId) {
+      markers.find(({id}) => id === markerId).onPress();
+    } else {
+      onPress?.(projection.getPosition({x, y}));
+    }
+  }
+
   const gestureHandlers = {
     ...usePointerGesture({
       onDrag: ({x, y}) =>
@@ -77,8 +86,7 @@ export function FakeMap({
         ),
       onPinch: zoomMap,
       onDragEnd: () => onUserMove?.(area),
-      onTap: ({nativeEvent: {offsetX: x, offsetY: y}}) =>
-        onPress?.(projection.getPosition({x, y})),
+      onTap: handleTap,
     }),
     onWheel({deltaY}) {
       const nextArea = zoomMap(2 ** (-deltaY / WHEEL_DELTA_PER_ZOOM_LEVEL));
@@ -96,11 +104,10 @@ export function FakeMap({
   return (
     <View testID="map" style={style} onLayout={handleLayout}>
       {projection && (
-        <div style={VIEWPORT_STYLE}>
+        <div style={VIEWPORT_STYLE} {...(isInteractive && gestureHandlers)}>
           <canvas
             ref={canvasRef}
             style={CANVAS_STYLE}
-            {...(isInteractive && gestureHandlers)}
           />
           {markers.map(marker => (
             <FakeMarker

@@ -34,8 +34,8 @@ export function FakeMarker({marker, projection}) {
     <div
       role={onPress ? 'button' : 'img'}
       aria-label={label}
+      data-marker-id={marker.id}
       style={style}
-      onClick={() => onPress?.()}
       {...(onDragEnd && dragHandlers)}>
       {marker.content}
     </div>

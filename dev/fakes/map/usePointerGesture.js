@@ -27,7 +27,8 @@ export function usePointerGesture({onDrag, onPinch, onDragEnd, onTap}) {
 
   return {
     onPointerDown(event) {
-      event.currentTarget.setPointerCapture(event.pointerId);
+      event.stopPropagation();
+      event.target.setPointerCapture(event.pointerId);
       gesture.points.set(event.pointerId, {x: event.clientX, y: event.clientY});
     },
 
