@@ -1,4 +1,8 @@
-import {buildInstant, createBookingScenario, listUpcomingAppointments} from '../support/booking.js';
+import {
+  buildInstant,
+  createBookingScenario,
+  listUpcomingAppointments,
+} from '../support/booking.js';
 import {
   changeLocation,
   findCards,
@@ -40,7 +44,10 @@ test('books an opening from a search with a typo', async ({phone, server}) => {
 test('opens a trending look as a bookable post', async ({phone}) => {
   await phone.launchApp({login: LOGINS.client});
 
-  await phone.findButton(/^Look: /).first().click();
+  await phone
+    .findButton(/^Look: /)
+    .first()
+    .click();
 
   await phone.expectText('Book this look');
 });
@@ -113,4 +120,44 @@ test('opens offline on the cached list, without the openings that have passed', 
     phone.findButton('See times for Signature cut at Vale Hair'),
   ).toBeVisible();
   await expect(phone.findButton(/^Book Signature cut/)).toHaveCount(0);
+});
+
+test('narrows the results with the distance slider', async ({phone, page}) => {
+  await phone.launchApp({login: LOGINS.client});
+  await phone.tapButton(/^Filters/);
+  const slider = page.getByRole('slider', {name: 'Search radius'});
+
+  await slider.dragTo(slider, {targetPosition: {x: 1, y: 20}});
+  await phone.tapButton('Show results');
+
+  await expect(phone.findButton('Filters, Williamsburg, 1 km')).toBeVisible();
+  await expect(findCards(phone).last()).toHaveAccessibleName(
+    / (0\.\d|1\.0) km/,
+  );
+});
+
+test('saves the position of a dragged address pin', async ({
+  phone,
+  page,
+  server,
+}) => {
+  const {owner, business} = await createBookableBusiness(server);
+  const {login} = owner;
+  await phone.launchApp({login, link: 'preen://business-settings'});
+  await phone.tapButton(/^Contact and address/);
+  const map = page.getByTestId('map');
+  await map.scrollIntoViewIfNeeded();
+
+  await page
+    .getByRole('img', {name: 'Address pin'})
+    .dragTo(map, {targetPosition: {x: 60, y: 60}});
+  await phone.tapButton(/^Save/);
+
+  await expect
+    .poll(
+      async () =>
+        (await server.sendRequest('GET', `/businesses/${business.id}`, {login}))
+          .lng,
+    )
+    .toBeLessThan(business.lng - 0.002);
 });

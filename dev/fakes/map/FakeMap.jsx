@@ -105,10 +105,7 @@ export function FakeMap({
     <View testID="map" style={style} onLayout={handleLayout}>
       {projection && (
         <div style={VIEWPORT_STYLE} {...(isInteractive && gestureHandlers)}>
-          <canvas
-            ref={canvasRef}
-            style={CANVAS_STYLE}
-          />
+          <canvas ref={canvasRef} style={CANVAS_STYLE} />
           {markers.map(marker => (
             <FakeMarker
               key={marker.id}
