@@ -29,7 +29,10 @@ function createProject(platformName) {
       'react-native-gesture-handler/jestSetup.js',
       '@shopify/flash-list/jestSetup.js',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/cleanup.js',
+      '<rootDir>/test/setup.js',
+    ],
     clearMocks: true,
   };
 }
