@@ -99,9 +99,13 @@ test('Provider that is new, unlisted or closed', async ({
 
 test('Write a review', async ({phone, page, server, capturer}) => {
   const {client, appointment} = await createCompletedVisit(server);
-  await phone.launchApp({
-    login: client.login,
-    link: `preen://bookings/${appointment.id}/review`,
+  await capturer.captureQueryStates('write-review', {
+    pathPattern: /^\/bookings\/[^/]+$/,
+    openScreen: () =>
+      phone.launchApp({
+        login: client.login,
+        link: `preen://bookings/${appointment.id}/review`,
+      }),
   });
   await phone.expectText('How was your visit?');
   await capturer.captureScreen('write-review-empty');

@@ -10,6 +10,9 @@ test('Settings for a client', async ({phone, capturer}) => {
   await capturer.captureScreen('settings-role-sheet');
   await phone.tapButton('Close');
 
+  await phone.findText('GeoNames').scrollIntoViewIfNeeded();
+  await capturer.captureScreen('settings-end');
+
   await capturer.captureQueryStates('delete-account', {
     pathPattern: /deletion-preview$/,
     openScreen: () => phone.tapButton('Delete account'),
@@ -33,6 +36,15 @@ for (const [role, login] of [
     await capturer.captureScreen(`delete-account-${role}`);
   });
 }
+
+test('Blocking as an owner', async ({phone, server, capturer}) => {
+  const {id} = await createUser(server, {displayName: LONG_NAME});
+  await phone.launchApp({login: LOGINS.owner, link: `preen://users/${id}`});
+
+  await phone.tapButton('More options');
+  await phone.tapButton('Block account');
+  await capturer.captureScreen('block-user-sheet');
+});
 
 test('Blocked accounts', async ({phone, server, capturer}) => {
   const displayNames = ['Kim Lee', LONG_NAME];

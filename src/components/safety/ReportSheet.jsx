@@ -45,7 +45,7 @@ const REPORT_CONSEQUENCES = [
   },
   {
     icon: 'eye-off-outline',
-    text: "The person you reported isn't told who sent it.",
+    text: "They won't be told who reported them.",
   },
 ];
 

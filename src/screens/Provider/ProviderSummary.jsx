@@ -13,6 +13,8 @@ import {formatCount, formatDistance, formatRating} from '../../format/numbers';
 import {joinDetails} from '../../format/text';
 import {GUTTER, SPACING} from '../../theme';
 
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 function RatingLink({business, distanceKm, onPress}) {
   const {ratingAverage, ratingCount, localityName} = business;
   const location = joinDetails(
@@ -79,19 +81,22 @@ export function ProviderSummary({business, distanceKm, onRatingPress}) {
   );
   return (
     <View style={styles.summary}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="accent"
+        style={styles.categories}>
+        {joinDetails(...categoryLabels)}
+      </Text>
       <View style={styles.titleRow}>
-        <View style={styles.title}>
-          <Text
-            variant="caption"
-            weight="semibold"
-            color="accent"
-            style={styles.categories}>
-            {joinDetails(...categoryLabels)}
-          </Text>
-          <Text role="heading" variant="display">
-            {business.name}
-          </Text>
-        </View>
+        <Text
+          role="heading"
+          variant={
+            business.name.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'display'
+          }
+          style={styles.title}>
+          {business.name}
+        </Text>
         {business.canContactOwner && (
           <FollowButton
             isCompact
@@ -113,9 +118,13 @@ export function ProviderSummary({business, distanceKm, onRatingPress}) {
 
 const styles = StyleSheet.create({
   summary: {padding: GUTTER, paddingBottom: SPACING.sm},
-  titleRow: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   title: {flex: 1},
-  categories: {letterSpacing: 0.4, textTransform: 'uppercase'},
+  categories: {
+    marginBottom: SPACING.xs,
+    letterSpacing: 0.4,
+    textTransform: 'uppercase',
+  },
   // The touch target extends under the next line, which ignores touches.
   ratingLink: {
     alignSelf: 'flex-start',

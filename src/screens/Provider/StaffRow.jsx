@@ -15,7 +15,7 @@ function summarizeServices(services) {
     .map(({name}) => name)
     .join(', ');
   const remainingCount = services.length - MAX_NAMED_SERVICE_COUNT;
-  return remainingCount > 0 ? `${names} and ${remainingCount} more` : names;
+  return remainingCount > 0 ? `${names}\u00A0+${remainingCount}` : names;
 }
 
 export function StaffRow({business, user}) {

@@ -1,6 +1,7 @@
 import {ScrollView} from 'react-native';
 
 import {BusinessSection} from './BusinessSection';
+import {DataCredit} from './DataCredit';
 import {SettingsSection} from './SettingsSection';
 import {SupportSection} from './SupportSection';
 import {Avatar} from '../../components/Avatar';
@@ -59,6 +60,7 @@ export function SettingsScreen({navigation}) {
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </SettingsSection>
+        <DataCredit />
       </ScrollView>
       <SignOutSheet {...signOutSheet.props} />
     </Screen>

@@ -1,10 +1,7 @@
 import {SettingsSection} from './SettingsSection';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
-import {useExternalLinks} from '../../components/useExternalLinks';
 import {useOperatorLinks} from '../../components/useOperatorLinks';
-
-const GEONAMES_URL = 'https://www.geonames.org/about.html';
 
 function ExternalLinkRow(rowProps) {
   return (
@@ -18,7 +15,6 @@ function ExternalLinkRow(rowProps) {
 
 export function SupportSection() {
   const {openSupport, openTerms, openPrivacyPolicy} = useOperatorLinks();
-  const {openWebPage} = useExternalLinks();
   return (
     <SettingsSection title="Help and legal">
       <ExternalLinkRow
@@ -35,12 +31,6 @@ export function SupportSection() {
         icon="lock-closed-outline"
         title="Privacy Policy"
         onPress={openPrivacyPolicy}
-      />
-      <ExternalLinkRow
-        icon="earth-outline"
-        title="Place data"
-        subtitle="Adapted from GeoNames, under CC BY 4.0"
-        onPress={() => openWebPage(GEONAMES_URL)}
       />
     </SettingsSection>
   );
