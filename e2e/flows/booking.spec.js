@@ -9,7 +9,7 @@ import {
   selectOptions,
 } from '../support/booking.js';
 import {createAppointment, createUser} from '../support/factories.js';
-import {expect, test} from '../support/fixtures.js';
+import {expect, LOGINS, test} from '../support/fixtures.js';
 
 const MONDAY = 'Monday, January 18';
 
@@ -92,6 +92,20 @@ test('books with a note and a phone number, and lists the appointment', async ({
     note: 'Just a trim',
     clientPhone: '+13475550188',
   });
+});
+
+test("lists a professional's own booking under My bookings", async ({
+  phone,
+  page,
+}) => {
+  await openBooking(phone, {...scenario, client: {login: LOGINS.owner}});
+  await selectOptions(phone, MONDAY, '2:00 PM');
+  await phone.tapButton('Confirm booking');
+
+  await phone.tapButton('See my bookings');
+
+  await expect(page.getByRole('heading', {name: 'My bookings'})).toBeVisible();
+  await phone.expectText('Mon, Jan 18 · 2:00 PM');
 });
 
 test('books a date months ahead through the month picker', async ({phone}) => {

@@ -47,7 +47,7 @@ test('Bookings, Booking details and Reschedule', async ({
 
   await phone.tapButton('Reschedule');
   await findOption(phone, /[AP]M$/)
-    .last()
+    .first()
     .click();
   await capturer.captureScreen('reschedule-full');
 });

@@ -27,9 +27,9 @@ export function AppointmentSummary({appointment, onBusinessPress}) {
           staff
             ? `with ${getFirstName(staff.displayName)}`
             : formatDuration(appointment.durationMin)
-        }>
-        <AppointmentStatusTag appointment={appointment} />
-      </ServiceRow>
+        }
+        tag={<AppointmentStatusTag appointment={appointment} />}
+      />
       <Divider />
       <DetailRow
         icon="calendar-outline"

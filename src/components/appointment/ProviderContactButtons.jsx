@@ -1,26 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import {usePlatform} from '../../platform/PlatformContext';
 import {SPACING} from '../../theme';
 import {Button} from '../Button';
-import {useToast} from '../ToastProvider';
+import {useExternalLinks} from '../useExternalLinks';
 
 /** Directions to the appointment's business, a chat with its staff member and, with `canCall`, a phone call. */
 export function ProviderContactButtons({appointment, canCall}) {
   const {business, staffUserId, allowedActions} = appointment;
   const navigation = useNavigation();
-  const {links} = usePlatform();
-  const showToast = useToast();
+  const {openDirections, callPhoneNumber} = useExternalLinks();
 
   const actions = [
     {
       label: 'Directions',
       icon: 'navigate-outline',
-      onPress: () =>
-        links
-          .openDirections(business)
-          .catch(() => showToast("We couldn't open a maps app.")),
+      onPress: () => openDirections(business),
     },
     allowedActions.includes('message') && {
       label: 'Message',
@@ -31,10 +26,7 @@ export function ProviderContactButtons({appointment, canCall}) {
       business.phone && {
         label: 'Call',
         icon: 'call-outline',
-        onPress: () =>
-          links
-            .openUrl(`tel:${business.phone}`)
-            .catch(() => showToast(`Call them on ${business.phone}.`)),
+        onPress: () => callPhoneNumber(business.phone),
       },
   ];
 

@@ -11,7 +11,7 @@ export function RefundTerms({deadline, timezone}) {
         icon="alert-circle-outline"
         iconColor="warning"
         color="warning">
-        This close to the start, the deposit is non-refundable.
+        Starts soon, so the deposit is non-refundable
       </IconCaption>
     );
   }

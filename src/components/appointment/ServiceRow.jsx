@@ -7,12 +7,13 @@ import {Text} from '../Text';
 
 const PHOTO_SIZE = 56;
 
-/** A service beside its look's photo, or else the business's cover. `children` end the row. */
+/** A service beside its look's photo, or else the business's cover. `tag` wraps below a long title, and `children` end the row. */
 export function ServiceRow({
   business,
   lookUrl,
   title,
   subtitle,
+  tag,
   style,
   children,
 }) {
@@ -23,13 +24,16 @@ export function ServiceRow({
         categories={business.categories}
         style={styles.photo}
       />
-      <View style={styles.text}>
-        <Text variant="heading" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="small" color="textMuted" numberOfLines={2}>
-          {subtitle}
-        </Text>
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text variant="heading" numberOfLines={3}>
+            {title}
+          </Text>
+          <Text variant="small" color="textMuted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        </View>
+        {tag}
       </View>
       {children}
     </View>
@@ -51,6 +55,14 @@ export function ServiceRowSkeleton() {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   photo: {width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: RADIUS.control},
-  text: {flex: 1},
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  text: {flexShrink: 1},
   skeletonLines: {flex: 1, gap: SPACING.sm},
 });

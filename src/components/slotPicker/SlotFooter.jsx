@@ -59,6 +59,7 @@ export function SlotFooter({
   isPending = mutation.isPending,
   label,
   leading,
+  style,
   onPress,
   children,
 }) {
@@ -73,7 +74,7 @@ export function SlotFooter({
   const visibleError = isTaken ? SLOT_UNAVAILABLE_ERROR : currentError;
 
   return (
-    <ScreenFooter>
+    <ScreenFooter style={style}>
       {visibleError && isOnline && (
         <Notice tone="danger" message={getErrorMessage(visibleError)} />
       )}
@@ -109,7 +110,7 @@ export function SlotFooter({
 }
 
 const styles = StyleSheet.create({
-  summary: {gap: SPACING.xs},
+  summary: {gap: SPACING.xs, marginBottom: SPACING.xs},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

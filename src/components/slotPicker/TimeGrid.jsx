@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {moment} from '../../format/dates';
 import {formatTime, formatZoneLabel} from '../../format/time';
@@ -57,6 +57,7 @@ export function TimeGrid({selection}) {
   const zoneLabel = formatZoneLabel(slots[0], timezone);
 
   function selectStart(start) {
+    Keyboard.dismiss();
     haptics.playFeedback('selection');
     selection.selectStart(start);
   }

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 
@@ -19,6 +20,7 @@ import {formatPayDepositLabel} from '../../format/appointments';
 import {formatPrice} from '../../format/money';
 import {joinDetails} from '../../format/text';
 import {formatDuration} from '../../format/time';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useSheet} from '../../hooks/useSheet';
 
 function PriceSummary({service: {priceCents, depositCents, currency}}) {
@@ -48,6 +50,9 @@ export function BookingForm({
   onStaffSelect,
 }) {
   const serviceSheet = useSheet();
+  const [isNoteFocused, setIsNoteFocused] = useState(false);
+  // On a small phone, the footer and the keyboard together would cover the note.
+  const isFooterHidden = useIsKeyboardVisible() && isNoteFocused;
   const selection = useSlotSelection(slotsQuery, {
     timezone: business.timezone,
     initialStart,
@@ -108,6 +113,7 @@ export function BookingForm({
             ({id}) => !hasStaffChoice || id === staffUserId,
           )}
           hasInitialNote={Boolean(initialNote)}
+          onFocusChange={setIsNoteFocused}
         />
       </FormScrollView>
       <SlotFooter
@@ -117,6 +123,7 @@ export function BookingForm({
         mutation={bookingMutation}
         label={hasDeposit ? formatPayDepositLabel(service) : 'Confirm booking'}
         leading={<PriceSummary service={service} />}
+        style={isFooterHidden && styles.hidden}
         {...submit}>
         {shouldAskForPhone && (
           <TextField
@@ -148,5 +155,6 @@ export function BookingForm({
 
 const styles = StyleSheet.create({
   content: {gap: 0, padding: 0},
+  hidden: {display: 'none'},
   price: {flexGrow: 1, flexBasis: 112},
 });

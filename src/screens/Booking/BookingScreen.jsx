@@ -76,7 +76,9 @@ export function BookingScreen({navigation, route: {params}}) {
 
   return (
     <Screen>
-      <ScreenHeader title={serviceId || service ? 'Pick a time' : 'Book'} />
+      <ScreenHeader
+        title={serviceId || service ? 'Pick a time' : businessQuery.data?.name}
+      />
       <QueryBoundary query={businessQuery} skeleton={<SlotPickerSkeleton />}>
         {renderContent}
       </QueryBoundary>

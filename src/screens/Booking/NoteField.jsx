@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import LIMITS from '../../api/limits.json';
 import {TextField} from '../../components/form/TextField';
@@ -9,7 +9,7 @@ import {getFirstName} from '../../format/text';
 import {GUTTER, SPACING} from '../../theme';
 
 /** A link that expands into the form's `note` field. */
-export function NoteField({control, recipient, hasInitialNote}) {
+export function NoteField({control, recipient, hasInitialNote, onFocusChange}) {
   const [isExpanded, setIsExpanded] = useState(hasInitialNote);
   if (!isExpanded) {
     return (
@@ -26,16 +26,22 @@ export function NoteField({control, recipient, hasInitialNote}) {
     );
   }
   return (
-    <TextField
-      multiline
-      control={control}
-      name="note"
-      label="Note (optional)"
-      placeholder="Anything they should know before you arrive"
-      rules={createTextRules({maxLength: LIMITS.maxNoteLength})}
-      autoFocus={!hasInitialNote}
+    <View
       style={styles.field}
-    />
+      onFocus={() => onFocusChange(true)}
+      onBlur={() => onFocusChange(false)}>
+      <TextField
+        multiline
+        control={control}
+        name="note"
+        label="Note (optional)"
+        placeholder="Anything they should know before you arrive"
+        rules={createTextRules({maxLength: LIMITS.maxNoteLength})}
+        autoFocus={!hasInitialNote}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
+    </View>
   );
 }
 

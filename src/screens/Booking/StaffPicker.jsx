@@ -10,13 +10,21 @@ import {createThemedStyles, RADIUS, SPACING} from '../../theme';
 
 const AVATAR_SIZE = 56;
 
-function StaffOption({user, isSelected, onPress}) {
+/** The first name, or the full name if a colleague has the same first name. */
+function getShortName({displayName}, staff) {
+  const firstName = getFirstName(displayName);
+  const matches = staff.filter(
+    user => getFirstName(user.displayName) === firstName,
+  );
+  return matches.length > 1 ? displayName : firstName;
+}
+
+function StaffOption({user, label, isSelected, onPress}) {
   const styles = useStyles();
-  const name = user?.displayName ?? 'Anyone';
   return (
     <Touchable
       role="radio"
-      aria-label={name}
+      aria-label={user?.displayName ?? label}
       aria-checked={isSelected}
       style={styles.option}
       onPress={onPress}>
@@ -34,7 +42,7 @@ function StaffOption({user, isSelected, onPress}) {
         weight={isSelected ? 'semibold' : 'regular'}
         numberOfLines={1}
         style={styles.name}>
-        {getFirstName(name)}
+        {label}
       </Text>
     </Touchable>
   );
@@ -57,6 +65,7 @@ export function StaffPicker({staff, selectedId, onSelect}) {
             <StaffOption
               key={String(id)}
               user={user}
+              label={user ? getShortName(user, staff) : 'Anyone'}
               isSelected={id === selectedId}
               onPress={() => id !== selectedId && onSelect(id)}
             />

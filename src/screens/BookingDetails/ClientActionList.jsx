@@ -29,7 +29,7 @@ function listRows(appointment, {navigate, openCancelSheet}) {
     isAllowed('post_look') && {
       icon: 'camera-outline',
       title: 'Post the look',
-      subtitle: 'Show how it turned out, so others can book it too.',
+      subtitle: 'Show how it turned out.',
       onPress: () =>
         navigate('NewPost', {serviceId, taggedUser: appointment.staff}),
     },

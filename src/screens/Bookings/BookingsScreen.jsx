@@ -33,7 +33,7 @@ function describeEmptyList({isUpcoming, hasPastAppointments}) {
     title: hasPastAppointments
       ? 'Nothing coming up'
       : 'No appointments yet — find a provider',
-    message: 'Your bookings and reminders will show up here.',
+    message: 'Your bookings will show up here.',
   };
 }
 

@@ -60,7 +60,7 @@ export function ActiveHold({appointment: hold, shouldOpenPayment}) {
     <OutcomeLayout
       appointment={hold}
       icon="hourglass-outline"
-      tone="warning"
+      color="action"
       {...describeHold(hold, {isSubmitted, canPay})}
       footer={
         <>

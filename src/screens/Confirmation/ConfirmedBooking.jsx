@@ -49,7 +49,7 @@ export function ConfirmedBooking({appointment}) {
     <OutcomeLayout
       appointment={appointment}
       icon="checkmark"
-      tone="brand"
+      color="brand"
       title="You're booked"
       message={
         hasReminders && permissionStatus === 'granted'

@@ -38,7 +38,7 @@ export function EndedHold({appointment: hold}) {
       {...describeOutcome(hold)}
       appointment={hold}
       icon={retry?.icon ?? 'close'}
-      tone="danger"
+      color="danger"
       footer={
         <>
           <SubmitButton

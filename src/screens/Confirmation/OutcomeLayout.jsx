@@ -12,10 +12,10 @@ import {Icon} from '../../components/Icon';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {Text} from '../../components/Text';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
-import {GUTTER, RADIUS, SPACING, TONES, useColors} from '../../theme';
+import {GUTTER, RADIUS, SPACING, useColors} from '../../theme';
 
-function OutcomeIcon({icon, tone}) {
-  const backgroundColor = useColors()[TONES[tone].foreground];
+function OutcomeIcon({icon, color}) {
+  const backgroundColor = useColors()[color];
   const isReducedMotion = useReducedMotion();
   const [scale] = useState(() => new Animated.Value(isReducedMotion ? 1 : 0.5));
 
@@ -33,7 +33,11 @@ function OutcomeIcon({icon, tone}) {
     <Animated.View style={[styles.icon, {transform: [{scale}]}]}>
       <View style={[StyleSheet.absoluteFill, styles.ring, {backgroundColor}]} />
       <View style={[styles.disc, {backgroundColor}]}>
-        <Icon name={icon} size={36} color="background" />
+        <Icon
+          name={icon}
+          size={36}
+          color={color === 'action' ? 'actionText' : 'background'}
+        />
       </View>
     </Animated.View>
   );
@@ -43,7 +47,7 @@ function OutcomeIcon({icon, tone}) {
 export function OutcomeLayout({
   appointment,
   icon,
-  tone,
+  color,
   title,
   message,
   footer,
@@ -56,7 +60,7 @@ export function OutcomeLayout({
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
-        <OutcomeIcon icon={icon} tone={tone} />
+        <OutcomeIcon icon={icon} color={color} />
         <View style={styles.headline}>
           <Text role="heading" variant="display" align="center">
             {title}
