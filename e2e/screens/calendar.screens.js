@@ -68,6 +68,8 @@ test('Calendar forms', async ({phone, page, capturer}) => {
   await capturer.captureScreen('calendar-add-booking');
   await phone.tapButton(/^Service/);
   await tapRadio(phone, /^Balayage/);
+  await phone.tapButton(/^Team member/);
+  await tapRadio(phone, 'Nora Lind');
   await phone.tapButton('Add booking');
   await phone.expectText("Enter the guest's name.");
   await capturer.captureScreen('calendar-add-booking-invalid');
@@ -105,7 +107,7 @@ test('Calendar lists', async ({phone, server, capturer}) => {
     login: salon.owner.login,
   });
   await phone.launchApp({login: salon.owner.login});
-  await phone.expectText('Has left');
+  await phone.expectText('Left team');
   await capturer.captureScreen('calendar-former-staff');
   await phone.tapButton('Review');
   await capturer.captureScreen('calendar-unassigned');

@@ -15,6 +15,7 @@ import {
   createTestTeamMember,
 } from '../support/factories.js';
 import {sendRequest} from '../support/requests.js';
+import {publishTestPost} from '../support/social.js';
 import {freezeClock, setUpTestServer} from '../support/testServer.js';
 
 setUpTestServer();
@@ -85,6 +86,21 @@ describe('calendar entries', () => {
       expect((await fetchCalendar(business)).appointments).toHaveLength(
         expectedCount,
       );
+    },
+  );
+
+  it.each([
+    [false, expect.objectContaining({thumbnail: expect.any(String)})],
+    [true, null],
+  ])(
+    'sets lookPhoto for a post with deleted %s',
+    async (deleted, expectedPhoto) => {
+      const post = await publishTestPost({columns: {deleted}});
+      await createAppointment({postId: post.id});
+
+      const {appointments} = await fetchCalendar(business);
+
+      expect(appointments[0].lookPhoto).toEqual(expectedPhoto);
     },
   );
 

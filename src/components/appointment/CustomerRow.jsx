@@ -3,13 +3,12 @@ import {View} from 'react-native';
 
 import {formatCount} from '../../format/numbers';
 import {joinDetails} from '../../format/text';
-import {usePlatform} from '../../platform/PlatformContext';
 import {createThemedStyles, RADIUS, SPACING} from '../../theme';
 import {Avatar} from '../Avatar';
 import {DetailRow} from '../calendar/DetailRow';
 import {getCustomerName} from '../calendar/entryLabels';
 import {IconButton} from '../IconButton';
-import {useToast} from '../ToastProvider';
+import {useExternalLinks} from '../useExternalLinks';
 
 function describeCustomer({source, clientHistory}) {
   if (!clientHistory) {
@@ -17,7 +16,7 @@ function describeCustomer({source, clientHistory}) {
   }
   const {visitCount, noShowCount} = clientHistory;
   return visitCount + noShowCount === 0
-    ? 'First visit'
+    ? 'New client'
     : joinDetails(
         formatCount(visitCount, 'visit'),
         formatCount(noShowCount, 'no-show'),
@@ -28,16 +27,9 @@ function describeCustomer({source, clientHistory}) {
 export function CustomerRow({appointment}) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const showToast = useToast();
-  const {links} = usePlatform();
+  const {callPhoneNumber} = useExternalLinks();
   const phone = appointment.clientPhone ?? appointment.guestPhone;
   const buttonProps = {color: 'brand', size: 20, style: styles.button};
-
-  function callCustomer() {
-    links
-      .openUrl(`tel:${phone}`)
-      .catch(() => showToast(`This device can't make calls. Dial ${phone}.`));
-  }
 
   const contactButtons = (
     <View style={styles.buttons}>
@@ -45,7 +37,7 @@ export function CustomerRow({appointment}) {
         <IconButton
           icon="call-outline"
           label="Call"
-          onPress={callCustomer}
+          onPress={() => callPhoneNumber(phone)}
           {...buttonProps}
         />
       )}
@@ -65,7 +57,7 @@ export function CustomerRow({appointment}) {
   );
   return (
     <DetailRow
-      leading={<Avatar user={appointment.client} size={48} />}
+      leading={<Avatar user={appointment.client} />}
       title={getCustomerName(appointment)}
       subtitle={describeCustomer(appointment)}
       trailing={contactButtons}
@@ -74,6 +66,6 @@ export function CustomerRow({appointment}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  buttons: {flexDirection: 'row', gap: SPACING.sm},
+  buttons: {flexDirection: 'row', gap: SPACING.xs},
   button: {borderRadius: RADIUS.full, backgroundColor: colors.brandSurface},
 }));

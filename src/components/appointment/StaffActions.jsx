@@ -4,11 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {CancelAppointmentSheet} from './CancelAppointmentSheet';
 import {OutcomeButtons} from './OutcomeButtons';
 import {RefundDepositSheet} from './RefundDepositSheet';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {useSheet} from '../../hooks/useSheet';
 import {SPACING} from '../../theme';
 import {Button} from '../Button';
-import {Text} from '../Text';
+import {OfflineReason} from '../calendar/OfflineReason';
 
 const STATUSES_WITH_OUTCOME = ['confirmed', 'completed', 'no_show'];
 
@@ -16,7 +15,6 @@ const STATUSES_WITH_OUTCOME = ['confirmed', 'completed', 'no_show'];
 export function StaffActions({appointment}) {
   const {id, status, allowedActions, serviceId, client} = appointment;
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const cancelSheet = useSheet();
   const refundSheet = useSheet();
   const isAllowed = action => allowedActions.includes(action);
@@ -69,11 +67,7 @@ export function StaffActions({appointment}) {
           onPress={refundSheet.open}
         />
       )}
-      {!isOnline && (
-        <Text variant="small" color="textMuted" align="center">
-          Connect to the internet to make changes.
-        </Text>
-      )}
+      <OfflineReason />
       <CancelAppointmentSheet
         {...cancelSheet.props}
         appointment={appointment}
@@ -85,6 +79,6 @@ export function StaffActions({appointment}) {
 
 const styles = StyleSheet.create({
   actions: {gap: SPACING.sm, marginTop: SPACING.xs},
-  row: {flexDirection: 'row', gap: SPACING.sm},
-  button: {flex: 1, paddingHorizontal: 0},
+  row: {flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACING.sm},
+  button: {flexGrow: 1, flexBasis: 156, paddingHorizontal: SPACING.sm},
 });

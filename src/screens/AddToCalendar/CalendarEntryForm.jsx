@@ -86,19 +86,31 @@ export function CalendarEntryForm({business, calendar, services, target}) {
   const isBooking = entryType === 'booking';
   const submit = useFormSubmit(form, isBooking ? addBooking : addBlock);
 
-  function showOnCalendar({start, staffUserId}, message) {
+  function selectEntryType(nextEntryType) {
+    const isStaffSuggested =
+      !target.staffUserId &&
+      form.getValues('staffUserId') === suggestion.staffUserId;
+    // Whoever is free suits a walk-in, but a block is usually the user's own.
+    if (nextEntryType === 'block' && isStaffSuggested) {
+      form.setValue('staffUserId', currentUserId);
+    }
+    setEntryType(nextEntryType);
+  }
+
+  function showOnCalendar(entry, message) {
+    const {staffUserId} = entry;
+    const start = Date.parse(entry.start);
     haptics.playFeedback('success');
     showToast(message);
     const focus = {date: getLocalDate(start, timezone), start, staffUserId};
     navigation.popTo('Home', {screen: 'Bookings', params: {focus}});
   }
 
-  async function addBooking(values) {
-    const {isAllDay, end, start, ...booking} = values;
-    await bookingMutation
+  async function addBooking({isAllDay, end, start, ...booking}) {
+    const appointment = await bookingMutation
       .mutateAsync({...booking, id, start: new Date(start)})
       .catch(rethrowAsOverlap);
-    showOnCalendar(values, 'Booking added');
+    showOnCalendar(appointment, 'Booking added');
   }
 
   async function addBlock(values) {
@@ -114,7 +126,7 @@ export function CalendarEntryForm({business, calendar, services, target}) {
         staff: findStaffUser(calendar, staffUserId),
       });
     } else {
-      showOnCalendar(values, 'Time blocked');
+      showOnCalendar(block, 'Time blocked');
     }
   }
 
@@ -126,7 +138,7 @@ export function CalendarEntryForm({business, calendar, services, target}) {
       <UnderlineTabs
         tabs={ENTRY_TYPE_TABS}
         selectedValue={entryType}
-        onSelect={setEntryType}
+        onSelect={selectEntryType}
       />
       {isBooking && services.length === 0 ? (
         <NoServicesState isOwner={business.isOwner} />
@@ -152,6 +164,10 @@ export function CalendarEntryForm({business, calendar, services, target}) {
             <SubmitButton
               label={isBooking ? 'Add booking' : 'Block time'}
               {...submit}
+              error={
+                (isBooking ? bookingMutation : blockMutation).isError &&
+                submit.error
+              }
             />
           </ScreenFooter>
         </>

@@ -28,10 +28,10 @@ function suggestForTime(request, {staffUserId, start}) {
   return {staffUserId, start, serviceId: service?.id ?? null};
 }
 
-/** A tie goes to the current user, then to the most booked service. */
+/** A tie goes to the first of `staffUserIds`, then to the most booked service. */
 function findEarliestOpening(request, staffUserIds) {
-  const {calendar, date, now, currentUserId} = request;
-  return [...new Set([currentUserId, ...staffUserIds])]
+  const {calendar, date, now} = request;
+  return staffUserIds
     .flatMap(staffUserId =>
       rankServices(request, staffUserId).map(({id, durationMin}) => ({
         staffUserId,
@@ -49,25 +49,24 @@ function findEarliestOpening(request, staffUserIds) {
 }
 
 /**
- * Returns the form's initial `{staffUserId, start, serviceId}`: for the tapped
- * `staffUserId` and `start` if `request` has them, or else for the earliest
- * opening on `date`.
+ * Returns the form's initial `{staffUserId, start, serviceId}`. Without a `start`
+ * in `request`, it is the earliest opening on `date` of `staffUserId`, or of anyone.
  */
 export function suggestBooking(request) {
-  const {calendar, date, now, currentUserId, start, staffUserId} = request;
+  const {calendar, date, now, currentUserId, start} = request;
   const staffUserIds = listActiveUsers(calendar).map(({id}) => id);
+  const isStaffChosen = staffUserIds.includes(request.staffUserId);
+  const staffUserId = isStaffChosen ? request.staffUserId : currentUserId;
   if (start !== undefined) {
-    return suggestForTime(request, {
-      staffUserId: staffUserIds.includes(staffUserId)
-        ? staffUserId
-        : currentUserId,
-      start,
-    });
+    return suggestForTime(request, {staffUserId, start});
   }
+  const otherIds = isStaffChosen
+    ? []
+    : staffUserIds.filter(id => id !== staffUserId);
   return (
-    findEarliestOpening(request, staffUserIds) ??
+    findEarliestOpening(request, [staffUserId, ...otherIds]) ??
     suggestForTime(request, {
-      staffUserId: currentUserId,
+      staffUserId,
       start:
         date === getLocalDate(now, calendar.timezone)
           ? roundDownToStaffStep(now)

@@ -8,9 +8,9 @@ import {
   describeBlockTime,
   getStaffName,
 } from '../../components/calendar/entryLabels';
+import {OfflineReason} from '../../components/calendar/OfflineReason';
 import {StaffScreen} from '../../components/calendar/StaffScreen';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {SubmitButton} from '../../components/form/SubmitButton';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {RowListSkeleton} from '../../components/skeleton/RowListSkeleton';
@@ -65,18 +65,23 @@ function BlockDetails({initialBlock, staff, timezone}) {
         )}
       </ScrollView>
       <ScreenFooter>
-        <Button
-          requiresConnection
-          variant="secondary"
-          label="Edit"
-          onPress={() => navigation.navigate('EditBlock', {block})}
-        />
-        <SubmitButton
-          variant="danger"
-          label="Remove"
-          offlineMessage="Connect to the internet to make changes."
-          onPress={removalSheet.open}
-        />
+        <View style={styles.buttons}>
+          <Button
+            requiresConnection
+            variant="danger"
+            label="Remove"
+            style={styles.button}
+            onPress={removalSheet.open}
+          />
+          <Button
+            requiresConnection
+            variant="secondary"
+            label="Edit"
+            style={styles.button}
+            onPress={() => navigation.navigate('EditBlock', {block})}
+          />
+        </View>
+        <OfflineReason />
       </ScreenFooter>
       <ConfirmSheet
         {...removalSheet.props}
@@ -105,4 +110,6 @@ export function BlockDetailsScreen({route}) {
 
 const styles = StyleSheet.create({
   summary: {gap: SPACING.lg, padding: GUTTER},
+  buttons: {flexDirection: 'row', gap: SPACING.sm},
+  button: {flex: 1},
 });

@@ -123,7 +123,13 @@ export function BusinessCalendar({business}) {
         }
         canAdd={calendarQuery.data !== undefined}
         onTodayPress={() => setFocus({})}
-        onAddPress={() => openForm({date: focus.date})}
+        onAddPress={() =>
+          openForm({
+            date: focus.date,
+            staffUserId:
+              isWeekView && staffFilter !== EVERYONE ? staffFilter : undefined,
+          })
+        }
       />
       <AppointmentSheet
         {...appointmentSheet.props}

@@ -14,7 +14,7 @@ const MIN_COLUMN_WIDTH = 88;
 
 function describeWorkload({isActive}, {appointmentBoxes, workingBoxes}) {
   if (!isActive) {
-    return 'Has left';
+    return 'Left team';
   }
   if (appointmentBoxes.length > 0) {
     return formatCount(appointmentBoxes.length, 'visit');

@@ -27,7 +27,7 @@ export function FloatingButtons({
       {!isTodayVisible && (
         <Chip
           role="button"
-          isSelected
+
           icon="today-outline"
           label="Today"
           style={styles.todayButton}

@@ -8,9 +8,7 @@ import {
   getWeekStart,
   listDates,
 } from '../../format/dates';
-
-// Seven columns fit on the narrowest phone.
-const MIN_COLUMN_WIDTH = 36;
+import {TOUCH_TARGET} from '../../theme';
 
 /** The focused week of `staffUserId`, with a column for each day. */
 export function WeekView({
@@ -39,7 +37,8 @@ export function WeekView({
       calendar={calendar}
       columns={columns}
       hourLabels={listHourLabels(focus.date, 'UTC')}
-      minColumnWidth={MIN_COLUMN_WIDTH}
+      minColumnWidth={TOUCH_TARGET}
+      focusedColumnIndex={columns.findIndex(({key}) => key === focus.date)}
       focus={focus}
       {...gridProps}
     />

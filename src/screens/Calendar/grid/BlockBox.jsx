@@ -5,6 +5,8 @@ import {describeBlockTime} from '../../../components/calendar/entryLabels';
 import {Touchable} from '../../../components/Touchable';
 import {createThemedStyles, RADIUS, SPACING} from '../../../theme';
 
+const MIN_PADDED_HEIGHT = 26;
+
 /** `labelOffset` is the distance from the top of `frame` to the label. */
 export function BlockBox({
   block,
@@ -26,12 +28,12 @@ export function BlockBox({
       style={[
         styles.box,
         isNarrow && styles.narrowBox,
-        lineCount > 1 && styles.paddedBox,
+        frame.height >= MIN_PADDED_HEIGHT && styles.paddedBox,
         frame,
       ]}
       onPress={onPress}>
       <GridText weight="semibold" style={{marginTop: labelOffset}}>
-        {block.note ?? 'Blocked'}
+        {block.note ?? (isNarrow ? 'Busy' : 'Blocked')}
       </GridText>
       {block.note !== null && lineCount > 1 && !isNarrow && (
         <GridText color="textMuted">Blocked</GridText>

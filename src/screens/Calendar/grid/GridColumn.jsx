@@ -23,7 +23,13 @@ export function GridColumn({
   const nowMinute = findMinute(column, now);
   const convertToPoints = minute => (minute / 60) * hourHeight;
 
-  function calculateFrame({start, end, laneIndex, laneCount, isCovered}) {
+  function calculateFrame({
+    start,
+    end,
+    laneIndex = 0,
+    laneCount = 1,
+    isCovered,
+  }) {
     // The indent leaves an edge of the covering block visible.
     const indent = BOX_MARGIN + (isCovered ? width / 8 : 1);
     const laneWidth = (width - indent) / laneCount;
@@ -33,6 +39,17 @@ export function GridColumn({
       left: indent + laneIndex * laneWidth,
       width: laneWidth - BOX_MARGIN,
     };
+  }
+
+  // Drawn solid under the boxes and faint over them, so that it strikes out no name.
+  function renderNowLine(style) {
+    return (
+      nowMinute !== undefined && (
+        <View
+          style={[styles.nowLine, {top: convertToPoints(nowMinute)}, style]}
+        />
+      )
+    );
   }
 
   const boxProps = {timezone, columnLabel: column.label};
@@ -59,6 +76,7 @@ export function GridColumn({
           })
         }
       />
+      {renderNowLine()}
       {column.blockBoxes.map(box => (
         <BlockBox
           key={box.block.id}
@@ -78,9 +96,7 @@ export function GridColumn({
           {...boxProps}
         />
       ))}
-      {nowMinute !== undefined && (
-        <View style={[styles.nowLine, {top: convertToPoints(nowMinute)}]} />
-      )}
+      {renderNowLine(styles.faintLine)}
     </View>
   );
 }
@@ -106,4 +122,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.danger,
     pointerEvents: 'none',
   },
+  faintLine: {opacity: 0.25},
 }));

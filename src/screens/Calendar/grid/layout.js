@@ -4,6 +4,7 @@ import {
   selectSchedule,
   subtractIntervals,
 } from '../../../components/calendar/schedule';
+import {MINUTE_MS} from '../../../format/time';
 import {TOUCH_TARGET} from '../../../theme';
 
 // A box is an interval in the minutes of an axis.
@@ -63,6 +64,10 @@ function findLabelMinute(blockBox, obscuringBoxes) {
   return (visiblePart ?? blockBox).start;
 }
 
+function overlapsAny(box, otherBoxes) {
+  return otherBoxes.some(otherBox => hasOverlap(box, otherBox));
+}
+
 /** Positions one staff member's day on `axis`. Appointments are drawn over blocks. */
 export function layOutColumn(calendar, staffUserId, axis) {
   const {range} = axis;
@@ -81,11 +86,22 @@ export function layOutColumn(calendar, staffUserId, axis) {
     };
   }
 
-  const boxes = entries.map(convertToBox).map(box => ({
-    ...box,
-    end: Math.max(box.end, box.start + MIN_BOX_MINUTES),
-  }));
-  const blockBoxes = assignLanes(boxes.filter(box => box.block));
+  function convertEntryToBox(entry) {
+    const box = convertToBox(entry);
+    // On a wall-clock axis, an entry in the repeated hour can end before its start.
+    const minuteCount =
+      box.end > box.start
+        ? box.end - box.start
+        : (entry.end - entry.start) / MINUTE_MS;
+    return {...box, end: box.start + Math.max(minuteCount, MIN_BOX_MINUTES)};
+  }
+
+  const boxes = entries.map(convertEntryToBox);
+  const blockBoxes = boxes
+    .filter(box => box.block)
+    .sort(
+      (first, second) => first.start - second.start || second.end - first.end,
+    );
   const appointmentBoxes = assignLanes(boxes.filter(box => box.appointment));
   const closedBoxes = subtractIntervals(range, workingIntervals).map(
     convertToBox,
@@ -96,13 +112,14 @@ export function layOutColumn(calendar, staffUserId, axis) {
     entries,
     workingBoxes: workingIntervals.map(convertToBox),
     closedBoxes,
-    blockBoxes: blockBoxes.map(box => ({
+    blockBoxes: blockBoxes.map((box, index) => ({
       ...box,
+      isCovered: overlapsAny(box, blockBoxes.slice(0, index)),
       labelMinute: findLabelMinute(box, [...closedBoxes, ...appointmentBoxes]),
     })),
     appointmentBoxes: appointmentBoxes.map(box => ({
       ...box,
-      isCovered: blockBoxes.some(blockBox => hasOverlap(blockBox, box)),
+      isCovered: overlapsAny(box, blockBoxes),
     })),
   };
 }

@@ -1,0 +1,88 @@
+import {screen, userEvent} from '@testing-library/react-native';
+
+import {StaffAppointmentPanel} from './StaffAppointmentPanel';
+import {buildFixture} from '../../../test/fixtures';
+import {renderScreen} from '../../../test/renderScreen';
+
+const CLIENT = buildFixture('UserSummary', {displayName: 'Maya Reed'});
+
+function renderPanel(fields) {
+  const appointment = buildFixture('AppointmentDetail', {
+    status: 'confirmed',
+    clientUserId: CLIENT.id,
+    client: CLIENT,
+    ...fields,
+  });
+  return {
+    appointment,
+    ...renderScreen(() => <StaffAppointmentPanel appointment={appointment} />),
+  };
+}
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', {name}));
+}
+
+it("shows the client's visit and no-show counts", async () => {
+  renderPanel({clientHistory: {visitCount: 3, noShowCount: 1}});
+
+  expect(await screen.findByText('3 visits · 1 no-show')).toBeVisible();
+});
+
+it('disables Complete and No-show before the start, with the reason', async () => {
+  renderPanel({allowedActions: ['cancel', 'reschedule']});
+
+  expect(
+    await screen.findByText('Available once the appointment starts.'),
+  ).toBeVisible();
+  expect(screen.getByRole('button', {name: 'Complete'})).toBeDisabled();
+  expect(screen.getByRole('button', {name: 'No-show'})).toBeDisabled();
+});
+
+it('states that a no-show keeps the deposit', async () => {
+  renderPanel({
+    allowedActions: ['complete', 'no_show'],
+    depositStatus: 'paid',
+    depositCents: 4000,
+  });
+
+  await pressButton('No-show');
+
+  expect(
+    await screen.findByText(/The \$40 deposit will be kept/),
+  ).toBeVisible();
+});
+
+it('calls a guest', async () => {
+  const {platform} = renderPanel({
+    client: null,
+    guestName: 'Sam',
+    guestPhone: '+17185550142',
+  });
+
+  await pressButton('Call');
+
+  expect(platform.links.openUrl).toHaveBeenCalledWith('tel:+17185550142');
+});
+
+it("opens the client's chat", async () => {
+  const {navigate} = renderPanel({allowedActions: ['message']});
+
+  await pressButton('Message');
+
+  expect(navigate).toHaveBeenCalledWith('ChatThread', {userId: CLIENT.id});
+});
+
+it('starts a post with the service linked and the client tagged', async () => {
+  const {navigate, appointment} = renderPanel({
+    status: 'completed',
+    allowedActions: ['post_look'],
+  });
+
+  await pressButton('Post the look');
+
+  expect(navigate).toHaveBeenCalledWith('NewPost', {
+    serviceId: appointment.serviceId,
+    taggedUser: CLIENT,
+  });
+});
