@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {MapCard} from './MapCard';
@@ -27,6 +27,7 @@ export function DiscoverMap({search}) {
   useRefetchOnFocus(query);
   const camera = useMapCamera(search, query.data);
   const [mapSize, setMapSize] = useState(null);
+  const [cardHeight, setCardHeight] = useState(0);
   const [selectedId, setSelectedId] = useState(null);
   const {lat, lng} = search.location;
   useEffect(() => setSelectedId(null), [lat, lng, search.category]);
@@ -34,12 +35,16 @@ export function DiscoverMap({search}) {
   const businesses = query.data ?? [];
   const selectedBusiness = businesses.find(({id}) => id === selectedId);
 
-  function movePinAboveCard({nativeEvent: {layout}}) {
-    camera.revealPosition(selectedBusiness, {
-      mapSize,
-      maxY: layout.y - PIN_CLEARANCE,
-    });
-  }
+  const movePinAboveCard = useEffectEvent(() => {
+    if (selectedBusiness && mapSize) {
+      const cardY = mapSize.height - MAP_LOGO_CLEARANCE - cardHeight;
+      camera.revealPosition(selectedBusiness, {
+        mapSize,
+        maxY: cardY - PIN_CLEARANCE,
+      });
+    }
+  });
+  useEffect(() => movePinAboveCard(), [selectedId, mapSize, cardHeight]);
 
   return (
     <View
@@ -59,21 +64,18 @@ export function DiscoverMap({search}) {
       <View style={[styles.overlay, styles.topOverlay]}>
         <MapControls search={search} camera={camera} />
       </View>
-      {selectedBusiness ? (
-        <View
-          key={selectedId}
-          style={[styles.overlay, styles.bottomOverlay]}
-          onLayout={movePinAboveCard}>
+      <View
+        style={[styles.overlay, styles.bottomOverlay]}
+        onLayout={event => setCardHeight(event.nativeEvent.layout.height)}>
+        {selectedBusiness ? (
           <MapCard
             business={selectedBusiness}
             onClose={() => setSelectedId(null)}
           />
-        </View>
-      ) : (
-        <View style={[styles.overlay, styles.bottomOverlay]}>
+        ) : (
           <MapStatus query={query} radiusKm={search.radiusKm} />
-        </View>
-      )}
+        )}
+      </View>
     </View>
   );
 }
