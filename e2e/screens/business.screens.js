@@ -33,11 +33,11 @@ test('Business set-up', async ({phone, capturer}) => {
     name: 'Vale Nails',
     address: '12 Main St, Springfield',
   });
-  await phone.page.getByRole('radio').nth(2).scrollIntoViewIfNeeded();
+  await phone.findButton(/^Springfield Illinois/).scrollIntoViewIfNeeded();
   await capturer.captureScreen('business-setup-candidates');
 
-  await phone.fillField('Address', '160 Grand St, Brooklyn, NY 11249');
-  await phone.findText('Drag the pin').scrollIntoViewIfNeeded();
+  await phone.tapButton(/^Springfield Illinois/);
+  await phone.findText('to mark your door').scrollIntoViewIfNeeded();
   await capturer.captureScreen('business-setup-pin');
 
   await phone.tapButton('Continue');

@@ -4,7 +4,7 @@ import {EmptyState} from '../EmptyState';
 import {QueryBoundary} from '../QueryBoundary';
 import {Screen} from '../Screen';
 import {ScreenHeader} from '../ScreenHeader';
-import {FormSkeleton} from './FormSkeleton';
+import {FormSkeleton} from '../skeleton/FormSkeleton';
 
 function BusinessBoundary({businessId, skeleton, children}) {
   const businessQuery = useBusinessQuery(businessId);

@@ -12,8 +12,8 @@ function normalizeSearchText(text) {
 }
 
 /**
- * Returns the zones with a word that starts with `searchText`, or that
- * abbreviation. Blank text gives `timezone` and the zones of `countryCode`.
+ * Returns the zones with a word that starts with `searchText`, or whose
+ * abbreviation it is. Blank text gives `timezone` and the zones of `countryCode`.
  */
 export function searchTimezones(searchText, {timezone, countryCode}) {
   const query = normalizeSearchText(searchText);

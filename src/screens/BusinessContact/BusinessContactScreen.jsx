@@ -13,16 +13,18 @@ function ContactForm({business}) {
   const updateMutation = useUpdateBusinessMutation(business.id);
   const form = useForm({
     defaultValues: {
-      phone: business.phone,
+      phone: business.formattedPhone,
       email: business.email ?? '',
       address: business.address,
       pin: {lat, lng, address: business.address},
     },
   });
 
-  async function saveContact({pin, address, ...changes}) {
+  async function saveContact({phone, email, address, pin}) {
     await updateMutation.mutateAsync({
-      ...changes,
+      // formattedPhone has no country code, so sending it back could change a foreign number.
+      ...(phone !== form.formState.defaultValues.phone && {phone}),
+      email,
       ...(await resolvePinCoordinates({address, pin, countryCode})),
       address,
     });

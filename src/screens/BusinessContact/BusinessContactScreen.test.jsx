@@ -28,7 +28,7 @@ async function renderWithAddress(address) {
   );
   const {business} = renderOwnerScreen(BusinessContactScreen, {
     address: '84 Berry St, Brooklyn',
-    phone: '+17185550123',
+    formattedPhone: '(718) 555-0123',
     ...SAVED_PIN,
   });
   fireEvent.changeText(await screen.findByLabelText('Address'), address);
@@ -45,6 +45,12 @@ it('keeps the pin when the address stays in its locality', async () => {
   const updateBusiness = await renderWithAddress('84 Berry St #2, Brooklyn');
 
   expect(await saveContact(updateBusiness)).toMatchObject(SAVED_PIN);
+});
+
+it('omits an unchanged phone number', async () => {
+  const updateBusiness = await renderWithAddress('1 Elm St, Boston');
+
+  expect(await saveContact(updateBusiness)).not.toHaveProperty('phone');
 });
 
 it('omits the old pin when the address moves to another locality', async () => {

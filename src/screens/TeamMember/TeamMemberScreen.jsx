@@ -1,5 +1,5 @@
 import {TeamMemberForm} from './TeamMemberForm';
-import {FormSkeleton} from '../../components/business/FormSkeleton';
+import {FormSkeleton} from '../../components/skeleton/FormSkeleton';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
@@ -37,7 +37,7 @@ export function TeamMemberScreen({navigation, route}) {
         message={
           isOwnMembership
             ? 'You can join another team, or set up your own business.'
-            : 'Any upcoming appointments are on your calendar, ready to reassign.'
+            : 'Any appointments they had stay on your calendar. You can invite them again later.'
         }
         actionLabel="Done"
         onActionPress={() => navigation.goBack()}

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {CONTROL_HEIGHT, GUTTER, SPACING} from '../../theme';
-import {Skeleton, SkeletonBox} from '../skeleton/Skeleton';
+import {Skeleton, SkeletonBox} from './Skeleton';
 
 const FIELD_COUNT = 4;
 
