@@ -1,4 +1,9 @@
-import {createBookingScenario, findOption, openBooking, selectOptions} from '../support/booking.js';
+import {
+  createBookingScenario,
+  findOption,
+  openBooking,
+  selectOptions,
+} from '../support/booking.js';
 import {
   BUSINESS_SETTINGS_LINK,
   completePayoutOnboarding,
@@ -7,7 +12,12 @@ import {
   startPayoutOnboarding,
   tapControl,
 } from '../support/businessSteps.js';
-import {findCards, openSearch, SEARCH_LABEL, submitField} from '../support/discovery.js';
+import {
+  findCards,
+  openSearch,
+  SEARCH_LABEL,
+  submitField,
+} from '../support/discovery.js';
 import {createBookableBusiness} from '../support/factories.js';
 import {expect, test} from '../support/fixtures.js';
 import {chooseFromLibrary, downloadPhotos} from '../support/newPost.js';
@@ -34,10 +44,15 @@ async function submitBusinessDetails(phone, address) {
 }
 
 function fetchBusiness(server, {owner, business}) {
-  return server.sendRequest('GET', `/businesses/${business.id}`, {login: owner.login});
+  return server.sendRequest('GET', `/businesses/${business.id}`, {
+    login: owner.login,
+  });
 }
 
-test('a new professional publishes a service that a new client finds and books', async ({phone, secondPhone}) => {
+test('a new professional publishes a service that a new client finds and books', async ({
+  phone,
+  secondPhone,
+}) => {
   await submitBusinessDetails(phone, '160 Grand St, Brooklyn, NY 11249');
   await phone.expectText('When are you open?');
   await phone.tapButton('Continue');
@@ -64,7 +79,9 @@ test('a new professional publishes a service that a new client finds and books',
   await secondPhone.expectText('Chrome set');
 });
 
-test('set-up resolves an ambiguous address and resumes after a restart', async ({phone}) => {
+test('set-up resolves an ambiguous address and resumes after a restart', async ({
+  phone,
+}) => {
   await submitBusinessDetails(phone, '12 Main St, Springfield');
   await phone.expectText('Several places have that name.');
   await phone.tapButton(/^Springfield Oregon/);
@@ -79,9 +96,16 @@ test('set-up resolves an ambiguous address and resumes after a restart', async (
   await phone.expectText('in Los Angeles time');
 });
 
-test('edited opening hours change the slots', async ({phone, secondPhone, server}) => {
+test('edited opening hours change the slots', async ({
+  phone,
+  secondPhone,
+  server,
+}) => {
   const scenario = await createBookingScenario(server);
-  await phone.launchApp({login: scenario.owner.login, link: BUSINESS_SETTINGS_LINK});
+  await phone.launchApp({
+    login: scenario.owner.login,
+    link: BUSINESS_SETTINGS_LINK,
+  });
   await phone.tapButton(/^Opening hours/);
   await pickTime(phone, /^Tuesday end/, '10:00 AM');
   await phone.tapButton('Add hours on Tuesday');
@@ -95,12 +119,23 @@ test('edited opening hours change the slots', async ({phone, secondPhone, server
   await openBooking(secondPhone, scenario);
   await selectOptions(secondPhone, MONDAY);
 
-  await expect(findOption(secondPhone, /^\d+:\d\d [AP]M$/)).toHaveText(['9:00 AM', '11:45 AM', '12:00 PM']);
+  await expect(findOption(secondPhone, /^\d+:\d\d [AP]M$/)).toHaveText([
+    '9:00 AM',
+    '11:45 AM',
+    '12:00 PM',
+  ]);
 });
 
-test('an owner sets up payouts, then requires a deposit', async ({phone, secondPhone, server}) => {
+test('an owner sets up payouts, then requires a deposit', async ({
+  phone,
+  secondPhone,
+  server,
+}) => {
   const scenario = await createBookingScenario(server);
-  await phone.launchApp({login: scenario.owner.login, link: BUSINESS_SETTINGS_LINK});
+  await phone.launchApp({
+    login: scenario.owner.login,
+    link: BUSINESS_SETTINGS_LINK,
+  });
   await phone.tapButton(/^Payouts/);
   await startPayoutOnboarding(phone);
   await completePayoutOnboarding(server, scenario.business);
@@ -118,7 +153,10 @@ test('an owner sets up payouts, then requires a deposit', async ({phone, secondP
   await expect(secondPhone.findButton('Pay $24 deposit')).toBeVisible();
 });
 
-test('hiding the only service unlists the business until it is restored', async ({phone, server}) => {
+test('hiding the only service unlists the business until it is restored', async ({
+  phone,
+  server,
+}) => {
   async function toggleService() {
     await phone.tapButton(/^Services/);
     await phone.tapButton(/^Signature cut/);
@@ -137,13 +175,23 @@ test('hiding the only service unlists the business until it is restored', async 
   await phone.expectText(/^Listed in Discover/);
 });
 
-test('an owner saves a cover photo, a moved address and booking rules', async ({phone, server}) => {
+test('an owner saves a cover photo, a moved address and booking rules', async ({
+  phone,
+  server,
+}) => {
   const scenario = await createBookableBusiness(server);
-  await phone.launchApp({login: scenario.owner.login, link: BUSINESS_SETTINGS_LINK});
+  await phone.launchApp({
+    login: scenario.owner.login,
+    link: BUSINESS_SETTINGS_LINK,
+  });
 
   await phone.tapButton(/^Business profile/);
   await phone.fillField('Description', 'Curls and color');
-  await chooseFromLibrary(phone, 'Add a cover photo', await downloadPhotos(server, 1));
+  await chooseFromLibrary(
+    phone,
+    'Add a cover photo',
+    await downloadPhotos(server, 1),
+  );
   await phone.findButton('Change cover photo').waitFor();
   await phone.tapButton('Save');
 

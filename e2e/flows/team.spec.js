@@ -1,4 +1,8 @@
-import {createBookingScenario, openBooking, selectOptions} from '../support/booking.js';
+import {
+  createBookingScenario,
+  openBooking,
+  selectOptions,
+} from '../support/booking.js';
 import {
   BUSINESS_SETTINGS_LINK,
   inviteUser,
@@ -16,12 +20,22 @@ test.beforeEach(async ({server}) => {
 });
 
 async function openTeam(phone) {
-  await phone.launchApp({login: scenario.owner.login, link: BUSINESS_SETTINGS_LINK});
+  await phone.launchApp({
+    login: scenario.owner.login,
+    link: BUSINESS_SETTINGS_LINK,
+  });
   await phone.tapButton(/^Team/);
 }
 
-test('an invited user accepts, gets booked and completes the appointment', async ({phone, secondPhone: memberPhone, server}) => {
-  const member = await createUser(server, {displayName: 'Tess Moon', handle: 'tess_moon'});
+test('an invited user accepts, gets booked and completes the appointment', async ({
+  phone,
+  secondPhone: memberPhone,
+  server,
+}) => {
+  const member = await createUser(server, {
+    displayName: 'Tess Moon',
+    handle: 'tess_moon',
+  });
   await memberPhone.launchApp({login: member.login, link: TEAM_INVITES_LINK});
   await memberPhone.expectText('@tess_moon');
 
@@ -44,11 +58,18 @@ test('an invited user accepts, gets booked and completes the appointment', async
   await memberPhone.expectText(/^Completed$/);
 });
 
-test("a declined invite leaves the owner's open team list", async ({phone, secondPhone, server}) => {
+test("a declined invite leaves the owner's open team list", async ({
+  phone,
+  secondPhone,
+  server,
+}) => {
   await inviteUser(server, {...scenario, user: scenario.client});
   await openTeam(phone);
   await phone.expectText('Invited');
-  await secondPhone.launchApp({login: scenario.client.login, link: TEAM_INVITES_LINK});
+  await secondPhone.launchApp({
+    login: scenario.client.login,
+    link: TEAM_INVITES_LINK,
+  });
 
   await secondPhone.tapButton('Decline');
   await secondPhone.tapButton('Decline invite');
@@ -81,9 +102,13 @@ test("a member's own hours narrow their slots", async ({phone, server}) => {
   await phone.tapButton('Save');
   await phone.expectText('Services and hours saved');
 
-  const {days} = await server.sendRequest('GET', `/services/${scenario.service.id}/slots`, {
-    login,
-    query: {startDate: '2027-01-18', endDate: '2027-01-18', staffUserId: id},
-  });
+  const {days} = await server.sendRequest(
+    'GET',
+    `/services/${scenario.service.id}/slots`,
+    {
+      login,
+      query: {startDate: '2027-01-18', endDate: '2027-01-18', staffUserId: id},
+    },
+  );
   expect(days[0].slots).toEqual(['2027-01-18T21:00:00.000Z']);
 });

@@ -107,17 +107,22 @@ function TimeGrids({time, onChange}) {
  * Picks a time of day in steps of 5 minutes, calls `onSelect("HH:mm")` and closes.
  * `value` is the current "HH:mm", where "24:00" shows as midnight.
  */
-export function TimePickerSheet({value, onSelect, onClose, ...sheetProps}) {
+export function TimePickerSheet({value, onSelect, ...sheetProps}) {
+  const {isOpen, onClose} = sheetProps;
+  const [wasOpen, setWasOpen] = useState(isOpen);
   const [draftTime, setDraftTime] = useState(null);
   const time = draftTime ?? (value ?? '09:00').replace(/^24/, '00');
 
-  function closeSheet() {
-    setDraftTime(null);
-    onClose();
+  // Resets on opening, so that the selection stays while the sheet slides away.
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) {
+      setDraftTime(null);
+    }
   }
 
   function confirmTime() {
-    closeSheet();
+    onClose();
     onSelect(time);
   }
 
@@ -130,7 +135,6 @@ export function TimePickerSheet({value, onSelect, onClose, ...sheetProps}) {
           onPress={confirmTime}
         />
       }
-      onClose={closeSheet}
       {...sheetProps}>
       <TimeGrids time={time} onChange={setDraftTime} />
     </BottomSheet>

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import {CONTROL_HEIGHT, GUTTER, SPACING} from '../../theme';
 import {Skeleton, SkeletonBox} from './Skeleton';
+import {CONTROL_HEIGHT, GUTTER, SPACING} from '../../theme';
 
 const FIELD_COUNT = 4;
 

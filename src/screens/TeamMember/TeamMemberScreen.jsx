@@ -1,9 +1,9 @@
 import {TeamMemberForm} from './TeamMemberForm';
-import {FormSkeleton} from '../../components/skeleton/FormSkeleton';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {FormSkeleton} from '../../components/skeleton/FormSkeleton';
 import {useCurrentUser} from '../../queries/currentUser';
 import {useTeamMemberQuery} from '../../queries/team';
 
