@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {BookableRow} from './BookableRow';
 import {canBookService} from './bookableServices';
@@ -6,9 +6,16 @@ import {Text} from '../../components/Text';
 import {formatPrice} from '../../format/money';
 import {joinDetails} from '../../format/text';
 import {formatDuration} from '../../format/time';
+import {COMPACT_FONT_SCALE} from '../../theme';
 
 export function ServiceRow({business, service}) {
   const {name, durationMin, priceCents, depositCents, currency} = service;
+  const hasLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const price = (
+    <Text variant="heading">
+      {priceCents > 0 ? formatPrice(priceCents, currency) : 'Free'}
+    </Text>
+  );
   return (
     <BookableRow
       canBook={canBookService(business, service)}
@@ -24,10 +31,9 @@ export function ServiceRow({business, service}) {
             service.staffUserIds.length === 0 && 'Not bookable online',
           )}
         </Text>
+        {hasLargeText && price}
       </View>
-      <Text variant="heading">
-        {priceCents > 0 ? formatPrice(priceCents, currency) : 'Free'}
-      </Text>
+      {!hasLargeText && price}
     </BookableRow>
   );
 }
