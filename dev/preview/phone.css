@@ -23,3 +23,11 @@ textarea {
 textarea {
   field-sizing: content;
 }
+/* A covered screen keeps its layout, as on a phone, so its list keeps its position. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+#root div[style*='display: none'] * {
+  visibility: hidden !important;
+}
