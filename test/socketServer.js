@@ -1,7 +1,6 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 
-import {cleanup} from '@testing-library/react-native';
 import {Server} from 'socket.io';
 import {io} from 'socket.io-client';
 
@@ -37,7 +36,6 @@ export async function startSocketServer(handlers = {}) {
 }
 
 afterEach(async () => {
-  cleanup();
   await Promise.all(closeFunctions.map(close => close()));
   closeFunctions = [];
 });
