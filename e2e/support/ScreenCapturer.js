@@ -53,8 +53,9 @@ export class ScreenCapturer {
     const {violations} = await new AxeBuilder({page: this.page})
       .setLegacyMode()
       .exclude('#system-bars')
-      // A keyboard rule: phones scroll any region by touch and by screen reader.
-      .disableRules('scrollable-region-focusable')
+      // Rules about the browser's Tab key. A phone scrolls any region by touch,
+      // and detaches the screens that the preview only marks aria-hidden.
+      .disableRules(['scrollable-region-focusable', 'aria-hidden-focus'])
       .analyze();
     const seriousViolations = violations
       .filter(({impact}) => impact === 'serious' || impact === 'critical')
