@@ -13,14 +13,14 @@ export async function createPost(server, {login, ...fields}) {
   const response = await fetch(demoPost.coverUrls.feed);
   const formData = new FormData();
   formData.append('file', await response.blob(), 'look.jpg');
-  const {keys} = await server.sendRequest('POST', '/media', {
+  const {items} = await server.sendRequest('POST', '/media', {
     login,
     query: {purpose: 'post'},
     body: formData,
   });
   return server.sendRequest('POST', '/posts', {
     login,
-    body: {id: randomUUID(), mediaKeys: keys, ...fields},
+    body: {id: randomUUID(), mediaKeys: [items[0].key], ...fields},
   });
 }
 

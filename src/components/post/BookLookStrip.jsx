@@ -17,7 +17,10 @@ import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {TextWithDetail} from './TextWithDetail';
 
-function formatAvailability({nextSlot, timezone, durationMin, businessName}) {
+const MAX_NARROW_WIDTH = 360;
+
+function formatAvailability(service, {isNarrow}) {
+  const {nextSlot, timezone, durationMin, businessName} = service;
   // A cached post can outlive its nextSlot.
   if (!nextSlot || Date.parse(nextSlot) < Date.now()) {
     return `${formatDuration(durationMin)} at ${businessName}`;
@@ -25,7 +28,9 @@ function formatAvailability({nextSlot, timezone, durationMin, businessName}) {
   const date = getLocalDate(nextSlot, timezone);
   const dayLabel = formatRelativeDate(date, timezone);
   const isRelative = dayLabel !== formatDate(date);
-  return `Next opening ${isRelative ? dayLabel.toLowerCase() : dayLabel}, ${formatZonedTime(nextSlot, timezone)}`;
+  const prefix = isRelative && !isNarrow ? 'Next opening' : 'Next:';
+  const day = isRelative ? dayLabel.toLowerCase() : dayLabel;
+  return `${prefix} ${day}, ${formatZonedTime(nextSlot, timezone)}`;
 }
 
 /** The linked service of `post`, with its price and next opening. */
@@ -33,7 +38,9 @@ export function BookLookStrip({post}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const isInline = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE;
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width <= MAX_NARROW_WIDTH;
+  const isInline = fontScale <= COMPACT_FONT_SCALE;
   const {service} = post;
 
   function openBooking() {
@@ -54,13 +61,13 @@ export function BookLookStrip({post}) {
         onPress={() =>
           navigation.navigate('Provider', {businessId: service.businessId})
         }>
-        <TextWithDetail
+        <TextWithDetail variant={isNarrow ? 'small' : 'body'}
           weight="semibold"
           text={service.name}
           detail={formatPrice(service.priceCents, service.currency)}
         />
         <Text variant="caption" color="textMuted" numberOfLines={2}>
-          {isOnline ? formatAvailability(service) : 'Connect to book'}
+          {isOnline ? formatAvailability(service, {isNarrow}) : 'Connect to book'}
         </Text>
       </Touchable>
       <Button

@@ -14,7 +14,7 @@ export function FeedEmptyState({category, onClearCategory}) {
       <EmptyState
         illustration={illustration}
         title={`No looks in ${label} yet`}
-        message="See what's trending in other categories, or be the first to post one."
+        message="See what else is trending, or be the first to post one."
         actionLabel="See trending looks"
         onActionPress={onClearCategory}>
         <TextButton label="Post a look" onPress={openNewPost} />

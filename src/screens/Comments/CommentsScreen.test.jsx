@@ -1,0 +1,90 @@
+import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+
+import {CommentsScreen} from './CommentsScreen';
+import {buildFixture, buildPage} from '../../../test/fixtures';
+import {mockRoute, NETWORK_FAILURE} from '../../../test/mockApi';
+import {renderScreen} from '../../../test/renderScreen';
+
+const comments = [
+  buildFixture('Comment', {author: {displayName: 'Nora', handle: 'nora'}}),
+  buildFixture('Comment', {author: {displayName: 'June', handle: 'june'}}),
+];
+
+async function renderComments() {
+  mockRoute('GET /posts/{id}/comments', buildPage(comments));
+  const createRoute = mockRoute('POST /posts/{id}/comments', NETWORK_FAILURE);
+  renderScreen(CommentsScreen, {params: {postId: comments[0].postId}});
+  await screen.findByText('June');
+  return {createRoute, input: screen.getByLabelText('Comment')};
+}
+
+function getButton(name) {
+  return screen.getByRole('button', {name});
+}
+
+function enterText(input, text) {
+  return act(async () => fireEvent.changeText(input, text));
+}
+
+async function sendUntilFailure() {
+  await userEvent.press(getButton('Send comment'));
+  await screen.findByText(/can't reach Preen/);
+}
+
+it('keeps the text after a failure, and clears it after a retry with the same id', async () => {
+  const {createRoute, input} = await renderComments();
+  await enterText(input, 'Lovely');
+  await sendUntilFailure();
+  expect(input).toHaveDisplayValue('Lovely');
+
+  createRoute.mockReturnValue(buildFixture('Comment'));
+  await userEvent.press(getButton('Send comment'));
+
+  await waitFor(() => expect(input).toHaveDisplayValue(''));
+  const [[firstRequest], [secondRequest]] = createRoute.mock.calls;
+  expect(secondRequest.body).toEqual(firstRequest.body);
+});
+
+it('uses a new id when the text changes after a failure', async () => {
+  const {createRoute, input} = await renderComments();
+
+  for (const text of ['Lovly', 'Lovely']) {
+    await enterText(input, text);
+    await sendUntilFailure();
+  }
+
+  const [[firstRequest], [secondRequest]] = createRoute.mock.calls;
+  expect(secondRequest.body.id).not.toBe(firstRequest.body.id);
+});
+
+it('keeps the typed text when the reply moves to another comment', async () => {
+  const {createRoute, input} = await renderComments();
+  await userEvent.press(getButton('Reply to Nora'));
+  await enterText(input, '@nora Thanks');
+
+  await userEvent.press(getButton('Reply to June'));
+  await sendUntilFailure();
+
+  expect(createRoute.mock.calls[0][0].body).toMatchObject({body: '@june Thanks', replyToCommentId: comments[1].id});
+});
+
+it.each([
+  [500, false],
+  [501, true],
+])('counts %i astral code points', async (length, isDisabled) => {
+  const {input} = await renderComments();
+
+  await enterText(input, '💅'.repeat(length));
+
+  expect(screen.getByText(`${length} / 500`)).toBeVisible();
+  expect(screen.getByRole('button', {name: 'Send comment', disabled: isDisabled})).toBeVisible();
+});
+
+it('offers Report but not Delete without canDelete', async () => {
+  await renderComments();
+
+  await userEvent.press(getButton("Options for Nora's comment"));
+
+  expect(await screen.findByText('Report comment')).toBeOnTheScreen();
+  expect(screen.queryByText('Delete comment')).toBeNull();
+});
