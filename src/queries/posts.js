@@ -7,19 +7,24 @@ import {apiClient} from '../api/client';
 
 /** @typedef {import('../api/schema').components['schemas']['Post']} Post */
 
-export function usePostQuery(postId) {
-  return useQuery({
-    queryKey: [QUERY_KEYS.posts, postId],
-    /** @returns {Promise<Post>} */
-    queryFn: ({signal}) => apiClient.get(`/posts/${postId}`, {signal}),
-  });
-}
-
 /** `updatePost` receives each cached Post, and each PostSummary of a grid. */
 export function updateCachedPost(queryClient, postId, updatePost) {
   updateCachedRecords(queryClient, [QUERY_KEYS.posts], record =>
     record.id === postId ? updatePost(record) : record,
   );
+}
+
+export function usePostQuery(postId) {
+  return useQuery({
+    queryKey: [QUERY_KEYS.posts, postId],
+    /** @returns {Promise<Post>} */
+    async queryFn({client, signal}) {
+      const post = await apiClient.get(`/posts/${postId}`, {signal});
+      // The feed's copy must not show older counts after the user goes back.
+      updateCachedPost(client, postId, record => (record.media ? post : record));
+      return post;
+    },
+  });
 }
 
 function applyLikeState(post, isLiked) {

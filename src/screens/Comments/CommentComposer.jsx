@@ -15,45 +15,49 @@ import {useCurrentUser} from '../../queries/currentUser';
 import {SPACING} from '../../theme';
 
 const BODY_RULES = createTextRules({maxLength: LIMITS.maxCommentLength});
+const MIN_COUNTED_LENGTH = LIMITS.maxCommentLength / 2;
 
-export function CommentComposer({
-  control,
-  submitProps,
-  inputRef,
-  onCancelReply,
-}) {
+/** At most one notice, so that the composer fits above the keyboard. */
+function ComposerNotice({error, hasText, parentComment, onCancelReply}) {
+  const isOnline = useIsOnline();
+  if (hasText && !isOnline) {
+    return <Notice tone="neutral" icon="cloud-offline-outline" message="Connect to send your comment." />;
+  }
+  if (hasText && error) {
+    return <Notice tone="danger" message={getErrorMessage(error)} />;
+  }
+  return (
+    parentComment && (
+      <Notice
+        icon="arrow-undo-outline"
+        message={`Replying to @${parentComment.author.handle}`}
+        actionLabel="Cancel"
+        onActionPress={onCancelReply}
+      />
+    )
+  );
+}
+
+function LengthCounter({length, error}) {
+  return (
+    <View style={styles.counter}>
+      {error && <Text role="alert" variant="caption" color="danger" style={styles.error}>{error.message}</Text>}
+      <Text variant="caption" color={error ? 'danger' : 'textMuted'}>{`${length} / ${LIMITS.maxCommentLength}`}</Text>
+    </View>
+  );
+}
+
+export function CommentComposer({control, submitProps, inputRef, onCancelReply}) {
   const currentUser = useCurrentUser();
   const isOnline = useIsOnline();
-  const {field, fieldState} = useController({
-    control,
-    name: 'body',
-    rules: BODY_RULES,
-  });
+  const {field, fieldState} = useController({control, name: 'body', rules: BODY_RULES});
   const parentComment = useWatch({control, name: 'parentComment'});
   const {error, isPending, onPress} = submitProps;
   const length = countCodePoints(field.value.trim());
-  const hasText = length > 0;
 
   return (
     <ScreenFooter>
-      {error && isOnline && hasText && (
-        <Notice tone="danger" message={getErrorMessage(error)} />
-      )}
-      {!isOnline && hasText && (
-        <Notice
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message="Connect to send your comment."
-        />
-      )}
-      {parentComment && (
-        <Notice
-          icon="arrow-undo-outline"
-          message={`Replying to @${parentComment.author.handle}`}
-          actionLabel="Cancel"
-          onActionPress={onCancelReply}
-        />
-      )}
+      <ComposerNotice error={error} hasText={length > 0} parentComment={parentComment} onCancelReply={onCancelReply} />
       <ComposerInput
         ref={inputRef}
         label="Comment"
@@ -61,36 +65,19 @@ export function CommentComposer({
         value={field.value}
         leading={<Avatar user={currentUser} size={36} style={styles.avatar} />}
         sendLabel="Send comment"
-        canSend={isOnline && hasText && !fieldState.invalid}
+        canSend={isOnline && length > 0 && !fieldState.invalid}
         isPending={isPending}
         // A read-only input would close the keyboard while the comment is sent.
         onChangeText={text => !isPending && field.onChange(text)}
         onSend={onPress}
       />
-      {hasText && (
-        <View style={styles.status}>
-          {fieldState.error && (
-            <Text
-              role="alert"
-              variant="caption"
-              color="danger"
-              style={styles.error}>
-              {fieldState.error.message}
-            </Text>
-          )}
-          <Text
-            variant="caption"
-            color={fieldState.invalid ? 'danger' : 'textMuted'}>
-            {`${length} / ${LIMITS.maxCommentLength}`}
-          </Text>
-        </View>
-      )}
+      {length >= MIN_COUNTED_LENGTH && <LengthCounter length={length} error={fieldState.error} />}
     </ScreenFooter>
   );
 }
 
 const styles = StyleSheet.create({
   avatar: {marginBottom: SPACING.xs},
-  status: {flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm},
+  counter: {flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.sm},
   error: {flex: 1},
 });

@@ -33,6 +33,7 @@ export function EditCaptionScreen({navigation, route}) {
         {coverUrl && <Photo uri={coverUrl} style={styles.cover} />}
         <CountedTextField
           autoFocus
+          rows={8}
           control={form.control}
           name="caption"
           label="Caption"

@@ -1,0 +1,155 @@
+import {createBookableBusiness, createUser} from '../support/factories.js';
+import {createPost, findPostCard, listFeedPosts, openFeed, tapCardButton} from '../support/feed.js';
+import {expect, LOGINS, test} from '../support/fixtures.js';
+
+const FIRST_CAPTION = 'Copper curls';
+
+test('acceptance check 10: a like and an unlike move the count by one and back', async ({server, phone}) => {
+  const [{id, likeCount}] = await listFeedPosts(server);
+  const login = LOGINS.client;
+  const getPost = () => server.sendRequest('GET', `/posts/${id}`, {login});
+  const card = findPostCard(phone, FIRST_CAPTION);
+  const likeButton = card.getByRole('button', {name: /^(Like|Unlike),/});
+  await openFeed(phone);
+
+  await likeButton.click();
+  await expect(likeButton).toHaveAccessibleName(`Unlike, ${likeCount + 1} likes`);
+  await expect.poll(getPost).toMatchObject({isLiked: true, likeCount: likeCount + 1});
+  // A repeated request, as from a second phone, adds no row.
+  expect(await server.sendRequest('PUT', `/posts/${id}/like`, {login})).toEqual({likeCount: likeCount + 1});
+
+  await likeButton.click();
+  await expect(likeButton).toHaveAccessibleName(`Like, ${likeCount} likes`);
+  await expect.poll(getPost).toMatchObject({isLiked: false, likeCount});
+});
+
+test('a look is booked in three taps, and its author sees the booking count', async ({server, phone, page, secondPhone}) => {
+  const {owner, service} = await createBookableBusiness(server);
+  const post = await createPost(server, {login: owner.login, caption: 'Soft layers', serviceId: service.id});
+  const {login} = await createUser(server);
+  await server.sendRequest('PUT', `/users/${owner.id}/follow`, {login});
+  await openFeed(phone, login);
+
+  await tapCardButton(findPostCard(phone, 'Soft layers'), 'Book this look');
+  await page.getByRole('radio', {name: '11:00 AM'}).click();
+  await phone.tapButton('Confirm booking');
+
+  await phone.expectText("You're booked");
+  const {items} = await server.sendRequest('GET', '/bookings', {login, query: {scope: 'upcoming'}});
+  expect(items).toMatchObject([{status: 'confirmed', serviceId: service.id, staffUserId: owner.id, lookPhoto: post.coverUrls}]);
+  await openFeed(secondPhone, owner.login);
+  await expect(findPostCard(secondPhone, 'Soft layers')).toContainText('1 booking');
+});
+
+test('a double tap on Post shows as a like in the feed', async ({server, phone}) => {
+  const [post] = await listFeedPosts(server);
+  await openFeed(phone);
+  await phone.expectText(FIRST_CAPTION);
+  await phone.openLink(`preen://posts/${post.id}`);
+  await phone.findButton('Back').waitFor();
+
+  await phone.findButton('Photo by Nora Lind, 1 of 3').dblclick();
+  await phone.tapButton('Back');
+
+  await phone.expectText('For you');
+  await expect(phone.findButton(`Unlike, ${post.likeCount + 1} likes`)).toBeVisible();
+});
+
+test('a client comments, and the professional replies', async ({server, phone, secondPhone}) => {
+  const [post] = await listFeedPosts(server);
+  await openFeed(phone);
+  await tapCardButton(findPostCard(phone, FIRST_CAPTION), /^View all/);
+  await phone.fillField('Comment', 'How long does it take?');
+  await phone.tapButton('Send comment');
+  await phone.findButton('Reply to Maya Reed').waitFor();
+  await expect(phone.page.getByRole('textbox')).toHaveValue('');
+  await phone.tapButton('Back');
+  await phone.expectText(`View all ${post.commentCount + 1} comments`);
+
+  await secondPhone.launchApp({login: LOGINS.owner, link: `preen://posts/${post.id}/comments`});
+  await secondPhone.tapButton('Reply to Maya Reed');
+  await secondPhone.page.keyboard.type('About an hour.');
+  await secondPhone.tapButton('Send comment');
+  await secondPhone.expectText('Did this look');
+
+  await tapCardButton(findPostCard(phone, FIRST_CAPTION), /^View all/);
+  await phone.expectText('@maya_r About an hour.');
+  const {items} = await server.sendRequest('GET', '/notifications', {login: LOGINS.client});
+  expect(items[0]).toMatchObject({type: 'comment', actor: {handle: 'nora_lind'}});
+});
+
+test("a post's author deletes another user's comment", async ({server, phone}) => {
+  const [post] = await listFeedPosts(server);
+  await openFeed(phone, LOGINS.owner);
+  await tapCardButton(findPostCard(phone, FIRST_CAPTION), /^View all/);
+
+  await phone.findButton(/^Options for/).first().click();
+  await phone.tapButton('Delete comment');
+  await phone.tapButton('Delete');
+  await phone.tapButton('Back');
+
+  await expect(findPostCard(phone, FIRST_CAPTION)).toContainText(`View all ${post.commentCount - 1} comments`);
+});
+
+test('an edited caption shows in the feed, and expands', async ({phone}) => {
+  const card = findPostCard(phone, FIRST_CAPTION);
+  await openFeed(phone, LOGINS.owner);
+  await tapCardButton(card, 'Post options');
+  await phone.tapButton('Edit caption');
+
+  await phone.fillField('Caption', `${FIRST_CAPTION}\nForty pins\nNo spray`);
+  await phone.tapButton('Save');
+
+  await expect(card).toContainText('Forty pins');
+  await expect(card).not.toContainText('No spray');
+  await tapCardButton(card, 'Show the whole caption');
+  await expect(card).toContainText('No spray');
+});
+
+test('a tagged user removes their tag', async ({phone}) => {
+  const card = findPostCard(phone, FIRST_CAPTION);
+  await openFeed(phone);
+  await expect(card.getByRole('link')).toHaveText('@maya_r');
+
+  await tapCardButton(card, 'Post options');
+  await phone.tapButton('Remove my tag');
+  await phone.tapButton('Remove tag');
+
+  await expect(card).toBeVisible();
+  await expect(card.getByRole('link')).toHaveCount(0);
+});
+
+test("blocking a post's author removes the post", async ({phone}) => {
+  const card = findPostCard(phone, FIRST_CAPTION);
+  await openFeed(phone);
+
+  await tapCardButton(card, 'Post options');
+  await phone.tapButton('Block @nora_lind');
+  await phone.tapButton('Block');
+
+  await expect(findPostCard(phone, 'Hand-painted daisies')).toBeInViewport();
+  await expect(card).toHaveCount(0);
+});
+
+test("Share gives a link to the post's public page", async ({phone}) => {
+  await openFeed(phone);
+
+  await tapCardButton(findPostCard(phone, FIRST_CAPTION), 'Share post');
+
+  const [url] = await phone.listExternalUrls();
+  const response = await fetch(url);
+  expect(await response.text()).toContain(FIRST_CAPTION);
+});
+
+test('the feed opens offline after a restart', async ({phone}) => {
+  const card = findPostCard(phone, FIRST_CAPTION);
+  await openFeed(phone);
+  await expect(card).toBeVisible();
+
+  await phone.setOffline(true);
+  await phone.restartApp();
+  await phone.tapTab('Feed');
+
+  await phone.expectText('Offline');
+  await expect(card.getByRole('button', {name: 'Book this look'})).toBeDisabled();
+});
