@@ -4,12 +4,19 @@ import {buildFixture} from './fixtures';
 
 export function buildPost({
   id = randomUUID(),
-  author = buildFixture('UserSummary', {displayName: 'Nora Lind', handle: 'nora_lind'}),
+  author = buildFixture('UserSummary', {
+    displayName: 'Nora Lind',
+    handle: 'nora_lind',
+  }),
   mediaType = 'photo',
   ...overrides
 } = {}) {
   const baseUrl = `https://api.preen.example/media/${id}`;
-  const photoUrls = {thumbnail: `${baseUrl}/thumbnail.jpg`, feed: `${baseUrl}/feed.jpg`, full: `${baseUrl}/full.jpg`};
+  const photoUrls = {
+    thumbnail: `${baseUrl}/thumbnail.jpg`,
+    feed: `${baseUrl}/feed.jpg`,
+    full: `${baseUrl}/full.jpg`,
+  };
   const videoUrl = mediaType === 'video' ? `${baseUrl}/video.mp4` : null;
   return buildFixture('Post', {
     id,

@@ -1,6 +1,13 @@
 import {randomUUID} from 'node:crypto';
 
-import {findPostCard, listFeedPosts, openFeed, scrollFeedBy, scrollToCard, tapCardButton} from '../support/feed.js';
+import {
+  findPostCard,
+  listFeedPosts,
+  openFeed,
+  scrollFeedBy,
+  scrollToCard,
+  tapCardButton,
+} from '../support/feed.js';
 import {expect, test} from '../support/fixtures.js';
 
 const POST_COUNT = 1000;
@@ -21,7 +28,10 @@ function buildFeedPage(templates, startIndex) {
 async function countPeakMountedPosts(list, lastCaption) {
   let peakCount = 0;
   new MutationObserver(() => {
-    peakCount = Math.max(peakCount, list.querySelectorAll('[role=article]').length);
+    peakCount = Math.max(
+      peakCount,
+      list.querySelectorAll('[role=article]').length,
+    );
   }).observe(list, {childList: true, subtree: true});
   while (!list.textContent.includes(lastCaption)) {
     list.scrollTop += 4 * list.clientHeight;
@@ -42,13 +52,23 @@ async function pinchOutwards(page) {
   for (const [index, offset] of [20, 35, 50, 65, 80, 95, 110].entries()) {
     await session.send('Input.dispatchTouchEvent', {
       type: index === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{x: 195, y: 420 - offset}, {x: 195, y: 420 + offset}],
+      touchPoints: [
+        {x: 195, y: 420 - offset},
+        {x: 195, y: 420 + offset},
+      ],
     });
   }
-  await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
 }
 
-test('scrolling 1,000 posts keeps at most 15 mounted, and loads no full-size photo', async ({server, phone, page}) => {
+test('scrolling 1,000 posts keeps at most 15 mounted, and loads no full-size photo', async ({
+  server,
+  phone,
+  page,
+}) => {
   test.slow();
   const templates = await listFeedPosts(server);
   const requestedUrls = [];
@@ -63,14 +83,19 @@ test('scrolling 1,000 posts keeps at most 15 mounted, and loads no full-size pho
   await openFeed(phone);
   await phone.expectText('Look number 1.');
 
-  const peakCount = await page.getByTestId('feed').evaluate(countPeakMountedPosts, `Look number ${POST_COUNT}.`);
+  const peakCount = await page
+    .getByTestId('feed')
+    .evaluate(countPeakMountedPosts, `Look number ${POST_COUNT}.`);
 
   expect(peakCount).toBeGreaterThan(0);
   expect(peakCount).toBeLessThanOrEqual(MAX_MOUNTED_POST_COUNT);
   expect(requestedUrls.filter(url => url.endsWith('/full.jpg'))).toEqual([]);
 });
 
-test('a video plays only while its post is visible and the feed is focused', async ({phone, page}) => {
+test('a video plays only while its post is visible and the feed is focused', async ({
+  phone,
+  page,
+}) => {
   const card = findPostCard(phone, 'Four sets');
   const video = page.locator('video');
   await openFeed(phone);
@@ -83,6 +108,7 @@ test('a video plays only while its post is visible and the feed is focused', asy
 
   await tapCardButton(card, /^Comment/);
   await expect(video).toHaveJSProperty('paused', true);
+  await expect(video).toBeHidden();
   await phone.tapButton('Back');
   await expect(video).toHaveJSProperty('paused', false);
 
@@ -94,13 +120,18 @@ test('a video plays only while its post is visible and the feed is focused', asy
   await expect(video).toHaveJSProperty('muted', true);
 });
 
-test('the viewer opens on the tapped photo, pages, and closes on a swipe down', async ({phone, page}) => {
+test('the viewer opens on the tapped photo, pages, and closes on a swipe down', async ({
+  phone,
+  page,
+}) => {
   await openFeed(phone);
   await phone.findButton('Photo by Nora Lind, 2 of 3').scrollIntoViewIfNeeded();
   await phone.expectText('2 / 3');
 
   await phone.tapButton('Photo by Nora Lind, 2 of 3');
-  await expect(page.getByRole('img', {name: 'Photo 2 of 3'})).toBeInViewport({ratio: 1});
+  await expect(page.getByRole('img', {name: 'Photo 2 of 3'})).toBeInViewport({
+    ratio: 1,
+  });
   await page.getByRole('img', {name: 'Photo 3 of 3'}).scrollIntoViewIfNeeded();
   await phone.expectText('3 of 3');
 
@@ -108,9 +139,13 @@ test('the viewer opens on the tapped photo, pages, and closes on a swipe down', 
   await phone.expectText('For you');
 });
 
-test('the viewer zooms on a pinch, pans, and resets on a double tap', async ({phone, page}) => {
+test('the viewer zooms on a pinch, pans, and resets on a double tap', async ({
+  phone,
+  page,
+}) => {
   const photo = page.getByRole('img', {name: 'Photo 1 of 3'});
-  const pollBounds = name => expect.poll(async () => (await photo.boundingBox())[name]);
+  const pollBounds = name =>
+    expect.poll(async () => (await photo.boundingBox())[name]);
   await openFeed(phone);
   await phone.tapButton('Photo by Nora Lind, 1 of 3');
   await photo.hover();

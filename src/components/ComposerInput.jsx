@@ -62,7 +62,7 @@ export function ComposerInput({
           aria-hidden
           numberOfLines={MAX_VISIBLE_LINE_COUNT}
           style={[styles.text, styles.sizer]}>
-          {`${value} `}
+          {`${value || inputProps.placeholder} `}
         </Text>
         <TextInput
           multiline

@@ -12,7 +12,7 @@ export function getPageIndex({nativeEvent}, {pageWidth, pageCount}) {
 
 /**
  * Pages through `uris` at the window's width, and loads only the neighbours of
- * the current page. `onPhotoPress` and `onIndexChange` receive an index.
+ * the current page. `onPhotoPress` receives an index.
  * `label` names the photos for screen readers. `children` overlay them.
  */
 export function PhotoCarousel({
@@ -21,7 +21,6 @@ export function PhotoCarousel({
   label = 'Photo',
   fallback,
   onPhotoPress,
-  onIndexChange,
   children,
 }) {
   const {width} = useWindowDimensions();
@@ -29,14 +28,9 @@ export function PhotoCarousel({
   const hasMultiplePages = uris.length > 1;
 
   function handleScroll(event) {
-    const index = getPageIndex(event, {
-      pageWidth: width,
-      pageCount: uris.length,
-    });
-    if (index !== currentIndex) {
-      setCurrentIndex(index);
-      onIndexChange?.(index);
-    }
+    setCurrentIndex(
+      getPageIndex(event, {pageWidth: width, pageCount: uris.length}),
+    );
   }
 
   return (

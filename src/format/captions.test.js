@@ -6,7 +6,9 @@ it.each([
   ['For @maya_reed', []],
   ['Write to hello@maya_r.example', []],
 ])('finds the mentions in "%s"', (text, expectedSegments) => {
-  const mentions = splitMentions(text, [{handle: 'maya_r'}]).filter(({user}) => user);
+  const mentions = splitMentions(text, [{handle: 'maya_r'}]).filter(
+    ({user}) => user,
+  );
 
   expect(mentions.map(({segment}) => segment)).toEqual(expectedSegments);
 });

@@ -4,11 +4,13 @@ import {QUERY_KEYS} from './queryKeys';
 import {usePaginatedQuery} from './usePaginatedQuery';
 import {MINUTE_MS} from '../format/time';
 
-// A refetch can move the list, so a short visit to another screen causes none.
+// A refetch takes a request for each loaded page, so a short absence causes none.
 const FEED_STALE_TIME_MS = 10 * MINUTE_MS;
 
+export const FEED_KEY_PREFIX = [QUERY_KEYS.posts, 'feed'];
+
 function getFeedKey(category) {
-  return [QUERY_KEYS.posts, 'feed', category];
+  return [...FEED_KEY_PREFIX, category];
 }
 
 /** `data` is a list of Post. `category` is null for the whole feed, which opens offline. */

@@ -1,4 +1,5 @@
 import {updateCachedRecords} from './cachedRecords';
+import {FEED_KEY_PREFIX} from './feed';
 import {QUERY_KEYS} from './queryKeys';
 import {saveToggle} from './saveToggle';
 import {apiClient} from '../api/client';
@@ -39,10 +40,9 @@ export async function saveFollowState(
       queryKey: [QUERY_KEYS.users, currentUserId],
     });
     // An open list keeps the unfollowed row, so that the user can undo.
-    queryClient.invalidateQueries({
-      queryKey: [QUERY_KEYS.follows],
-      refetchType: 'none',
-    });
+    for (const queryKey of [[QUERY_KEYS.follows], FEED_KEY_PREFIX]) {
+      queryClient.invalidateQueries({queryKey, refetchType: 'none'});
+    }
   }
 
   await saveToggle(queryClient, {

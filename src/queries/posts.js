@@ -21,7 +21,9 @@ export function usePostQuery(postId) {
     async queryFn({client, signal}) {
       const post = await apiClient.get(`/posts/${postId}`, {signal});
       // The feed's copy must not show older counts after the user goes back.
-      updateCachedPost(client, postId, record => (record.media ? post : record));
+      updateCachedPost(client, postId, record =>
+        record.media ? post : record,
+      );
       return post;
     },
   });

@@ -22,11 +22,17 @@ function getFirstItem(queryKey) {
 }
 
 function toggleLike(...values) {
-  return Promise.allSettled(values.map(isLiked => saveLikeState(queryClient, {postId: post.id, isLiked})));
+  return Promise.allSettled(
+    values.map(isLiked =>
+      saveLikeState(queryClient, {postId: post.id, isLiked}),
+    ),
+  );
 }
 
 beforeEach(() => {
-  queryClient = new QueryClient({defaultOptions: {queries: {gcTime: Infinity}}});
+  queryClient = new QueryClient({
+    defaultOptions: {queries: {gcTime: Infinity}},
+  });
   queryClient.setQueryData(FEED_KEY, buildList(post));
   queryClient.setQueryData(POST_KEY, post);
 });
@@ -97,21 +103,36 @@ describe('saveFollowState', () => {
   const userFields = {id: userId, followerCount: 2};
 
   function followAuthor() {
-    return saveFollowState(queryClient, {currentUserId: 'current-user-id', userId, isFollowing: true});
+    return saveFollowState(queryClient, {
+      currentUserId: 'current-user-id',
+      userId,
+      isFollowing: true,
+    });
   }
 
   function expectFollowState({isFollowing, followerCount}) {
     expect(getFirstItem(FEED_KEY).isFollowingAuthor).toBe(isFollowing);
-    expect(queryClient.getQueryData(['businesses'])).toMatchObject({isFollowing});
-    for (const user of [getFirstItem(['follows']), queryClient.getQueryData(['users'])]) {
+    expect(queryClient.getQueryData(['businesses'])).toMatchObject({
+      isFollowing,
+    });
+    for (const user of [
+      getFirstItem(['follows']),
+      queryClient.getQueryData(['users']),
+    ]) {
       expect(user).toMatchObject({isFollowing, followerCount});
     }
   }
 
   beforeEach(() => {
     queryClient.setQueryData(['users'], buildFixture('User', userFields));
-    queryClient.setQueryData(['follows'], buildList(buildFixture('UserListItem', userFields)));
-    queryClient.setQueryData(['businesses'], buildFixture('Business', {ownerId: userId}));
+    queryClient.setQueryData(
+      ['follows'],
+      buildList(buildFixture('UserListItem', userFields)),
+    );
+    queryClient.setQueryData(
+      ['businesses'],
+      buildFixture('Business', {ownerId: userId}),
+    );
   });
 
   it('updates posts, users, lists and businesses before the response', () => {

@@ -61,13 +61,16 @@ export function BookLookStrip({post}) {
         onPress={() =>
           navigation.navigate('Provider', {businessId: service.businessId})
         }>
-        <TextWithDetail variant={isNarrow ? 'small' : 'body'}
+        <TextWithDetail
+          variant={isNarrow ? 'small' : 'body'}
           weight="semibold"
           text={service.name}
           detail={formatPrice(service.priceCents, service.currency)}
         />
         <Text variant="caption" color="textMuted" numberOfLines={2}>
-          {isOnline ? formatAvailability(service, {isNarrow}) : 'Connect to book'}
+          {isOnline
+            ? formatAvailability(service, {isNarrow})
+            : 'Connect to book'}
         </Text>
       </Touchable>
       <Button

@@ -13,15 +13,27 @@ function getLibraryProps(props) {
 }
 
 it('passes the source and isPaused to a looping player', () => {
-  expect(getLibraryProps({isPaused: true})).toMatchObject({source: {uri}, paused: true, repeat: true});
+  expect(getLibraryProps({isPaused: true})).toMatchObject({
+    source: {uri},
+    paused: true,
+    repeat: true,
+  });
 });
 
 it("leaves other apps' audio playing while muted", () => {
-  expect(getLibraryProps({isMuted: true})).toMatchObject({muted: true, disableFocus: true, ignoreSilentSwitch: 'obey'});
+  expect(getLibraryProps({isMuted: true})).toMatchObject({
+    muted: true,
+    disableFocus: true,
+    ignoreSilentSwitch: 'obey',
+  });
 });
 
 it('takes the audio focus and overrides the silent switch when unmuted', () => {
-  expect(getLibraryProps({isMuted: false})).toMatchObject({muted: false, disableFocus: false, ignoreSilentSwitch: 'ignore'});
+  expect(getLibraryProps({isMuted: false})).toMatchObject({
+    muted: false,
+    disableFocus: false,
+    ignoreSilentSwitch: 'ignore',
+  });
 });
 
 it.each([

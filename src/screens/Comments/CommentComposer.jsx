@@ -21,7 +21,13 @@ const MIN_COUNTED_LENGTH = LIMITS.maxCommentLength / 2;
 function ComposerNotice({error, hasText, parentComment, onCancelReply}) {
   const isOnline = useIsOnline();
   if (hasText && !isOnline) {
-    return <Notice tone="neutral" icon="cloud-offline-outline" message="Connect to send your comment." />;
+    return (
+      <Notice
+        tone="neutral"
+        icon="cloud-offline-outline"
+        message="Connect to send your comment."
+      />
+    );
   }
   if (hasText && error) {
     return <Notice tone="danger" message={getErrorMessage(error)} />;
@@ -41,23 +47,49 @@ function ComposerNotice({error, hasText, parentComment, onCancelReply}) {
 function LengthCounter({length, error}) {
   return (
     <View style={styles.counter}>
-      {error && <Text role="alert" variant="caption" color="danger" style={styles.error}>{error.message}</Text>}
-      <Text variant="caption" color={error ? 'danger' : 'textMuted'}>{`${length} / ${LIMITS.maxCommentLength}`}</Text>
+      {error && (
+        <Text
+          role="alert"
+          variant="caption"
+          color="danger"
+          style={styles.error}>
+          {error.message}
+        </Text>
+      )}
+      <Text
+        variant="caption"
+        color={
+          error ? 'danger' : 'textMuted'
+        }>{`${length} / ${LIMITS.maxCommentLength}`}</Text>
     </View>
   );
 }
 
-export function CommentComposer({control, submitProps, inputRef, onCancelReply}) {
+export function CommentComposer({
+  control,
+  submitProps,
+  inputRef,
+  onCancelReply,
+}) {
   const currentUser = useCurrentUser();
   const isOnline = useIsOnline();
-  const {field, fieldState} = useController({control, name: 'body', rules: BODY_RULES});
+  const {field, fieldState} = useController({
+    control,
+    name: 'body',
+    rules: BODY_RULES,
+  });
   const parentComment = useWatch({control, name: 'parentComment'});
   const {error, isPending, onPress} = submitProps;
   const length = countCodePoints(field.value.trim());
 
   return (
     <ScreenFooter>
-      <ComposerNotice error={error} hasText={length > 0} parentComment={parentComment} onCancelReply={onCancelReply} />
+      <ComposerNotice
+        error={error}
+        hasText={length > 0}
+        parentComment={parentComment}
+        onCancelReply={onCancelReply}
+      />
       <ComposerInput
         ref={inputRef}
         label="Comment"
@@ -71,7 +103,9 @@ export function CommentComposer({control, submitProps, inputRef, onCancelReply})
         onChangeText={text => !isPending && field.onChange(text)}
         onSend={onPress}
       />
-      {length >= MIN_COUNTED_LENGTH && <LengthCounter length={length} error={fieldState.error} />}
+      {length >= MIN_COUNTED_LENGTH && (
+        <LengthCounter length={length} error={fieldState.error} />
+      )}
     </ScreenFooter>
   );
 }

@@ -1,4 +1,10 @@
-import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import {CommentsScreen} from './CommentsScreen';
 import {buildFixture, buildPage} from '../../../test/fixtures';
@@ -30,6 +36,9 @@ async function sendUntilFailure() {
   await userEvent.press(getButton('Send comment'));
   await screen.findByText(/can't reach Preen/);
 }
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 it('keeps the text after a failure, and clears it after a retry with the same id', async () => {
   const {createRoute, input} = await renderComments();
@@ -65,7 +74,10 @@ it('keeps the typed text when the reply moves to another comment', async () => {
   await userEvent.press(getButton('Reply to June'));
   await sendUntilFailure();
 
-  expect(createRoute.mock.calls[0][0].body).toMatchObject({body: '@june Thanks', replyToCommentId: comments[1].id});
+  expect(createRoute.mock.calls[0][0].body).toMatchObject({
+    body: '@june Thanks',
+    replyToCommentId: comments[1].id,
+  });
 });
 
 it.each([
@@ -77,7 +89,9 @@ it.each([
   await enterText(input, '💅'.repeat(length));
 
   expect(screen.getByText(`${length} / 500`)).toBeVisible();
-  expect(screen.getByRole('button', {name: 'Send comment', disabled: isDisabled})).toBeVisible();
+  expect(
+    screen.getByRole('button', {name: 'Send comment', disabled: isDisabled}),
+  ).toBeVisible();
 });
 
 it('offers Report but not Delete without canDelete', async () => {

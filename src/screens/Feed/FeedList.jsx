@@ -1,6 +1,7 @@
 import {useCallback, useMemo, useState} from 'react';
 
 import {SuggestedUsers} from './SuggestedUsers';
+import {useListKey} from './useListKey';
 import {PaginatedList} from '../../components/PaginatedList';
 import {PostCard} from '../../components/post/PostCard';
 import {PostCardSkeleton} from '../../components/post/PostCardSkeleton';
@@ -53,6 +54,18 @@ export function FeedList({category, emptyState, onMenuPress}) {
     .map(index => items?.[index])
     .find(item => item?.mediaType === 'video')?.id;
 
+  const [isAtTop, setIsAtTop] = useState(true);
+  const listKey = useListKey({firstItemId: items?.[0]?.id, isAtTop});
+
+  function handleViewableItemsChanged({viewableItems}) {
+    const indexes = viewableItems.map(({index}) => index);
+    setViewableIndexes(indexes);
+    // No item is viewable during a fast scroll.
+    if (indexes.length > 0) {
+      setIsAtTop(indexes.includes(0));
+    }
+  }
+
   const refreshControl = useRefreshControl({
     refetch() {
       if (isOnline) {
@@ -78,6 +91,7 @@ export function FeedList({category, emptyState, onMenuPress}) {
 
   return (
     <PaginatedList
+      key={listKey}
       testID="feed"
       query={feedQuery}
       items={items}
@@ -86,11 +100,10 @@ export function FeedList({category, emptyState, onMenuPress}) {
       skeleton={<PostCardSkeleton />}
       emptyState={emptyState}
       refreshControl={refreshControl}
+      maintainVisibleContentPosition={{disabled: false}}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onEndReachedThreshold={4}
-      onViewableItemsChanged={({viewableItems}) =>
-        setViewableIndexes(viewableItems.map(({index}) => index))
-      }
+      onViewableItemsChanged={handleViewableItemsChanged}
     />
   );
 }

@@ -10,10 +10,17 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {Wordmark} from '../../components/Wordmark';
 import {useSheet} from '../../hooks/useSheet';
+import {usePostCreatedListener} from '../../queries/postCreation';
 
 export function FeedScreen({navigation}) {
   const [category, setCategory] = useState(null);
+  const [createdPostCount, setCreatedPostCount] = useState(0);
   const menu = useSheet();
+
+  usePostCreatedListener(() => {
+    setCategory(null);
+    setCreatedPostCount(count => count + 1);
+  });
 
   return (
     <Screen>
@@ -34,9 +41,9 @@ export function FeedScreen({navigation}) {
         category={category}
         onChange={setCategory}
       />
-      {/* The key starts each category at its top. */}
+      {/* Another category, or the user's new post, starts the list at its top. */}
       <FeedList
-        key={category}
+        key={`${category}:${createdPostCount}`}
         category={category}
         emptyState={
           <FeedEmptyState

@@ -6,8 +6,13 @@ import {mockRoute} from '../../../test/mockApi';
 import {buildPost} from '../../../test/postFixtures';
 import {renderScreen} from '../../../test/renderScreen';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('renders only the liked card again, and does not refetch', async () => {
-  const posts = [0, 1, 2, 3].map(likeCount => buildPost({likeCount: likeCount * 10}));
+  const posts = [0, 1, 2, 3].map(likeCount =>
+    buildPost({likeCount: likeCount * 10}),
+  );
   const feedRoute = mockRoute('GET /feed', buildPage(posts));
   const likeRoute = mockRoute('PUT /posts/{id}/like', {likeCount: 11});
   // Each render of a card renders its one image.
@@ -19,17 +24,25 @@ it('renders only the liked card again, and does not refetch', async () => {
   await userEvent.press(screen.getByRole('button', {name: 'Like, 10 likes'}));
   await screen.findByRole('button', {name: 'Unlike, 11 likes'});
 
-  expect(Image.mock.calls.map(([{uri}]) => uri)).toEqual([posts[1].coverUrls.feed]);
+  expect(Image.mock.calls.map(([{uri}]) => uri)).toEqual([
+    posts[1].coverUrls.feed,
+  ]);
   expect(likeRoute).toHaveBeenCalledTimes(1);
   expect(feedRoute).toHaveBeenCalledTimes(1);
 });
 
 it('offers the whole feed when a category is empty', async () => {
-  mockRoute('GET /feed', ({query}) => buildPage(query.category === 'tattoo' ? [] : [buildPost({caption: 'Copper curls'})]));
+  mockRoute('GET /feed', ({query}) =>
+    buildPage(
+      query.category === 'tattoo' ? [] : [buildPost({caption: 'Copper curls'})],
+    ),
+  );
   renderScreen(FeedScreen);
 
   await userEvent.press(await screen.findByRole('radio', {name: 'Tattoo'}));
-  await userEvent.press(await screen.findByRole('button', {name: 'See trending looks'}));
+  await userEvent.press(
+    await screen.findByRole('button', {name: 'See trending looks'}),
+  );
 
   expect(await screen.findByText('Copper curls')).toBeOnTheScreen();
 });
@@ -37,19 +50,31 @@ it('offers the whole feed when a category is empty', async () => {
 it("shows a new user's follow of a suggested user on that user's post", async () => {
   const post = buildPost();
   mockRoute('GET /feed', buildPage([post]));
-  mockRoute('GET /feed/suggested-users', buildPage([buildFixture('UserListItem', post.author)]));
+  mockRoute(
+    'GET /feed/suggested-users',
+    buildPage([buildFixture('UserListItem', post.author)]),
+  );
   renderScreen(FeedScreen);
   await screen.findByText('People to follow');
 
-  await userEvent.press(screen.getAllByRole('button', {name: 'Follow Nora Lind'})[1]);
+  await userEvent.press(
+    screen.getAllByRole('button', {name: 'Follow Nora Lind'})[1],
+  );
 
-  expect(await screen.findAllByRole('button', {name: 'Following Nora Lind'})).toHaveLength(2);
+  expect(
+    await screen.findAllByRole('button', {name: 'Following Nora Lind'}),
+  ).toHaveLength(2);
 });
 
 it('requests no suggestions for a user who follows five people', async () => {
   mockRoute('GET /feed', buildPage([buildPost()]));
-  const suggestionsRoute = mockRoute('GET /feed/suggested-users', buildPage([]));
-  renderScreen(FeedScreen, {currentUser: buildFixture('CurrentUser', {followingCount: 5})});
+  const suggestionsRoute = mockRoute(
+    'GET /feed/suggested-users',
+    buildPage([]),
+  );
+  renderScreen(FeedScreen, {
+    currentUser: buildFixture('CurrentUser', {followingCount: 5}),
+  });
 
   await screen.findByText('Nora Lind');
 

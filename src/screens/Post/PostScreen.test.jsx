@@ -23,6 +23,9 @@ async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', {name}));
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('opens Booking with the service, staff member, post and photo', async () => {
   const staffUserId = buildFixture('UserSummary').id;
   const {post, navigate} = await renderPost({service: {staffUserId}});
@@ -42,8 +45,15 @@ it.each([
   [1, 'Next opening tomorrow, 10:30 AM'],
   [-1, '1 h at Studio Juniper'],
 ])('describes a nextSlot %i days from now', async (dayCount, expectedText) => {
-  const nextSlot = moment.tz('America/New_York').add(dayCount, 'days').hour(10).minute(30).toISOString();
-  await renderPost({service: {nextSlot, durationMin: 60, businessName: 'Studio Juniper'}});
+  const nextSlot = moment
+    .tz('America/New_York')
+    .add(dayCount, 'days')
+    .hour(10)
+    .minute(30)
+    .toISOString();
+  await renderPost({
+    service: {nextSlot, durationMin: 60, businessName: 'Studio Juniper'},
+  });
 
   expect(screen.getByText(expectedText)).toBeVisible();
 });
@@ -55,7 +65,9 @@ it('likes on a double press, with haptic feedback', async () => {
   fireEvent.press(photo);
   fireEvent.press(photo);
 
-  expect(await screen.findByRole('button', {name: 'Unlike, 1 like'})).toBeVisible();
+  expect(
+    await screen.findByRole('button', {name: 'Unlike, 1 like'}),
+  ).toBeVisible();
   expect(platform.haptics.playFeedback).toHaveBeenCalledWith('impact');
 });
 
@@ -66,7 +78,9 @@ it('rolls back a failed like and says why', async () => {
   await pressButton('Like, 0 likes');
 
   expect(await screen.findByText(/can't reach Preen/)).toBeVisible();
-  expect(await screen.findByRole('button', {name: 'Like, 0 likes'})).toBeVisible();
+  expect(
+    await screen.findByRole('button', {name: 'Like, 0 likes'}),
+  ).toBeVisible();
 });
 
 it('explains that liking and booking need a connection', async () => {
@@ -75,17 +89,23 @@ it('explains that liking and booking need a connection', async () => {
 
   await pressButton('Like, 0 likes');
 
-  expect(screen.getByText('Connect to the internet to like posts.')).toBeVisible();
+  expect(
+    screen.getByText('Connect to the internet to like posts.'),
+  ).toBeVisible();
   expect(screen.getByText('Connect to book')).toBeVisible();
   expect(screen.getByRole('button', {name: 'Book this look'})).toBeDisabled();
 });
 
 it('opens the profile of a tagged user whom the caption does not mention', async () => {
-  const {post, navigate} = await renderPost({taggedUsers: [{handle: 'maya_r'}]});
+  const {post, navigate} = await renderPost({
+    taggedUsers: [{handle: 'maya_r'}],
+  });
 
   await userEvent.press(screen.getByRole('link', {name: '@maya_r'}));
 
-  expect(navigate).toHaveBeenCalledWith('UserProfile', {userId: post.taggedUsers[0].id});
+  expect(navigate).toHaveBeenCalledWith('UserProfile', {
+    userId: post.taggedUsers[0].id,
+  });
 });
 
 it("deletes the author's post after confirmation, and goes back", async () => {
