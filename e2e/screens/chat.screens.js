@@ -5,9 +5,7 @@ import {
   createUser,
 } from '../support/factories.js';
 import {LOGINS, test} from '../support/fixtures.js';
-
-const LONG_NAME =
-  'Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh Smith';
+import {LONG_NAME} from '../support/trustScenarios.js';
 
 test('Chats and a thread', async ({phone, page, capturer}) => {
   await capturer.captureQueryStates('chats', {

@@ -1,5 +1,6 @@
 import {createUser} from '../support/factories.js';
 import {LOGINS, test} from '../support/fixtures.js';
+import {LONG_NAME} from '../support/trustScenarios.js';
 
 async function launchOnChats(phone, options) {
   await phone.launchApp(options);
@@ -12,7 +13,7 @@ test('Activity and notification settings', async ({
   capturer,
 }) => {
   const {login} = await createUser(server, {
-    displayName: 'Maximiliana Wolfeschlegelsteinhausen-Featherstonehaugh Smith',
+    displayName: LONG_NAME,
   });
   const owner = await server.sendRequest('GET', '/me', {login: LOGINS.owner});
   await server.sendRequest('PUT', `/users/${owner.id}/follow`, {login});
