@@ -1,14 +1,14 @@
 import {CalendarEntryForm} from './CalendarEntryForm';
-import {CalendarFormSkeleton} from '../../components/calendar/CalendarFormSkeleton';
 import {StaffScreen} from '../../components/calendar/StaffScreen';
 import {QueryBoundary} from '../../components/QueryBoundary';
+import {FormSkeleton} from '../../components/skeleton/FormSkeleton';
 import {useBusinessQuery} from '../../queries/businesses';
 import {useCalendarWeekQuery} from '../../queries/calendar';
 
 function FormLoader({business, target}) {
   const businessQuery = useBusinessQuery(business.id);
   const calendarQuery = useCalendarWeekQuery(business.id, target.date);
-  const skeleton = <CalendarFormSkeleton />;
+  const skeleton = <FormSkeleton />;
   return (
     <QueryBoundary query={businessQuery} skeleton={skeleton}>
       {({services}) => (

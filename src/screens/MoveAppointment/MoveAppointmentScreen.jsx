@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 
 import {AppointmentRow} from '../../components/calendar/AppointmentRow';
-import {CalendarFormSkeleton} from '../../components/calendar/CalendarFormSkeleton';
 import {rethrowAsOverlap} from '../../components/calendar/rethrowAsOverlap';
 import {StaffField} from '../../components/calendar/StaffField';
 import {StaffScreen} from '../../components/calendar/StaffScreen';
@@ -13,6 +12,7 @@ import {useFormSubmit} from '../../components/form/useFormSubmit';
 import {Notice} from '../../components/Notice';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {ScreenFooter} from '../../components/ScreenFooter';
+import {FormSkeleton} from '../../components/skeleton/FormSkeleton';
 import {useToast} from '../../components/ToastProvider';
 import {getFirstName} from '../../format/text';
 import {formatDateTime} from '../../format/time';
@@ -83,7 +83,7 @@ function MoveForm({appointment, staffUsers}) {
 function FormLoader({business, appointmentId}) {
   const appointmentQuery = useAppointmentQuery(appointmentId);
   const businessQuery = useBusinessQuery(business.id);
-  const skeleton = <CalendarFormSkeleton />;
+  const skeleton = <FormSkeleton />;
   return (
     <QueryBoundary query={appointmentQuery} skeleton={skeleton}>
       {appointment => (
