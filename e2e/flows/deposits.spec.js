@@ -42,6 +42,11 @@ function createMondayAppointment(server) {
   });
 }
 
+async function openCancelSheet(phone, appointment) {
+  await openBookingDetails(phone, scenario.client, appointment);
+  await phone.tapButton('Cancel booking');
+}
+
 async function fetchRefundedCents(server, {paymentId}) {
   return (await server.sendRequest('GET', `/dev/payments/${paymentId}`))
     .refundedCents;
@@ -139,8 +144,7 @@ test('a cancellation before the deadline refunds the deposit', async ({
   server,
 }) => {
   const appointment = await createMondayAppointment(server);
-  await openBookingDetails(phone, scenario.client, appointment);
-  await phone.tapButton('Cancel booking');
+  await openCancelSheet(phone, appointment);
   await phone.expectText('Your $20 deposit will be refunded.');
 
   await tapSheetButton(phone, 'Cancel booking');
@@ -155,8 +159,7 @@ test('acceptance check 8: a cancellation 3 hours before the start keeps the depo
 }) => {
   const appointment = await createMondayAppointment(server);
   await server.setClock(buildInstant('11:00'));
-  await openBookingDetails(phone, scenario.client, appointment);
-  await phone.tapButton('Cancel booking');
+  await openCancelSheet(phone, appointment);
   await phone.expectText("Your $20 deposit won't be refunded.");
 
   await tapSheetButton(phone, 'Cancel booking');
@@ -173,8 +176,7 @@ test('asks again if the deadline passes while the cancel sheet is open', async (
   server,
 }) => {
   const appointment = await createMondayAppointment(server);
-  await openBookingDetails(phone, scenario.client, appointment);
-  await phone.tapButton('Cancel booking');
+  await openCancelSheet(phone, appointment);
   await phone.expectText('Your $20 deposit will be refunded.');
   await phone.page.route('**/cancel', async route => {
     await phone.setClock(buildInstant('14:01', '2027-01-17'));
