@@ -12,6 +12,7 @@ import {
 } from '../src/features/safety/reportQueue.js';
 import {subjectTypeSchema} from '../src/features/safety/schemas.js';
 import {
+  deleteSuspendedAccount,
   reinstateAccount,
   suspendAccount,
 } from '../src/features/safety/suspension.js';
@@ -27,8 +28,10 @@ const USAGE = `Usage: npm run moderate -- <command>
   list [limit]                      Show the oldest open reports (default ${DEFAULT_REPORT_LIMIT})
   dismiss <reportId>                Close a report without action
   remove <subjectType> <subjectId>  Remove content and close its reports
-  suspend <handle>                  Suspend an account and unlist its business
+  suspend <handle>                  Suspend an account, unlist its business, and
+                                    cancel and refund its clients' appointments
   reinstate <handle>                End a suspension
+  delete <handle>                   Delete a suspended account permanently
 
 subjectType: ${subjectTypeSchema.options.join(', ')}`;
 
@@ -54,12 +57,17 @@ const COMMANDS = {
   suspend: {
     parameters: {handle: handleSchema},
     run: suspendAccount,
-    formatResult: () => 'The account is suspended.',
+    formatResult: ({cancelledCount}) => `The account is suspended. Appointments cancelled: ${cancelledCount}.`,
   },
   reinstate: {
     parameters: {handle: handleSchema},
     run: reinstateAccount,
     formatResult: () => 'The account is reinstated.',
+  },
+  delete: {
+    parameters: {handle: handleSchema},
+    run: deleteSuspendedAccount,
+    formatResult: ({cancelledCount}) => `The account is deleted. Appointments cancelled: ${cancelledCount}.`,
   },
 };
 

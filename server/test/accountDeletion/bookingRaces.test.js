@@ -2,6 +2,7 @@ import {ne} from 'drizzle-orm';
 import {expect, it} from 'vitest';
 
 import {appointments} from '../../src/db/schema/appointments.js';
+import {suspendAccount} from '../../src/features/safety/suspension.js';
 import {DAY_MS} from '../../src/time.js';
 import {deleteMe, REFUNDABLE_START} from '../support/accountDeletion.js';
 import {postBooking} from '../support/bookings.js';
@@ -34,6 +35,10 @@ function bookUntilRejected({service, client, onBooked}) {
   });
 }
 
+function countActiveAppointments() {
+  return testServer.db.$count(appointments, ne(appointments.status, 'cancelled'));
+}
+
 it.each(['client', 'owner'])(
   'cancels or rejects every booking that races with the deletion of its %s',
   {repeats: ROUND_COUNT - 1},
@@ -54,7 +59,27 @@ it.each(['client', 'owner'])(
 
     expect((await deletion).status).toBe(204);
     expect(rejections.filter(({status}) => status >= 500)).toEqual([]);
-    const isActive = ne(appointments.status, 'cancelled');
-    expect(await testServer.db.$count(appointments, isActive)).toBe(0);
+    expect(await countActiveAppointments()).toBe(0);
+  },
+);
+
+it(
+  'cancels or rejects every booking that races with the suspension of its owner',
+  {repeats: ROUND_COUNT - 1},
+  async () => {
+    const service = await createTestService();
+    await createTestTeamMember({business: service.business});
+    let suspension;
+
+    await bookUntilRejected({
+      service,
+      client: await createTestUser(),
+      onBooked() {
+        suspension ??= suspendAccount(testServer, service.business.owner);
+      },
+    });
+
+    expect((await suspension).cancelledCount).toBeGreaterThan(0);
+    expect(await countActiveAppointments()).toBe(0);
   },
 );

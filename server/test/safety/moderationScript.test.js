@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {expect, it} from 'vitest';
 
+import {findTablesContaining} from '../support/databaseSearch.js';
 import {createTestUser} from '../support/factories.js';
 import {postReport, runModerationScript} from '../support/moderation.js';
 import {sendRequest} from '../support/requests.js';
@@ -89,6 +90,24 @@ it.each([
     expect(response.status).toBe(expectedStatus);
   },
 );
+
+it('deletes a suspended account', async () => {
+  const identifier = 'kim.lee@example.com';
+  await createTestUser({identifier, handle: 'kim_lee', suspendedAt: new Date(0)});
+
+  await runModerationScript('delete', 'kim_lee');
+
+  expect(await findTablesContaining(identifier, 'kim_lee')).toEqual([]);
+});
+
+it('refuses to delete an account that is not suspended', async () => {
+  const user = await createTestUser();
+
+  const {stderr} = await runModerationScript('delete', user.handle);
+
+  expect(stderr).toContain('is not suspended');
+  expect((await sendRequest('GET', '/me', {user})).status).toBe(200);
+});
 
 it.each([
   [['ban'], 'Unknown command: ban'],

@@ -1,6 +1,7 @@
 import {and, eq, isNotNull} from 'drizzle-orm';
 
 import {closeBusiness} from './closeBusiness.js';
+import {announceClosure, buildClosure} from './closureEvents.js';
 import {
   findBusinessOfUser,
   getCancellingParty,
@@ -14,12 +15,9 @@ import {accounts} from '../../db/schema/accounts.js';
 import {appointments} from '../../db/schema/appointments.js';
 import {runTransaction} from '../../db/transaction.js';
 import {ConflictError} from '../../http/errors.js';
-import {disconnectRoom, getUserRoom} from '../../realtime/rooms.js';
-import {emitAppointmentChanged} from '../appointments/appointmentEvents.js';
 import {lockAppointments} from '../appointments/locks.js';
 import {cancelLockedAppointment} from '../appointments/transitions.js';
 import {eraseReports} from '../safety/eraseReports.js';
-import {emitMembershipChanged} from '../teams/membershipEvents.js';
 
 function assertKeptDepositCount(rows, scope, expectedKeptDepositCount) {
   const keptDepositCount = rows.filter(row => isDepositKept(row, scope)).length;
@@ -53,7 +51,8 @@ async function eraseClientNotes(tx, userId) {
     );
 }
 
-async function deleteAccountRows(tx, caller, expectedKeptDepositCount) {
+/** Returns the closure to pass to announceClosure. */
+export async function deleteAccountRows(tx, caller, expectedKeptDepositCount = Infinity) {
   const {accountId, userId} = caller;
   await lockForDeletion(tx, caller);
 
@@ -74,24 +73,16 @@ async function deleteAccountRows(tx, caller, expectedKeptDepositCount) {
   await eraseMedia(tx, caller);
   // Foreign keys delete the remaining rows, or set their references to null.
   await tx.delete(accounts).where(eq(accounts.id, accountId));
-  return {cancelledAppointments, endedMemberships};
+  return buildClosure({userId, cancelledAppointments, endedMemberships});
 }
 
 /** `caller.userId` is null for an account with no profile, and then matches no row. */
 export async function deleteAccount(
-  {db, io},
-  {caller, expectedKeptDepositCount = Infinity},
+  dependencies,
+  {caller, expectedKeptDepositCount},
 ) {
-  const {cancelledAppointments, endedMemberships} = await runTransaction(
-    db,
-    tx => deleteAccountRows(tx, caller, expectedKeptDepositCount),
+  const closure = await runTransaction(dependencies.db, tx =>
+    deleteAccountRows(tx, caller, expectedKeptDepositCount),
   );
-
-  disconnectRoom(io, getUserRoom(caller.userId));
-  for (const appointment of cancelledAppointments) {
-    emitAppointmentChanged(io, appointment);
-  }
-  for (const membership of endedMemberships) {
-    emitMembershipChanged(io, {...membership, status: 'removed'});
-  }
+  announceClosure(dependencies, closure);
 }

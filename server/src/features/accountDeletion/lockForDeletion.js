@@ -12,7 +12,8 @@ async function serializeDeletions(tx) {
   );
 }
 
-async function lockCalendars(tx, userId) {
+/** Locks the user's calendar or, for an owner, the business and all of its calendars. */
+export async function lockCalendars(tx, userId) {
   const {ownedBusiness} = await findBusinessOfUser(tx, userId);
   if (!ownedBusiness) {
     await lockStaffCalendar(tx, userId);

@@ -1,7 +1,4 @@
-import {disconnectRoom, getUserRoom} from '../../realtime/rooms.js';
+import {announceClosure} from '../accountDeletion/closureEvents.js';
 
-function disconnectUser({io}, {userId}) {
-  disconnectRoom(io, getUserRoom(userId));
-}
-
-export const safetyTasks = {disconnectUser: {run: disconnectUser}};
+// The moderation script has no Socket.IO server, so a server's worker emits for it.
+export const safetyTasks = {announceClosure: {run: announceClosure}};
