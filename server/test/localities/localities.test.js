@@ -34,6 +34,8 @@ describe('GET /localities', () => {
     ['munich', 'Munich, Bavaria, Germany'],
     ['München', 'Munich, Bavaria, Germany'],
     [' MUENCHEN ', 'Munich, Bavaria, Germany'],
+    ['Münche', 'Munich, Bavaria, Germany'],
+    ['Москв', 'Moscow, Russia'],
     ['NYC', 'New York City, New York, United States'],
     ['Portland, ME', 'Portland, Maine, United States'],
     ['portland maine', 'Portland, Maine, United States'],
@@ -73,6 +75,15 @@ describe('GET /localities', () => {
       'Salem, Tamil Nadu, India',
       'Salem, Oregon, United States',
     ]);
+  });
+
+  it.each([
+    ['Portl', 'Toledo'],
+    ['Bos', 'Buenos Aires'],
+  ])('omits for %j a city that matches only by part of an alias: %s', async (q, cityName) => {
+    const labels = await searchLabels({q, countryCode: 'US'});
+
+    expect(labels.join()).not.toContain(cityName);
   });
 
   it('ranks by countryCode without filtering by it', async () => {
