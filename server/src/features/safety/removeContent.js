@@ -3,6 +3,7 @@ import {eq} from 'drizzle-orm';
 import {resolveSubjectReports} from './reportQueue.js';
 import {findSubject} from './reportSubjects.js';
 import {users} from '../../db/schema/accounts.js';
+import {businesses} from '../../db/schema/businesses.js';
 import {messages} from '../../db/schema/chat.js';
 import {runTransaction} from '../../db/transaction.js';
 import {NotFoundError} from '../../http/errors.js';
@@ -27,6 +28,7 @@ async function redactProfile(tx, userId, {mediaKeys}) {
     .update(users)
     .set({displayName: users.handle, bio: null, avatarKey: null})
     .where(eq(users.id, userId));
+  await tx.update(businesses).set({description: null, coverKey: null}).where(eq(businesses.ownerId, userId));
   await deleteMedia(tx, mediaKeys);
 }
 

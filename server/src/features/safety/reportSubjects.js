@@ -43,14 +43,16 @@ const QUERY_BUILDER_BY_SUBJECT_TYPE = {
       .from(reviews)
       .innerJoin(businesses, eq(businesses.id, reviews.businessId))
       .where(and(eq(reviews.id, id), isNotNull(reviews.reply))),
+  // A report of a business is a report of its owner.
   user: (db, id) =>
     db
       .select({
         authorId: users.id,
-        text: sql`concat_ws(': ', ${users.displayName}, ${users.bio})`,
-        mediaKeys: sql`array_remove(array[${users.avatarKey}], null)`,
+        text: sql`concat_ws(' | ', ${users.displayName}, ${users.bio}, ${businesses.name}, ${businesses.description})`,
+        mediaKeys: sql`array_remove(array[${users.avatarKey}, ${businesses.coverKey}], null)`,
       })
       .from(users)
+      .leftJoin(businesses, eq(businesses.ownerId, users.id))
       .where(eq(users.id, id)),
 };
 
