@@ -71,10 +71,24 @@ test('shows the card and openings of a tapped map pin', async ({
   await phone.launchApp({login: LOGINS.client});
   await phone.tapButton('Show map');
 
-  await phone.tapButton('Vale Hair, from $80');
+  await phone.tapButton(/^Vale Hair, from \$80/);
 
   await expect(findCards(phone)).toHaveAccessibleName(/^Vale Hair, /);
   await expect(phone.findButton(/^Book Signature cut/)).toHaveCount(3);
+});
+
+test('reaches each business on one coordinate through their shared map pin', async ({phone, server}) => {
+  await createBookableBusiness(server);
+  await createBookableBusiness(server, {business: {name: 'Vale Nails'}});
+  await phone.launchApp({login: LOGINS.client});
+  await phone.tapButton('Show map');
+  await phone.tapButton(/^Vale (Hair|Nails), from \$80, and \d+ more$/);
+  const cardTitle = phone.findText(/^Vale (Hair|Nails)$/);
+  const firstTitle = await cardTitle.textContent();
+
+  await phone.tapButton('Next provider');
+
+  await expect(cardTitle).toHaveText(firstTitle === 'Vale Hair' ? 'Vale Nails' : 'Vale Hair');
 });
 
 test('searches a panned map area, and returns to the device location', async ({

@@ -81,6 +81,11 @@ test('Discover map', async ({phone, capturer}) => {
   await capturer.captureScreen('map-selected');
 
   await phone.tapButton('Close');
+  await phone.findButton(/, and \d+ more$/).first().click();
+  await phone.tapButton('Next provider');
+  await capturer.captureScreen('map-cluster');
+
+  await phone.tapButton('Close');
   await panMapSouth(phone, 200);
   await capturer.captureScreen('map-moved');
 

@@ -1,9 +1,11 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {clusterPositions} from './clusterPositions';
+import {calculateKmPerPoint} from './mapAreas';
 import {MapCard} from './MapCard';
 import {MapControls} from './MapControls';
-import {buildMarkers} from './mapMarkers';
+import {buildMarkers, estimatePinSize} from './mapMarkers';
 import {MapStatus} from './MapStatus';
 import {useMapCamera} from './useMapCamera';
 import LIMITS from '../../api/limits.json';
@@ -34,9 +36,15 @@ export function DiscoverMap({search}) {
 
   const businesses = query.data ?? [];
   const selectedBusiness = businesses.find(({id}) => id === selectedId);
+  const clusters = mapSize
+    ? clusterPositions(businesses, {
+        kmPerPoint: calculateKmPerPoint(camera.visibleArea.radiusKm, mapSize),
+        pinSize: estimatePinSize(businesses),
+      })
+    : [];
 
   const movePinAboveCard = useEffectEvent(() => {
-    if (selectedBusiness && mapSize) {
+    if (selectedBusiness) {
       const cardY = mapSize.height - MAP_LOGO_CLEARANCE - cardHeight;
       camera.revealPosition(selectedBusiness, {
         mapSize,
@@ -46,14 +54,19 @@ export function DiscoverMap({search}) {
   });
   useEffect(() => movePinAboveCard(), [selectedId, mapSize, cardHeight]);
 
+  function handleLayout({nativeEvent: {layout}}) {
+    // A screen behind another one has no size.
+    if (layout.height > 0) {
+      setMapSize(layout);
+    }
+  }
+
   return (
-    <View
-      style={styles.container}
-      onLayout={event => setMapSize(event.nativeEvent.layout)}>
+    <View style={styles.container} onLayout={handleLayout}>
       <Map
         {...camera.mapProps}
         markers={buildMarkers({
-          businesses,
+          clusters,
           location: search.location,
           selectedId,
           onSelect: setSelectedId,
@@ -70,6 +83,8 @@ export function DiscoverMap({search}) {
         {selectedBusiness ? (
           <MapCard
             business={selectedBusiness}
+            cluster={clusters.find(cluster => cluster.includes(selectedBusiness))}
+            onSelect={setSelectedId}
             onClose={() => setSelectedId(null)}
           />
         ) : (

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 
 import {buildFloatingStyle} from './floatingStyle';
 import {BusinessPhoto} from '../../components/BusinessPhoto';
+import {PeriodStepper} from '../../components/calendar/PeriodStepper';
 import {BusinessLink} from '../../components/discovery/BusinessLink';
 import {
   formatBusinessDetails,
@@ -15,8 +16,21 @@ import {formatNumber, formatRating} from '../../format/numbers';
 import {joinDetails} from '../../format/text';
 import {createThemedStyles, RADIUS, SPACING} from '../../theme';
 
-/** The card of the selected pin. */
-export function MapCard({business, onClose}) {
+function ClusterStepper({business, cluster, onSelect}) {
+  const styles = useStyles();
+  const index = cluster.indexOf(business);
+  return (
+    <PeriodStepper
+      periodName="provider"
+      label={`${index + 1} of ${cluster.length} here`}
+      style={styles.stepper}
+      onStep={step => onSelect(cluster.at((index + step) % cluster.length).id)}
+    />
+  );
+}
+
+/** The card of the selected `business`. `cluster` has all the businesses that share its pin. */
+export function MapCard({business, cluster, onSelect, onClose}) {
   const styles = useStyles();
   const {ratingAverage, ratingCount} = business;
   const isRated = ratingCount > 0;
@@ -53,6 +67,7 @@ export function MapCard({business, onClose}) {
         </View>
       </BusinessLink>
       <NextSlots business={business} />
+      {cluster.length > 1 && <ClusterStepper business={business} cluster={cluster} onSelect={onSelect} />}
       <IconButton
         icon="close"
         label="Close"
@@ -77,5 +92,6 @@ const useStyles = createThemedStyles(colors => ({
   text: {flex: 1},
   name: {marginRight: SPACING.xl},
   rating: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  stepper: {marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm, borderTopWidth: 1, borderColor: colors.divider},
   closeButton: {position: 'absolute', top: 0, right: 0},
 }));

@@ -38,10 +38,13 @@ export function isInArea(area, position) {
   return estimateDistanceKm(area, position) <= area.radiusKm;
 }
 
+export function calculateKmPerPoint(radiusKm, mapSize) {
+  return (2 * radiusKm) / Math.min(mapSize.width, mapSize.height);
+}
+
 /** Moves `area` south until `position` is at most `maxY` from the top of a map of `mapSize`. */
 export function calculateRevealingArea(area, position, {mapSize, maxY}) {
-  const kmPerPoint =
-    (2 * area.radiusKm) / Math.min(mapSize.width, mapSize.height);
+  const kmPerPoint = calculateKmPerPoint(area.radiusKm, mapSize);
   const minNorthKm = (mapSize.height / 2 - maxY) * kmPerPoint;
   const shiftKm = Math.max(
     0,

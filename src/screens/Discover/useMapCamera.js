@@ -14,12 +14,12 @@ export function useMapCamera(search, businesses) {
   const {location, radiusKm, category} = search;
   const resultsArea = calculateResultsArea(search, businesses ?? []);
   const mapRef = useRef(null);
-  const visibleAreaRef = useRef(resultsArea);
   const hasUserMovedRef = useRef(false);
+  const [visibleArea, setVisibleArea] = useState(resultsArea);
   const [unsearchedArea, setUnsearchedArea] = useState(null);
 
   function showArea(area) {
-    visibleAreaRef.current = area;
+    setVisibleArea(area);
     mapRef.current.showArea(area);
   }
 
@@ -32,7 +32,7 @@ export function useMapCamera(search, businesses) {
     const isUserArea = location.source === 'map' && hasUserMovedRef.current;
     const areResultsHidden =
       businesses?.length > 0 &&
-      !isInArea(visibleAreaRef.current, businesses[0]);
+      !isInArea(visibleArea, businesses[0]);
     // After "Search this area" the camera stays, unless it would show no pin.
     if (isUserArea && !areResultsHidden) {
       setUnsearchedArea(null);
@@ -47,7 +47,7 @@ export function useMapCamera(search, businesses) {
   );
 
   function handleUserMove(area) {
-    visibleAreaRef.current = area;
+    setVisibleArea(area);
     hasUserMovedRef.current = true;
     setUnsearchedArea(area);
   }
@@ -58,11 +58,12 @@ export function useMapCamera(search, businesses) {
       initialArea: resultsArea,
       onUserMove: handleUserMove,
     },
+    visibleArea,
     unsearchedArea,
     showResults,
     revealPosition: (position, bounds) =>
       showArea(
-        calculateRevealingArea(visibleAreaRef.current, position, bounds),
+        calculateRevealingArea(visibleArea, position, bounds),
       ),
   };
 }
