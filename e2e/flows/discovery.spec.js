@@ -77,7 +77,10 @@ test('shows the card and openings of a tapped map pin', async ({
   await expect(phone.findButton(/^Book Signature cut/)).toHaveCount(3);
 });
 
-test('reaches each business on one coordinate through their shared map pin', async ({phone, server}) => {
+test('reaches each business on one coordinate through their shared map pin', async ({
+  phone,
+  server,
+}) => {
   await createBookableBusiness(server);
   await createBookableBusiness(server, {business: {name: 'Vale Nails'}});
   await phone.launchApp({login: LOGINS.client});
@@ -88,7 +91,9 @@ test('reaches each business on one coordinate through their shared map pin', asy
 
   await phone.tapButton('Next provider');
 
-  await expect(cardTitle).toHaveText(firstTitle === 'Vale Hair' ? 'Vale Nails' : 'Vale Hair');
+  await expect(cardTitle).toHaveText(
+    firstTitle === 'Vale Hair' ? 'Vale Nails' : 'Vale Hair',
+  );
 });
 
 test('searches a panned map area, and returns to the device location', async ({

@@ -81,7 +81,10 @@ test('Discover map', async ({phone, capturer}) => {
   await capturer.captureScreen('map-selected');
 
   await phone.tapButton('Close');
-  await phone.findButton(/, and \d+ more$/).first().click();
+  await phone
+    .findButton(/, and \d+ more$/)
+    .first()
+    .click();
   await phone.tapButton('Next provider');
   await capturer.captureScreen('map-cluster');
 

@@ -57,7 +57,8 @@ const COMMANDS = {
   suspend: {
     parameters: {handle: handleSchema},
     run: suspendAccount,
-    formatResult: ({cancelledCount}) => `The account is suspended. Appointments cancelled: ${cancelledCount}.`,
+    formatResult: ({cancelledCount}) =>
+      `The account is suspended. Appointments cancelled: ${cancelledCount}.`,
   },
   reinstate: {
     parameters: {handle: handleSchema},
@@ -67,7 +68,8 @@ const COMMANDS = {
   delete: {
     parameters: {handle: handleSchema},
     run: deleteSuspendedAccount,
-    formatResult: ({cancelledCount}) => `The account is deleted. Appointments cancelled: ${cancelledCount}.`,
+    formatResult: ({cancelledCount}) =>
+      `The account is deleted. Appointments cancelled: ${cancelledCount}.`,
   },
 };
 

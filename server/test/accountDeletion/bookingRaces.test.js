@@ -36,7 +36,10 @@ function bookUntilRejected({service, client, onBooked}) {
 }
 
 function countActiveAppointments() {
-  return testServer.db.$count(appointments, ne(appointments.status, 'cancelled'));
+  return testServer.db.$count(
+    appointments,
+    ne(appointments.status, 'cancelled'),
+  );
 }
 
 it.each(['client', 'owner'])(

@@ -80,11 +80,14 @@ describe('GET /localities', () => {
   it.each([
     ['Portl', 'Toledo'],
     ['Bos', 'Buenos Aires'],
-  ])('omits for %j a city that matches only by part of an alias: %s', async (q, cityName) => {
-    const labels = await searchLabels({q, countryCode: 'US'});
+  ])(
+    'omits for %j a city that matches only by part of an alias: %s',
+    async (q, cityName) => {
+      const labels = await searchLabels({q, countryCode: 'US'});
 
-    expect(labels.join()).not.toContain(cityName);
-  });
+      expect(labels.join()).not.toContain(cityName);
+    },
+  );
 
   it('ranks by countryCode without filtering by it', async () => {
     const labels = await searchLabels({q: 'Birmingham', countryCode: 'us'});

@@ -93,7 +93,11 @@ it.each([
 
 it('deletes a suspended account', async () => {
   const identifier = 'kim.lee@example.com';
-  await createTestUser({identifier, handle: 'kim_lee', suspendedAt: new Date(0)});
+  await createTestUser({
+    identifier,
+    handle: 'kim_lee',
+    suspendedAt: new Date(0),
+  });
 
   await runModerationScript('delete', 'kim_lee');
 

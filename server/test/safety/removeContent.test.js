@@ -3,7 +3,12 @@ import {beforeEach, expect, it} from 'vitest';
 import {removeContent} from '../../src/features/safety/removeContent.js';
 import {listOpenReports} from '../../src/features/safety/reportQueue.js';
 import {findTablesContaining} from '../support/databaseSearch.js';
-import {createTestBusiness, createTestMedia, createTestService, createTestUser} from '../support/factories.js';
+import {
+  createTestBusiness,
+  createTestMedia,
+  createTestService,
+  createTestUser,
+} from '../support/factories.js';
 import {postReport} from '../support/moderation.js';
 import {
   createTestSubject,
@@ -67,11 +72,18 @@ it("resolves the subject's reports and no others", async () => {
 
 it("erases the description and cover of a removed user's business", async () => {
   const {key} = await createTestMedia({uploader: author, purpose: 'profile'});
-  const {id} = await createTestBusiness({owner: author, description: 'Buy followers', coverKey: key});
+  const {id} = await createTestBusiness({
+    owner: author,
+    description: 'Buy followers',
+    coverKey: key,
+  });
 
   await removeSubject('user', author);
 
-  expect(await fetchBody(viewer, `/businesses/${id}`)).toMatchObject({description: null, cover: null});
+  expect(await fetchBody(viewer, `/businesses/${id}`)).toMatchObject({
+    description: null,
+    cover: null,
+  });
 });
 
 it('corrects commentCount', async () => {

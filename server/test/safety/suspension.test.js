@@ -85,14 +85,19 @@ it('restores the session and the listing on reinstatement', async () => {
   expect(await listNearbyBusinessIds()).toEqual([business.id]);
 });
 
-describe("suspending an owner", () => {
+describe('suspending an owner', () => {
   it("refunds a client's deposit after the refund deadline", async () => {
-    const booking = await createPaidBooking({service, start: NON_REFUNDABLE_START});
+    const booking = await createPaidBooking({
+      service,
+      start: NON_REFUNDABLE_START,
+    });
 
     await suspendAccount(testServer, owner);
 
     expect((await fetchAppointment(booking)).status).toBe('cancelled');
-    expect((await fetchSettledPayment(booking)).refundedCents).toBe(DEPOSIT_CENTS);
+    expect((await fetchSettledPayment(booking)).refundedCents).toBe(
+      DEPOSIT_CENTS,
+    );
   });
 
   it("cancels a hold's payment", async () => {
@@ -108,12 +113,17 @@ describe("suspending an owner", () => {
 
     await suspendAccount(testServer, owner);
 
-    expect(await listNotifiedUserIds(booking, 'cancelled')).toEqual([booking.client.id]);
+    expect(await listNotifiedUserIds(booking, 'cancelled')).toEqual([
+      booking.client.id,
+    ]);
   });
 
   it("emits the cancellation to the client's sockets", async () => {
     const booking = await createTestBooking();
-    const event = waitForEvent(await connectSocket(booking.client), 'appointment:changed');
+    const event = waitForEvent(
+      await connectSocket(booking.client),
+      'appointment:changed',
+    );
 
     await suspendAccount(testServer, booking.owner);
     await runJobs();
@@ -127,7 +137,9 @@ describe("suspending an owner", () => {
     await suspendAccount(testServer, owner);
     await reinstateAccount(testServer, owner);
 
-    expect((await fetchAppointment(appointment, owner)).status).toBe('confirmed');
+    expect((await fetchAppointment(appointment, owner)).status).toBe(
+      'confirmed',
+    );
   });
 });
 

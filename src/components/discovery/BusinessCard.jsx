@@ -7,11 +7,12 @@ import {
   formatCardPrice,
   getPricePrefix,
 } from './businessText';
+import {CoverPlaceholder} from './CoverPlaceholder';
 import {NextSlots} from './NextSlots';
 import {formatNumber, formatRating} from '../../format/numbers';
 import {joinDetails} from '../../format/text';
 import {GUTTER, RADIUS, SPACING} from '../../theme';
-import {BusinessPhoto} from '../BusinessPhoto';
+import {Photo} from '../Photo';
 import {PhotoPill} from '../PhotoPill';
 import {Ribbon} from '../Ribbon';
 import {Skeleton, SkeletonBox} from '../skeleton/Skeleton';
@@ -22,9 +23,9 @@ export const BusinessCard = memo(function BusinessCard({business}) {
   return (
     <View style={styles.card}>
       <BusinessLink business={business}>
-        <BusinessPhoto
+        <Photo
           uri={business.cover?.feed}
-          categories={business.categories}
+          fallback={<CoverPlaceholder categories={business.categories} />}
           style={styles.photo}>
           {business.service.depositCents === 0 && <Ribbon label="No deposit" />}
           {ratingCount > 0 ? (
@@ -36,7 +37,7 @@ export const BusinessCard = memo(function BusinessCard({business}) {
           ) : (
             <PhotoPill icon="sparkles" label="New" />
           )}
-        </BusinessPhoto>
+        </Photo>
         <View style={styles.titleRow}>
           <Text variant="heading" numberOfLines={2} style={styles.name}>
             {business.name}

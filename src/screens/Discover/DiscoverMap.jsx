@@ -83,7 +83,9 @@ export function DiscoverMap({search}) {
         {selectedBusiness ? (
           <MapCard
             business={selectedBusiness}
-            cluster={clusters.find(cluster => cluster.includes(selectedBusiness))}
+            cluster={clusters.find(cluster =>
+              cluster.includes(selectedBusiness),
+            )}
             onSelect={setSelectedId}
             onClose={() => setSelectedId(null)}
           />

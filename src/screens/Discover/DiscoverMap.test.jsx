@@ -1,4 +1,10 @@
-import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import {DiscoverMap} from './DiscoverMap';
 import {buildFixture, buildPage} from '../../../test/fixtures';
@@ -40,7 +46,11 @@ it('steps through the businesses that share a pin', async () => {
 });
 
 it('splits a shared pin when the user zooms in', () => {
-  fireEvent(screen.getByTestId('map'), 'userMove', {lat: 40, lng: -73, radiusKm: 0.05});
+  fireEvent(screen.getByTestId('map'), 'userMove', {
+    lat: 40,
+    lng: -73,
+    radiusKm: 0.05,
+  });
 
   expect(listMarkers()).toHaveLength(2);
 });

@@ -67,7 +67,13 @@ export function MapCard({business, cluster, onSelect, onClose}) {
         </View>
       </BusinessLink>
       <NextSlots business={business} />
-      {cluster.length > 1 && <ClusterStepper business={business} cluster={cluster} onSelect={onSelect} />}
+      {cluster.length > 1 && (
+        <ClusterStepper
+          business={business}
+          cluster={cluster}
+          onSelect={onSelect}
+        />
+      )}
       <IconButton
         icon="close"
         label="Close"
@@ -92,6 +98,11 @@ const useStyles = createThemedStyles(colors => ({
   text: {flex: 1},
   name: {marginRight: SPACING.xl},
   rating: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
-  stepper: {marginHorizontal: -SPACING.md, marginBottom: -SPACING.sm, borderTopWidth: 1, borderColor: colors.divider},
+  stepper: {
+    marginHorizontal: -SPACING.md,
+    marginBottom: -SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
   closeButton: {position: 'absolute', top: 0, right: 0},
 }));

@@ -12,7 +12,9 @@ it.each([
 ])(
   'returns $expectedClusterCount clusters for the origin and ($lat, $lng)',
   ({expectedClusterCount, ...position}) => {
-    expect(clusterPositions([ORIGIN, position], OPTIONS)).toHaveLength(expectedClusterCount);
+    expect(clusterPositions([ORIGIN, position], OPTIONS)).toHaveLength(
+      expectedClusterCount,
+    );
   },
 );
 

@@ -57,7 +57,8 @@ function DeviceDot() {
 export function buildMarkers({clusters, location, selectedId, onSelect}) {
   const markers = clusters.map(cluster => {
     const [{id, lat, lng}] = cluster;
-    const business = cluster.find(member => member.id === selectedId) ?? cluster[0];
+    const business =
+      cluster.find(member => member.id === selectedId) ?? cluster[0];
     const priceText = formatCardPrice(business);
     const otherCount = cluster.length - 1;
     const isSelected = business.id === selectedId;
@@ -67,7 +68,13 @@ export function buildMarkers({clusters, location, selectedId, onSelect}) {
       lat,
       lng,
       label: `${business.name}, from ${priceText}${labelSuffix}`,
-      content: <PricePin priceText={priceText} otherCount={otherCount} isSelected={isSelected} />,
+      content: (
+        <PricePin
+          priceText={priceText}
+          otherCount={otherCount}
+          isSelected={isSelected}
+        />
+      ),
       anchorY: 0.5,
       isSelected,
       zIndex: isSelected ? 2 : 1,

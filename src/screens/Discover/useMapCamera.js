@@ -31,8 +31,7 @@ export function useMapCamera(search, businesses) {
   const followSearch = useEffectEvent(() => {
     const isUserArea = location.source === 'map' && hasUserMovedRef.current;
     const areResultsHidden =
-      businesses?.length > 0 &&
-      !isInArea(visibleArea, businesses[0]);
+      businesses?.length > 0 && !isInArea(visibleArea, businesses[0]);
     // After "Search this area" the camera stays, unless it would show no pin.
     if (isUserArea && !areResultsHidden) {
       setUnsearchedArea(null);
@@ -62,8 +61,6 @@ export function useMapCamera(search, businesses) {
     unsearchedArea,
     showResults,
     revealPosition: (position, bounds) =>
-      showArea(
-        calculateRevealingArea(visibleArea, position, bounds),
-      ),
+      showArea(calculateRevealingArea(visibleArea, position, bounds)),
   };
 }

@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {useHeaderMetrics} from './useHeaderMetrics';
-import {BusinessPhoto} from '../../components/BusinessPhoto';
+import {CoverPlaceholder} from '../../components/discovery/CoverPlaceholder';
+import {Photo} from '../../components/Photo';
 import {PhotoCarousel} from '../../components/PhotoCarousel';
 
 const MAX_PHOTO_COUNT = 8;
@@ -31,8 +32,8 @@ export function ProviderGallery({business, posts = []}) {
 
   if (photos.length === 0) {
     return (
-      <BusinessPhoto
-        categories={business.categories}
+      <Photo
+        fallback={<CoverPlaceholder categories={business.categories} />}
         style={{height: galleryHeight}}
       />
     );

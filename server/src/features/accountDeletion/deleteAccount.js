@@ -52,7 +52,11 @@ async function eraseClientNotes(tx, userId) {
 }
 
 /** Returns the closure to pass to announceClosure. */
-export async function deleteAccountRows(tx, caller, expectedKeptDepositCount = Infinity) {
+export async function deleteAccountRows(
+  tx,
+  caller,
+  expectedKeptDepositCount = Infinity,
+) {
   const {accountId, userId} = caller;
   await lockForDeletion(tx, caller);
 

@@ -41,7 +41,9 @@ function isRecognizableMatch(row, searchKey) {
 
 async function findPrefixMatches(db, {searchKey, countryCode}) {
   const rows = await selectByPrefix(db, {prefix: searchKey, countryCode});
-  const recognizableRows = rows.filter(row => isRecognizableMatch(row, searchKey));
+  const recognizableRows = rows.filter(row =>
+    isRecognizableMatch(row, searchKey),
+  );
   // A name in another script, as "Москв", matches only aliases.
   return recognizableRows.length > 0 ? recognizableRows : rows;
 }

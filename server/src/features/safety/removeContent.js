@@ -28,7 +28,10 @@ async function redactProfile(tx, userId, {mediaKeys}) {
     .update(users)
     .set({displayName: users.handle, bio: null, avatarKey: null})
     .where(eq(users.id, userId));
-  await tx.update(businesses).set({description: null, coverKey: null}).where(eq(businesses.ownerId, userId));
+  await tx
+    .update(businesses)
+    .set({description: null, coverKey: null})
+    .where(eq(businesses.ownerId, userId));
   await deleteMedia(tx, mediaKeys);
 }
 
