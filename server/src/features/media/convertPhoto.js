@@ -12,7 +12,18 @@ const BOUNDS_BY_SIZE = {
 const RESIZE_OPTIONS = {fit: 'inside', withoutEnlargement: true};
 // The default failOn, 'warning', rejects valid JPEGs from some phone cameras.
 const INPUT_OPTIONS = {failOn: 'error', limitInputPixels: false};
-const MAX_PARALLEL_DECODE_PIXELS = 16_000_000;
+
+const STREAMED_PIXEL_LIMITS = {
+  maxPixels: LIMITS.maxPhotoPixels,
+  maxParallelPixels: 16_000_000,
+};
+// A photo that is decoded whole takes 4 to 7 bytes a pixel.
+const BUFFERED_PIXEL_LIMITS = {
+  maxPixels: 25_000_000,
+  maxParallelPixels: 2_000_000,
+};
+// AVIF and 16-bit samples take about twice that.
+const WIDE_PIXEL_LIMITS = {maxPixels: 12_600_000, maxParallelPixels: 1_000_000};
 
 let lastSerialRead = Promise.resolve();
 
@@ -33,26 +44,37 @@ function readPixels(source) {
     .catch(throwUnsupportedPhoto);
 }
 
-// A progressive JPEG or an interlaced PNG is decoded whole, at about 4 bytes a
-// pixel, so large photos are decoded one at a time.
+// Large photos are decoded one at a time, which bounds the process's memory.
 function readPixelsSerially(source) {
   const read = lastSerialRead.then(() => readPixels(source));
   lastSerialRead = Promise.allSettled([read]).then(() => {});
   return read;
 }
 
+// Only baseline JPEG and non-interlaced PNG are decoded a few rows at a time.
+function getPixelLimits({format, isProgressive, depth}) {
+  if (['jpeg', 'png'].includes(format) && !isProgressive) {
+    return STREAMED_PIXEL_LIMITS;
+  }
+  return format === 'heif' || depth === 'ushort'
+    ? WIDE_PIXEL_LIMITS
+    : BUFFERED_PIXEL_LIMITS;
+}
+
 async function decodePhoto(source) {
-  const {width, height} = await sharp(source, INPUT_OPTIONS)
+  const metadata = await sharp(source, INPUT_OPTIONS)
     .metadata()
     .catch(throwUnsupportedPhoto);
+  const {width, height} = metadata;
+  const {maxPixels, maxParallelPixels} = getPixelLimits(metadata);
   const pixelCount = width * height;
-  if (pixelCount > LIMITS.maxPhotoPixels) {
+  if (pixelCount > maxPixels) {
     throw new MediaLimitError(
       'photo_too_large',
-      `file (${width}x${height}) exceeds ${LIMITS.maxPhotoPixels} pixels`,
+      `file (${width}x${height}) exceeds the ${maxPixels} pixels allowed for its encoding`,
     );
   }
-  return pixelCount > MAX_PARALLEL_DECODE_PIXELS
+  return pixelCount > maxParallelPixels
     ? readPixelsSerially(source)
     : readPixels(source);
 }
