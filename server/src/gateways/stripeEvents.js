@@ -8,9 +8,13 @@ const FINAL_REFUND_STATUSES = {
   canceled: 'failed',
 };
 
-/** Returns `{id, status}`, where `status` is pending, succeeded or failed. */
-export function convertRefund({id, status}) {
-  return {id, status: FINAL_REFUND_STATUSES[status] ?? 'pending'};
+/** Returns `{id, amountCents, status}`, where `status` is pending, succeeded or failed. */
+export function convertRefund({id, amount, status}) {
+  return {
+    id,
+    amountCents: amount,
+    status: FINAL_REFUND_STATUSES[status] ?? 'pending',
+  };
 }
 
 function convertEvent({type, data}) {
@@ -22,6 +26,7 @@ function convertEvent({type, data}) {
     // charge.dispute.created also reports inquiries, which withdraw no funds.
     case 'charge.dispute.funds_withdrawn':
       return {type: 'paymentDisputed', paymentId: data.object.payment_intent};
+    case 'refund.created':
     case 'refund.updated':
     case 'refund.failed':
       return {

@@ -12,6 +12,7 @@ import {SECOND_MS} from '../time.js';
 // Two attempts fit within the app's 15 s request timeout.
 const STRIPE_TIMEOUT_MS = 6 * SECOND_MS;
 const STRIPE_RETRY_COUNT = 1;
+const STRIPE_MAX_PAGE_SIZE = 100;
 
 const REFUND_REJECTION_CODES = [
   'charge_disputed',
@@ -56,12 +57,18 @@ async function cancelPayment(stripe, paymentId) {
   }
 }
 
-async function getLatestRefund(stripe, paymentId) {
+/** Returns the payment's refunds, newest first. */
+async function listRefunds(stripe, paymentId) {
   const {data} = await stripe.refunds.list({
     payment_intent: paymentId,
-    limit: 1,
+    limit: STRIPE_MAX_PAGE_SIZE,
   });
-  return convertRefund(data[0]);
+  return data.map(convertRefund);
+}
+
+async function getLatestRefund(stripe, paymentId) {
+  const [refund] = await listRefunds(stripe, paymentId);
+  return refund;
 }
 
 /**
@@ -127,6 +134,7 @@ export function createStripePaymentGateway(
     createPayment: bindOperation(createPayment),
     cancelPayment: bindOperation(cancelPayment),
     refundPayment: bindOperation(refundPayment),
+    listRefunds: bindOperation(listRefunds),
     getLatestRefund: bindOperation(getLatestRefund),
     reverseTransfer: bindOperation(reverseTransfer),
     parseWebhook: request => parseWebhook(webhookSecret, request),

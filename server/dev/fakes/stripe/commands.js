@@ -1,4 +1,4 @@
-import {assertPayable} from './paymentRoutes.js';
+import {assertPayable, createRefund} from './paymentRoutes.js';
 import {createStripeId} from './store.js';
 
 export const TEST_CARDS = {
@@ -22,8 +22,8 @@ function recordEvent(payment, type, object) {
 }
 
 /**
- * What cardholders, banks and outages do to Stripe. A command that causes a
- * webhook event returns it, and its caller decides when to deliver it.
+ * What cardholders, banks, operators and outages do to Stripe. A command that
+ * causes a webhook event returns it, and its caller decides when to deliver it.
  */
 export const COMMANDS = {
   /**
@@ -53,6 +53,16 @@ export const COMMANDS = {
     }
     payment.status = 'succeeded';
     return recordEvent(payment, 'payment_intent.succeeded', {id: paymentId});
+  },
+
+  /** Without `amountCents`, it refunds all that remains. */
+  async refundInDashboard(store, {paymentId, amountCents}) {
+    const refund = await createRefund(store, {
+      payment_intent: paymentId,
+      amount: amountCents,
+    });
+    const payment = await store.payments.getRecord(paymentId);
+    return recordEvent(payment, 'refund.created', refund);
   },
 
   async updateLatestRefund({payments}, {paymentId, status}) {

@@ -58,7 +58,7 @@ async function createPayment(store, {form, idempotencyKey}) {
   return store.paymentByIdempotencyKey.get(idempotencyKey);
 }
 
-async function createRefund(store, form) {
+export async function createRefund(store, form) {
   const payment = await store.payments.getRecord(form.payment_intent);
   if (payment.status !== 'succeeded') {
     throw new StripeApiError(
@@ -67,7 +67,10 @@ async function createRefund(store, form) {
       `PaymentIntent ${payment.id} has no successful charge`,
     );
   }
-  if (payment.refunds.some(refund => refund.status !== 'failed')) {
+  const remainingCents = payment.refunds
+    .filter(refund => refund.status !== 'failed')
+    .reduce((cents, refund) => cents - refund.amount, payment.amountCents);
+  if (remainingCents === 0) {
     throw new StripeApiError(
       400,
       'charge_already_refunded',
@@ -84,6 +87,7 @@ async function createRefund(store, form) {
   const refund = {
     id: createStripeId('re'),
     payment_intent: payment.id,
+    amount: Number(form.amount ?? remainingCents),
     status: store.behavior.refundStatus ?? 'succeeded',
     parameters: form,
   };

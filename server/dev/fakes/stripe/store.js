@@ -63,7 +63,12 @@ async function restorePayment(db, id) {
   if (row.refundId || row.depositStatus === 'refunded') {
     const status =
       row.depositStatus === 'refund_failed' ? 'failed' : 'succeeded';
-    payment.refunds.push({id: row.refundId, payment_intent: id, status});
+    payment.refunds.push({
+      id: row.refundId,
+      payment_intent: id,
+      amount: row.depositCents,
+      status,
+    });
   }
   return payment;
 }

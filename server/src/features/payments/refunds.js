@@ -1,6 +1,7 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, inArray} from 'drizzle-orm';
 
 import {changeDeposit} from './changeDeposit.js';
+import {recordPaymentSuccess} from './paymentOutcomes.js';
 import {appointments} from '../../db/schema/appointments.js';
 import {notifyUsers} from '../appointments/appointmentEvents.js';
 import {updateAppointment} from '../appointments/transitions.js';
@@ -37,16 +38,49 @@ function recordRefund(dependencies, condition, refund) {
   });
 }
 
-/** Applies an event of a refund that processRefund has stored, and ignores any other. */
-export function recordRefundUpdate(dependencies, {paymentId, refund}) {
-  return recordRefund(
+// A partial refund leaves the status as it is, and a cancellation refunds the rest.
+async function recordExternalRefund(dependencies, {paymentId, depositCents}) {
+  const refunds = (
+    await dependencies.paymentGateway.listRefunds(paymentId)
+  ).filter(refund => refund.status !== 'failed');
+  const refundedCents = refunds.reduce(
+    (sum, refund) => sum + refund.amountCents,
+    0,
+  );
+  if (refundedCents < depositCents) {
+    return;
+  }
+  // The event of the payment may arrive after the event of its refund.
+  await recordPaymentSuccess(dependencies, paymentId);
+  await recordRefund(
     dependencies,
     and(
       eq(appointments.paymentId, paymentId),
-      eq(appointments.refundId, refund.id),
+      inArray(appointments.depositStatus, ['paid', 'kept', 'refund_failed']),
     ),
-    refund,
+    refunds[0],
   );
+}
+
+/** Applies an event of the stored refund, or of one made in Stripe's dashboard. */
+export async function recordRefundUpdate(dependencies, {paymentId, refund}) {
+  const hasPaymentId = eq(appointments.paymentId, paymentId);
+  const [deposit] = await dependencies.db
+    .select({
+      depositCents: appointments.depositCents,
+      refundId: appointments.refundId,
+    })
+    .from(appointments)
+    .where(hasPaymentId);
+  if (deposit?.refundId === refund.id) {
+    await recordRefund(
+      dependencies,
+      and(hasPaymentId, eq(appointments.refundId, refund.id)),
+      refund,
+    );
+  } else if (deposit) {
+    await recordExternalRefund(dependencies, {paymentId, ...deposit});
+  }
 }
 
 /** Creates the refund that an appointment is owed, or polls one that is pending at Stripe. */
