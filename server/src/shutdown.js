@@ -1,3 +1,12 @@
+import {SECOND_MS} from './time.js';
+
+const SHUTDOWN_TIMEOUT_MS = 60 * SECOND_MS;
+
+function exitAfterTimeout() {
+  console.error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`);
+  process.exit(1);
+}
+
 /** On SIGINT or SIGTERM, calls `stop()` on each of `components` in order and exits. */
 export function stopOnSignal(components) {
   let isStopping = false;
@@ -6,6 +15,7 @@ export function stopOnSignal(components) {
       return;
     }
     isStopping = true;
+    setTimeout(exitAfterTimeout, SHUTDOWN_TIMEOUT_MS);
     for (const component of components) {
       await component.stop();
     }

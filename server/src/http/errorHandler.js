@@ -1,7 +1,11 @@
 import {HTTPException} from 'hono/http-exception';
 
-import {ApiError, ValidationError} from './errors.js';
-import {FOREIGN_KEY_VIOLATION, hasSqlState} from '../db/errors.js';
+import {ApiError, UnavailableError, ValidationError} from './errors.js';
+import {
+  FOREIGN_KEY_VIOLATION,
+  hasSqlState,
+  isDatabaseUnavailable,
+} from '../db/errors.js';
 
 function convertToApiError(error) {
   if (error instanceof ApiError) {
@@ -21,6 +25,9 @@ function convertToApiError(error) {
       'not_found',
       'A referenced record no longer exists',
     );
+  }
+  if (isDatabaseUnavailable(error)) {
+    return new UnavailableError('database', error);
   }
   return new ApiError(500, 'internal_error', 'Internal server error');
 }

@@ -2,7 +2,7 @@ import {Logger, run} from 'graphile-worker';
 
 import {enqueueJob} from './enqueueJob.js';
 import {listPeriodicTasks, TASKS} from './tasks.js';
-import {unwrapQueryError} from '../db/errors.js';
+import {isDatabaseUnavailable, unwrapQueryError} from '../db/errors.js';
 
 const WORKER_CONCURRENCY = 8;
 const PINO_LEVELS = {
@@ -53,7 +53,19 @@ function schedulePeriodicTask({db, logger}, taskName, intervalMs) {
   return setInterval(enqueueTask, intervalMs);
 }
 
+// graphile-worker does not await the query that stores a job's result, so a lost
+// connection would end the process. unlockAbandonedJobs recovers that job.
+function handleUnhandledRejection({logger}, error) {
+  if (!isDatabaseUnavailable(error)) {
+    throw error;
+  }
+  logger.warn({error}, 'Job result was not stored');
+}
+
 export async function startWorker(dependencies) {
+  process.on('unhandledRejection', error =>
+    handleUnhandledRejection(dependencies, error),
+  );
   const runner = await run({
     ...buildWorkerOptions(dependencies),
     concurrency: WORKER_CONCURRENCY,

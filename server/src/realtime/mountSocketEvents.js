@@ -44,12 +44,14 @@ export function mountSocketEvents(dependencies, socket, events) {
 
   for (const event of events) {
     socket.on(event.eventName, async (...eventArguments) => {
-      const result = handleEvent(dependencies, {
-        socket,
-        event,
-        input: eventArguments[0],
-        previousEvents,
-      });
+      const result = dependencies.inFlightRequests.trackHandler(() =>
+        handleEvent(dependencies, {
+          socket,
+          event,
+          input: eventArguments[0],
+          previousEvents,
+        }),
+      );
       previousEvents = previousEvents.then(() => result);
 
       const acknowledge = eventArguments.at(-1);

@@ -1,18 +1,29 @@
-import {createAdapter} from '@socket.io/postgres-adapter';
 import {Server} from 'socket.io';
 
 import {reportError} from '../http/errorHandler.js';
 import {LIMITS} from '../limits.js';
 import {authenticateSocket} from './authenticateSocket.js';
+import {createPostgresAdapter} from './postgresAdapter.js';
 import {getSessionRoom, getUserRoom} from './rooms.js';
 
+// Broadcasts, including sign-outs, are lost while the adapter is disconnected.
+// A client whose transport closes reconnects, authenticates and fetches what it missed.
+function closeLocalTransports(io) {
+  for (const socket of io.sockets.sockets.values()) {
+    socket.conn.close();
+  }
+}
+
 /** Each socket has `data.caller`, and is in its user's and its session's room. */
-export function createSocketServer({db, logger}) {
+export function createSocketServer({db, listenerPool, logger}) {
   const io = new Server({
     serveClient: false,
     maxHttpBufferSize: LIMITS.maxJsonBytes,
-    adapter: createAdapter(db.$client, {
-      errorHandler: error => logger.warn({error}, 'Socket.IO adapter failed'),
+    adapter: createPostgresAdapter({
+      pool: db.$client,
+      listenerPool,
+      logger,
+      onReconnect: () => closeLocalTransports(io),
     }),
   });
 

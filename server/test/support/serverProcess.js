@@ -8,7 +8,8 @@ const ENTRY_URL = new URL('./serverProcessEntry.js', import.meta.url);
 
 /**
  * Starts a server and its worker in a child process, on the test server's
- * database and the system clock. Returns `{url, port, stop(signal)}`.
+ * database and the system clock. Returns `{url, port, stop(signal)}`, where
+ * `stop` resolves to the exit code.
  */
 export async function startServerProcess({port, environment} = {}) {
   const {databaseUrl, mediaDirectory, logLevel} =
@@ -37,7 +38,8 @@ export async function startServerProcess({port, environment} = {}) {
     port: serverPort,
     async stop(signal = 'SIGTERM') {
       childProcess.kill(signal);
-      await exit;
+      const [exitCode] = await exit;
+      return exitCode;
     },
   };
 }

@@ -6,7 +6,7 @@ import {processRefund, reverseDisputedTransfer} from './refunds.js';
 import {appointments} from '../../db/schema/appointments.js';
 import {MINUTE_MS} from '../../time.js';
 
-/** Enqueues overdue work again, because a crashed worker's job stays locked for hours. */
+/** Enqueues overdue work again, which polls pending refunds and overrides a long backoff. */
 async function reconcileDeposits({db}) {
   const selectIds = condition =>
     db.select({id: appointments.id}).from(appointments).where(condition);
