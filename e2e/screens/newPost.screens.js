@@ -4,6 +4,7 @@ import {
   CORRUPT_PHOTO,
   downloadPhotos,
   isUploadUrl,
+  launchAfterAppointment,
   openNewPost,
   VIDEO_PATH,
 } from '../support/newPost.js';
@@ -84,4 +85,22 @@ test('New post uploads', async ({phone, page, server, capturer}) => {
   await chooseFromLibrary(phone, 'Add a video', VIDEO_PATH);
   await phone.findButton('View video').waitFor();
   await capturer.captureScreen('new-post-video');
+});
+
+test('New post after an appointment', async ({phone, server, capturer}) => {
+  const {appointmentLink} = await launchAfterAppointment(phone);
+  await phone.tapButton('New post');
+  await chooseFromLibrary(phone, 'Add photos', await downloadPhotos(server, 2));
+  await phone.findButton('View photo 2').waitFor();
+  await phone.fillField('Caption', 'Wash day results, and a bow for the party');
+  await phone.tapButton('Back');
+
+  await phone.openLink(appointmentLink);
+  await phone.tapButton(/^Post the look/);
+  await phone.expectText('You have an unfinished post');
+  await capturer.captureScreen('new-post-draft-conflict');
+
+  await phone.tapButton('Discard and start new');
+  await phone.findButton(/Signature cut/).scrollIntoViewIfNeeded();
+  await capturer.captureScreen('new-post-prefilled');
 });

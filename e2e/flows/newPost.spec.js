@@ -1,0 +1,146 @@
+import {createUser} from '../support/factories.js';
+import {expect, LOGINS, test} from '../support/fixtures.js';
+import {chooseFromLibrary, CORRUPT_PHOTO, downloadPhotos, isUploadUrl, launchAfterAppointment, openNewPost, tagUser, VIDEO_PATH} from '../support/newPost.js';
+
+const CAPTION = 'Fresh from the chair';
+
+async function startPhotoDraft(phone, files) {
+  await phone.launchApp({login: LOGINS.owner});
+  await openNewPost(phone);
+  await chooseFromLibrary(phone, 'Add photos', files);
+  await phone.fillField('Caption', CAPTION);
+}
+
+async function sharePost(phone) {
+  const [response] = await Promise.all([
+    phone.page.waitForResponse(candidate => candidate.url().endsWith('/posts') && candidate.status() === 201),
+    phone.tapButton('Share'),
+  ]);
+  await phone.expectText('Your look is posted');
+  return response.json();
+}
+
+/** Fails the second upload. Returns a function that counts the uploads so far. */
+async function failSecondUpload(page) {
+  let uploadCount = 0;
+  await page.route(isUploadUrl, route => {
+    uploadCount += 1;
+    return uploadCount === 2 ? route.abort() : route.continue();
+  });
+  return () => uploadCount;
+}
+
+test('acceptance check 9: a tagged client is notified and has the post under Tagged', async ({phone, secondPhone, server}) => {
+  const client = await createUser(server, {handle: 'kim_lee'});
+  await secondPhone.launchApp({login: client.login});
+  await startPhotoDraft(phone, await downloadPhotos(server, 1));
+
+  await tagUser(phone, client.handle);
+  await sharePost(phone);
+
+  await secondPhone.tapTab('Profile');
+  await secondPhone.tapTab('Tagged');
+  await expect(secondPhone.findButton(`Photo: ${CAPTION}`)).toBeVisible();
+  await secondPhone.tapTab('Feed');
+  await secondPhone.tapButton('Activity, 1 unread');
+  await expect(secondPhone.findButton(/Nora Lind tagged you/).first()).toBeVisible();
+});
+
+test('a new post is first in the grid and in the feed', async ({phone, server}) => {
+  await phone.launchApp({login: LOGINS.owner});
+  await phone.tapTab('Feed');
+  await phone.findButton('Post options').first().waitFor();
+  await openNewPost(phone);
+  await chooseFromLibrary(phone, 'Add photos', await downloadPhotos(server, 1));
+  await phone.fillField('Caption', CAPTION);
+
+  await sharePost(phone);
+
+  await expect(phone.findButton(/^(Photo|\d+ photos|Video):/).first()).toHaveAccessibleName(`Photo: ${CAPTION}`);
+  await phone.tapTab('Feed');
+  await expect(phone.findText('Just now')).toBeInViewport();
+  await phone.expectText(CAPTION);
+});
+
+test('a post carries its category and linked service', async ({phone, page, server}) => {
+  await startPhotoDraft(phone, await downloadPhotos(server, 1));
+
+  await phone.tapButton(/^Category/);
+  await page.getByRole('radio', {name: 'Hair'}).click();
+  await phone.tapButton(/^Linked service/);
+  await page.getByRole('radio', {name: 'Balayage'}).click();
+
+  expect(await sharePost(phone)).toMatchObject({category: 'hair', service: {name: 'Balayage'}});
+});
+
+test('a failed upload keeps the draft across a restart, and the retry sends only what is missing', async ({phone, page, server}) => {
+  const countUploads = await failSecondUpload(page);
+  await startPhotoDraft(phone, await downloadPhotos(server, 3));
+  await phone.tapButton('Share');
+  await phone.expectText('Your draft is saved');
+  const failedAttemptUploadCount = countUploads();
+
+  await phone.restartApp();
+  await openNewPost(phone);
+  await sharePost(phone);
+
+  expect(countUploads() - failedAttemptUploadCount).toBe(2);
+  await expect(phone.findButton(`3 photos: ${CAPTION}`)).toBeVisible();
+});
+
+test('a retry uploads again what the server has expired', async ({phone, page, server}) => {
+  const countUploads = await failSecondUpload(page);
+  await startPhotoDraft(phone, await downloadPhotos(server, 2));
+  await phone.tapButton('Share');
+  await phone.expectText('Your draft is saved');
+  const failedAttemptUploadCount = countUploads();
+
+  await phone.setClock('2027-01-15T17:00:00Z');
+  await sharePost(phone);
+
+  expect(countUploads() - failedAttemptUploadCount).toBe(2);
+  await expect(phone.findButton(`2 photos: ${CAPTION}`)).toBeVisible();
+});
+
+test('a corrupt file is named, and the rest of the draft can be shared', async ({phone, server}) => {
+  await startPhotoDraft(phone, [...(await downloadPhotos(server, 1)), CORRUPT_PHOTO]);
+
+  await phone.tapButton('Share');
+  await phone.expectText("Photo 2 can't be shared");
+  await phone.expectText("We can't read that file");
+  await phone.tapButton('Remove photo 2');
+  await sharePost(phone);
+
+  await expect(phone.findButton(`Photo: ${CAPTION}`)).toBeVisible();
+});
+
+test('a photo over 20 MB is named', async ({phone, server}) => {
+  const [photo] = await downloadPhotos(server, 1);
+  await startPhotoDraft(phone, [{...photo, buffer: Buffer.concat([photo.buffer], 21 * 1024 * 1024)}]);
+
+  await phone.tapButton('Share');
+
+  await phone.expectText("Photo 1 can't be shared");
+  await phone.expectText('Choose one under 20 MB');
+});
+
+test('a video is posted with its poster frame', async ({phone}) => {
+  await phone.launchApp({login: LOGINS.owner});
+  await openNewPost(phone);
+
+  await chooseFromLibrary(phone, 'Add a video', VIDEO_PATH);
+
+  expect(await sharePost(phone)).toMatchObject({mediaType: 'video', coverUrls: {thumbnail: expect.any(String)}});
+  await expect(phone.findButton('Video')).toBeVisible();
+});
+
+test("a client posts an appointment's look with its service and staff filled in", async ({phone, server}) => {
+  const {owner, service, appointmentLink} = await launchAfterAppointment(phone);
+  await phone.openLink(appointmentLink);
+
+  await phone.tapButton(/^Post the look/);
+  await chooseFromLibrary(phone, 'Add photos', await downloadPhotos(server, 1));
+
+  expect(await sharePost(phone)).toMatchObject({serviceId: service.id, taggedUsers: [{id: owner.id}]});
+  await expect(phone.findButton('Post options')).toBeVisible();
+});
