@@ -56,7 +56,10 @@ test('a new post is first in the grid and in the feed', async ({phone, server}) 
 
   await sharePost(phone);
 
-  await expect(phone.findButton(/^(Photo|\d+ photos|Video):/).first()).toHaveAccessibleName(`Photo: ${CAPTION}`);
+  const tileBox = await phone.findButton(`Photo: ${CAPTION}`).boundingBox();
+const tabBox = await phone.page.getByRole('tab', {name: 'Posts'}).boundingBox();
+expect(tileBox.x).toBe(0);
+expect(tileBox.y - tabBox.y).toBeLessThan(tileBox.height);
   await phone.tapTab('Feed');
   await expect(phone.findText('Just now')).toBeInViewport();
   await phone.expectText(CAPTION);

@@ -67,6 +67,11 @@ function buildPostBody(draft) {
   };
 }
 
+function removeUploadKeys({getDraft, updateDraft}, uploadKeys) {
+  const remainingEntries = Object.entries(getDraft().uploadKeyByUri).filter(([, key]) => !uploadKeys.includes(key));
+  return updateDraft({uploadKeyByUri: Object.fromEntries(remainingEntries), submittedBody: null});
+}
+
 // The published post keeps its id and its uploads.
 function detachFromPublishedPost({updateDraft}) {
   return updateDraft({
@@ -112,12 +117,13 @@ export async function publishDraft(draftStore, options) {
       message: 'assets is empty',
     });
   }
+  const earlierUploadKeys = Object.values(draftStore.getDraft().uploadKeyByUri);
   try {
     return await submitDraft(draftStore, options);
   } catch (error) {
     if (Object.values(error.fields ?? {}).includes('invalid_media_key')) {
-      // The server has expired the unattached uploads.
-      await draftStore.updateDraft({uploadKeyByUri: {}, submittedBody: null});
+      // The error names no key, but only an earlier attempt's uploads can have expired.
+ await removeUploadKeys(draftStore, earlierUploadKeys);
     } else if (error.code === 'not_found') {
       // An earlier attempt published the post, and the author has since deleted it.
       await detachFromPublishedPost(draftStore);

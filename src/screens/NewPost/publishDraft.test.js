@@ -72,7 +72,7 @@ it('names the handle that cannot be tagged', async () => {
   expect(await sharePost("@maya_r can't be tagged")).toBeVisible();
 });
 
-it('uploads again after the server has expired the keys', async () => {
+it('uploads again only the photo whose key has expired', async () => {
   const {createPost} = await renderNewPost({draft});
   createPost.mockReturnValueOnce(
     buildFieldError({mediaKeys: 'invalid_media_key'}),
@@ -82,7 +82,7 @@ it('uploads again after the server has expired the keys', async () => {
 
   expect(createPost.mock.lastCall[0].body.mediaKeys).toEqual([
     'key-2',
-    'key-3',
+    'key-1',
   ]);
 });
 
