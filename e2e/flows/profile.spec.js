@@ -31,6 +31,8 @@ test('unblocking a user shows their posts again', async ({phone}) => {
   await phone.expectText('You blocked Rosa');
 
   await phone.tapButton('Unblock');
+  await phone.expectText('Unblock Rosa Vale?');
+  await phone.tapButton('Unblock');
 
   await expect(phone.findButton('Photo: Soft waves')).toBeVisible();
 });

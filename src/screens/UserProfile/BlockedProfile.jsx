@@ -1,27 +1,22 @@
 import {ScrollView, StyleSheet} from 'react-native';
 
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {SubmitButton} from '../../components/form/SubmitButton';
+import {UnblockUserSheet} from '../../components/safety/UnblockUserSheet';
 import {getFirstName} from '../../format/text';
-import {useUnblockUserMutation} from '../../queries/userBlocks';
+import {useSheet} from '../../hooks/useSheet';
 
 export function BlockedProfile({user}) {
-  const unblockMutation = useUnblockUserMutation();
+  const unblockSheet = useSheet();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
         icon="ban-outline"
         title={`You blocked ${getFirstName(user.displayName)}`}
         message="You don't see each other's posts or comments, and neither of you can follow, tag or message the other.">
-        <SubmitButton
-          label="Unblock"
-          variant="secondary"
-          isPending={unblockMutation.isPending}
-          error={unblockMutation.error}
-          style={styles.button}
-          onPress={() => unblockMutation.mutate(user.id)}
-        />
+        <Button label="Unblock" variant="secondary" style={styles.button} onPress={unblockSheet.open} />
       </EmptyState>
+      <UnblockUserSheet {...unblockSheet.props} user={user} />
     </ScrollView>
   );
 }
