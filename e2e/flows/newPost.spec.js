@@ -1,6 +1,15 @@
 import {createUser} from '../support/factories.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
-import {chooseFromLibrary, CORRUPT_PHOTO, downloadPhotos, isUploadUrl, launchAfterAppointment, openNewPost, tagUser, VIDEO_PATH} from '../support/newPost.js';
+import {
+  chooseFromLibrary,
+  CORRUPT_PHOTO,
+  downloadPhotos,
+  isUploadUrl,
+  launchAfterAppointment,
+  openNewPost,
+  tagUser,
+  VIDEO_PATH,
+} from '../support/newPost.js';
 
 const CAPTION = 'Fresh from the chair';
 
@@ -13,7 +22,10 @@ async function startPhotoDraft(phone, files) {
 
 async function sharePost(phone) {
   const [response] = await Promise.all([
-    phone.page.waitForResponse(candidate => candidate.url().endsWith('/posts') && candidate.status() === 201),
+    phone.page.waitForResponse(
+      candidate =>
+        candidate.url().endsWith('/posts') && candidate.status() === 201,
+    ),
     phone.tapButton('Share'),
   ]);
   await phone.expectText('Your look is posted');
@@ -30,7 +42,11 @@ async function failSecondUpload(page) {
   return () => uploadCount;
 }
 
-test('acceptance check 9: a tagged client is notified and has the post under Tagged', async ({phone, secondPhone, server}) => {
+test('acceptance check 9: a tagged client is notified and has the post under Tagged', async ({
+  phone,
+  secondPhone,
+  server,
+}) => {
   const client = await createUser(server, {handle: 'kim_lee'});
   await secondPhone.launchApp({login: client.login});
   await startPhotoDraft(phone, await downloadPhotos(server, 1));
@@ -43,10 +59,15 @@ test('acceptance check 9: a tagged client is notified and has the post under Tag
   await expect(secondPhone.findButton(`Photo: ${CAPTION}`)).toBeVisible();
   await secondPhone.tapTab('Feed');
   await secondPhone.tapButton('Activity, 1 unread');
-  await expect(secondPhone.findButton(/Nora Lind tagged you/).first()).toBeVisible();
+  await expect(
+    secondPhone.findButton(/Nora Lind tagged you/).first(),
+  ).toBeVisible();
 });
 
-test('a new post is first in the grid and in the feed', async ({phone, server}) => {
+test('a new post is first in the grid and in the feed', async ({
+  phone,
+  server,
+}) => {
   await phone.launchApp({login: LOGINS.owner});
   await phone.tapTab('Feed');
   await phone.findButton('Post options').first().waitFor();
@@ -57,15 +78,21 @@ test('a new post is first in the grid and in the feed', async ({phone, server}) 
   await sharePost(phone);
 
   const tileBox = await phone.findButton(`Photo: ${CAPTION}`).boundingBox();
-const tabBox = await phone.page.getByRole('tab', {name: 'Posts'}).boundingBox();
-expect(tileBox.x).toBe(0);
-expect(tileBox.y - tabBox.y).toBeLessThan(tileBox.height);
+  const tabBox = await phone.page
+    .getByRole('tab', {name: 'Posts'})
+    .boundingBox();
+  expect(tileBox.x).toBe(0);
+  expect(tileBox.y - tabBox.y).toBeLessThan(tileBox.height);
   await phone.tapTab('Feed');
   await expect(phone.findText('Just now')).toBeInViewport();
   await phone.expectText(CAPTION);
 });
 
-test('a post carries its category and linked service', async ({phone, page, server}) => {
+test('a post carries its category and linked service', async ({
+  phone,
+  page,
+  server,
+}) => {
   await startPhotoDraft(phone, await downloadPhotos(server, 1));
 
   await phone.tapButton(/^Category/);
@@ -73,10 +100,17 @@ test('a post carries its category and linked service', async ({phone, page, serv
   await phone.tapButton(/^Linked service/);
   await page.getByRole('radio', {name: 'Balayage'}).click();
 
-  expect(await sharePost(phone)).toMatchObject({category: 'hair', service: {name: 'Balayage'}});
+  expect(await sharePost(phone)).toMatchObject({
+    category: 'hair',
+    service: {name: 'Balayage'},
+  });
 });
 
-test('a failed upload keeps the draft across a restart, and the retry sends only what is missing', async ({phone, page, server}) => {
+test('a failed upload keeps the draft across a restart, and the retry sends only what is missing', async ({
+  phone,
+  page,
+  server,
+}) => {
   const countUploads = await failSecondUpload(page);
   await startPhotoDraft(phone, await downloadPhotos(server, 3));
   await phone.tapButton('Share');
@@ -91,7 +125,11 @@ test('a failed upload keeps the draft across a restart, and the retry sends only
   await expect(phone.findButton(`3 photos: ${CAPTION}`)).toBeVisible();
 });
 
-test('a retry uploads again what the server has expired', async ({phone, page, server}) => {
+test('a retry uploads again what the server has expired', async ({
+  phone,
+  page,
+  server,
+}) => {
   const countUploads = await failSecondUpload(page);
   await startPhotoDraft(phone, await downloadPhotos(server, 2));
   await phone.tapButton('Share');
@@ -105,8 +143,14 @@ test('a retry uploads again what the server has expired', async ({phone, page, s
   await expect(phone.findButton(`2 photos: ${CAPTION}`)).toBeVisible();
 });
 
-test('a corrupt file is named, and the rest of the draft can be shared', async ({phone, server}) => {
-  await startPhotoDraft(phone, [...(await downloadPhotos(server, 1)), CORRUPT_PHOTO]);
+test('a corrupt file is named, and the rest of the draft can be shared', async ({
+  phone,
+  server,
+}) => {
+  await startPhotoDraft(phone, [
+    ...(await downloadPhotos(server, 1)),
+    CORRUPT_PHOTO,
+  ]);
 
   await phone.tapButton('Share');
   await phone.expectText("Photo 2 can't be shared");
@@ -119,7 +163,9 @@ test('a corrupt file is named, and the rest of the draft can be shared', async (
 
 test('a photo over 20 MB is named', async ({phone, server}) => {
   const [photo] = await downloadPhotos(server, 1);
-  await startPhotoDraft(phone, [{...photo, buffer: Buffer.concat([photo.buffer], 21 * 1024 * 1024)}]);
+  await startPhotoDraft(phone, [
+    {...photo, buffer: Buffer.concat([photo.buffer], 21 * 1024 * 1024)},
+  ]);
 
   await phone.tapButton('Share');
 
@@ -133,17 +179,26 @@ test('a video is posted with its poster frame', async ({phone}) => {
 
   await chooseFromLibrary(phone, 'Add a video', VIDEO_PATH);
 
-  expect(await sharePost(phone)).toMatchObject({mediaType: 'video', coverUrls: {thumbnail: expect.any(String)}});
+  expect(await sharePost(phone)).toMatchObject({
+    mediaType: 'video',
+    coverUrls: {thumbnail: expect.any(String)},
+  });
   await expect(phone.findButton('Video')).toBeVisible();
 });
 
-test("a client posts an appointment's look with its service and staff filled in", async ({phone, server}) => {
+test("a client posts an appointment's look with its service and staff filled in", async ({
+  phone,
+  server,
+}) => {
   const {owner, service, appointmentLink} = await launchAfterAppointment(phone);
   await phone.openLink(appointmentLink);
 
   await phone.tapButton(/^Post the look/);
   await chooseFromLibrary(phone, 'Add photos', await downloadPhotos(server, 1));
 
-  expect(await sharePost(phone)).toMatchObject({serviceId: service.id, taggedUsers: [{id: owner.id}]});
+  expect(await sharePost(phone)).toMatchObject({
+    serviceId: service.id,
+    taggedUsers: [{id: owner.id}],
+  });
   await expect(phone.findButton('Post options')).toBeVisible();
 });

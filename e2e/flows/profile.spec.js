@@ -6,7 +6,9 @@ import {chooseFromLibrary, downloadPhotos} from '../support/newPost.js';
 /** Signs in a new user on the profile of Rosa Vale, who has one post. */
 async function openOtherProfile(phone) {
   const viewer = await createUser(phone.server);
-  const {id, login} = await createUser(phone.server, {displayName: 'Rosa Vale'});
+  const {id, login} = await createUser(phone.server, {
+    displayName: 'Rosa Vale',
+  });
   await createPost(phone.server, {login, caption: 'Soft waves'});
   await phone.launchApp({login: viewer.login, link: `preen://users/${id}`});
 }
@@ -43,7 +45,11 @@ test('a user edits their profile', async ({phone, server}) => {
   await phone.tapTab('Profile');
   await phone.tapButton('Edit profile');
 
-  await chooseFromLibrary(phone, 'Add a photo', await downloadPhotos(server, 1));
+  await chooseFromLibrary(
+    phone,
+    'Add a photo',
+    await downloadPhotos(server, 1),
+  );
   await phone.expectText('Change photo');
   await phone.fillField('Name', 'Kim Park');
   await phone.fillField('Handle', '@Kim_Park');
@@ -51,7 +57,9 @@ test('a user edits their profile', async ({phone, server}) => {
   await phone.fillField('Phone number (optional)', '(212) 555-0188');
   await phone.tapButton('Save');
 
-  await expect(phone.page.getByRole('heading', {name: '@kim_park'})).toBeVisible();
+  await expect(
+    phone.page.getByRole('heading', {name: '@kim_park'}),
+  ).toBeVisible();
   expect(await server.sendRequest('GET', '/me', {login})).toMatchObject({
     displayName: 'Kim Park',
     bio: 'Always growing out a fringe',
@@ -71,12 +79,19 @@ test('clearing the bio keeps the avatar', async ({phone, server}) => {
   await phone.tapButton('Save');
 
   await phone.expectText('Profile updated');
-  expect(await server.sendRequest('GET', '/me', {login})).toMatchObject({bio: null, avatarUrl});
+  expect(await server.sendRequest('GET', '/me', {login})).toMatchObject({
+    bio: null,
+    avatarUrl,
+  });
 });
 
 test('a user removes their own tag', async ({phone, server}) => {
   const {login, handle} = await createUser(server);
-  await createPost(server, {login: LOGINS.owner, caption: 'Soft waves', taggedHandles: [handle]});
+  await createPost(server, {
+    login: LOGINS.owner,
+    caption: 'Soft waves',
+    taggedHandles: [handle],
+  });
   await phone.launchApp({login});
   await phone.tapTab('Profile');
   await phone.tapTab('Tagged');

@@ -1,6 +1,10 @@
 import path from 'node:path';
 
-import {createAppointment, createBookableBusiness, createUser} from './factories.js';
+import {
+  createAppointment,
+  createBookableBusiness,
+  createUser,
+} from './factories.js';
 import {LOGINS} from './fixtures.js';
 import {PROJECT_DIRECTORY} from './serverProcess.js';
 
@@ -64,9 +68,15 @@ export async function launchAfterAppointment(phone) {
   const {server} = phone;
   const {owner, service} = await createBookableBusiness(server);
   const client = await createUser(server);
-  const {id} = await createAppointment(server, {client, service, start: '2027-01-14T16:00:00Z'});
+  const {id} = await createAppointment(server, {
+    client,
+    service,
+    start: '2027-01-14T16:00:00Z',
+  });
   await server.setClock('2027-01-14T17:05:00Z');
-  await server.sendRequest('POST', `/bookings/${id}/complete`, {login: owner.login});
+  await server.sendRequest('POST', `/bookings/${id}/complete`, {
+    login: owner.login,
+  });
   await phone.launchApp({login: client.login});
   await phone.tapTab('Profile');
   return {owner, service, appointmentLink: `preen://bookings/${id}`};

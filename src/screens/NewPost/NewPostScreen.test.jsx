@@ -1,5 +1,10 @@
 import {onlineManager} from '@tanstack/react-query';
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 
 import {readDraft} from './postDraft';
 import {buildFixture} from '../../../test/fixtures';
@@ -27,8 +32,12 @@ async function pressLabel(label) {
 
 async function chooseFromLibrary(buttonLabel) {
   await pressLabel(buttonLabel);
-  await userEvent.press(await screen.findByText('Choose from library'));
- await waitFor(() => expect(screen.queryAllByText('Choose from library', {hidden: true}).length).toBe(0));
+  fireEvent.press(await screen.findByText('Choose from library'));
+  await waitFor(() =>
+    expect(
+      screen.queryAllByText('Choose from library', {hidden: true}).length,
+    ).toBe(0),
+  );
 }
 
 it('stores the caption as it is typed', async () => {

@@ -68,8 +68,13 @@ function buildPostBody(draft) {
 }
 
 function removeUploadKeys({getDraft, updateDraft}, uploadKeys) {
-  const remainingEntries = Object.entries(getDraft().uploadKeyByUri).filter(([, key]) => !uploadKeys.includes(key));
-  return updateDraft({uploadKeyByUri: Object.fromEntries(remainingEntries), submittedBody: null});
+  const remainingEntries = Object.entries(getDraft().uploadKeyByUri).filter(
+    ([, key]) => !uploadKeys.includes(key),
+  );
+  return updateDraft({
+    uploadKeyByUri: Object.fromEntries(remainingEntries),
+    submittedBody: null,
+  });
 }
 
 // The published post keeps its id and its uploads.
@@ -123,7 +128,7 @@ export async function publishDraft(draftStore, options) {
   } catch (error) {
     if (Object.values(error.fields ?? {}).includes('invalid_media_key')) {
       // The error names no key, but only an earlier attempt's uploads can have expired.
- await removeUploadKeys(draftStore, earlierUploadKeys);
+      await removeUploadKeys(draftStore, earlierUploadKeys);
     } else if (error.code === 'not_found') {
       // An earlier attempt published the post, and the author has since deleted it.
       await detachFromPublishedPost(draftStore);

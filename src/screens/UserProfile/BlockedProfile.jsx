@@ -14,7 +14,12 @@ export function BlockedProfile({user}) {
         icon="ban-outline"
         title={`You blocked ${getFirstName(user.displayName)}`}
         message="You don't see each other's posts or comments, and neither of you can follow, tag or message the other.">
-        <Button label="Unblock" variant="secondary" style={styles.button} onPress={unblockSheet.open} />
+        <Button
+          label="Unblock"
+          variant="secondary"
+          style={styles.button}
+          onPress={unblockSheet.open}
+        />
       </EmptyState>
       <UnblockUserSheet {...unblockSheet.props} user={user} />
     </ScrollView>
