@@ -137,3 +137,15 @@ it('neither lists nor sends reminders that are switched off', async () => {
   expect(await listItems('/me/reminders', client)).toEqual([]);
   expect(await countPushesAt(DAY_BEFORE_START)).toBe(0);
 });
+
+it('e-mails a reminder that a phone has scheduled but not acknowledged', async () => {
+  await listItems('/me/reminders', client);
+  await sendRequest('DELETE', '/me/push-token', {user: client});
+  await countPushesAt(DAY_BEFORE_START);
+
+  await runJobsAfter(MINUTE_MS);
+
+  expect(testServer.outbox.listEntries()).toMatchObject([
+    {channel: 'email', title: 'Appointment reminder'},
+  ]);
+});

@@ -1,6 +1,6 @@
 import {and, desc, eq, gt, sql} from 'drizzle-orm';
 
-import {buildUndeliveredQuery} from './notificationQuery.js';
+import {buildUndeliveredQuery, isCurrentIfTypeIn} from './notificationQuery.js';
 import {renderPush} from './renderNotification.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {notifications} from '../../db/schema/notifications.js';
@@ -21,6 +21,8 @@ const selectUndelivered = definePreparedQuery(
       and(
         eq(notifications.userId, sql.placeholder('userId')),
         gt(notifications.createdAt, sql.placeholder('since')),
+        // A fetch can run hours later, after a change by the recipient, which notifies them of nothing.
+        isCurrentIfTypeIn(['booked', 'rescheduled']),
       ),
     )
       .orderBy(desc(notifications.createdAt))

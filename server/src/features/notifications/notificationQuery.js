@@ -1,4 +1,4 @@
-import {and, eq, gt, isNull, sql} from 'drizzle-orm';
+import {and, eq, gt, isNull, notInArray, or, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 
 import {getGroupOfType, isGroupEnabled} from './groups.js';
@@ -99,15 +99,22 @@ export function isAppointmentUpcoming(now) {
   return and(eq(appointments.status, 'confirmed'), gt(appointments.start, now));
 }
 
+/** SQL condition that a notification of one of `types` still describes an upcoming appointment, as of the placeholder `now`. */
+export function isCurrentIfTypeIn(types) {
+  return or(
+    notInArray(notifications.type, types),
+    and(
+      isAppointmentUpcoming(sql.placeholder('now')),
+      eq(appointments.start, notifications.appointmentStart),
+    ),
+  );
+}
+
 /**
  * Selects the notifications that match `condition` and that their recipient
  * wants and has not seen, as of the placeholder `now`.
  */
 export function buildUndeliveredQuery(db, condition) {
-  const isReminderCurrent = and(
-    isAppointmentUpcoming(sql.placeholder('now')),
-    eq(appointments.start, notifications.appointmentStart),
-  );
   return buildNotificationQuery(db, {identifier: accounts.identifier})
     .innerJoin(users, eq(users.id, notifications.userId))
     .innerJoin(accounts, eq(accounts.id, users.authId))
@@ -118,7 +125,7 @@ export function buildUndeliveredQuery(db, condition) {
         isNull(notifications.deliveredAt),
         isNull(users.suspendedAt),
         isGroupEnabled(users, getGroupOfType(notifications.type)),
-        sql`(${notifications.type} <> 'reminder' or ${isReminderCurrent})`,
+        isCurrentIfTypeIn(['reminder']),
         IS_VISIBLE,
       ),
     );
