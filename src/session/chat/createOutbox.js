@@ -83,7 +83,19 @@ export function createOutbox({store, socket, queryClient, mediaPicker}) {
     }
   }
 
-  async function deliverMessage(id) {
+  // The socket would buffer them, and send them ahead of the message that failed.
+  function interruptQueuedMessages(threadId) {
+    for (const message of store.getState()) {
+      if (message.threadId === threadId && !message.error) {
+        recordFailure(message.id, {code: 'network'});
+      }
+    }
+  }
+
+  async function deliverMessage({id, threadId}) {
+    if (findMessage(id)?.error) {
+      return;
+    }
     try {
       await uploadImage(id);
       // An earlier attempt may have been confirmed in the meantime.
@@ -93,6 +105,9 @@ export function createOutbox({store, socket, queryClient, mediaPicker}) {
       }
     } catch (error) {
       recordFailure(id, error);
+      if (!socket.connected) {
+        interruptQueuedMessages(threadId);
+      }
     }
   }
 
@@ -100,7 +115,18 @@ export function createOutbox({store, socket, queryClient, mediaPicker}) {
     if (!queueByThreadId.has(threadId)) {
       queueByThreadId.set(threadId, createTaskQueue());
     }
-    queueByThreadId.get(threadId)(() => deliverMessage(id));
+    queueByThreadId.get(threadId)(() => deliverMessage({id, threadId}));
+  }
+
+  function resendInterruptedMessages() {
+    for (const message of store.getState()) {
+      const isRecent =
+        Date.now() - Date.parse(message.sentAt) < MAX_AUTOMATIC_RESEND_AGE_MS;
+      if (isRecent && isConnectionFailure(message)) {
+        updateMessage(message.id, {error: null});
+        enqueueMessage(message);
+      }
+    }
   }
 
   // These were being sent when the app was closed.
@@ -110,11 +136,16 @@ export function createOutbox({store, socket, queryClient, mediaPicker}) {
 
   return {
     removeMessage,
+    resendInterruptedMessages,
 
     /** The file of an image sent since launch, which is displayed without a download. */
     getLocalUri: id => localUriById.get(id),
 
     sendMessage({threadId, text, asset}) {
+      // Messages that wait for the reconnection must be queued before this one.
+      if (!socket.connected) {
+        resendInterruptedMessages();
+      }
       const message = {
         id: generateUuid(),
         threadId,
@@ -134,17 +165,6 @@ export function createOutbox({store, socket, queryClient, mediaPicker}) {
         sentAt: new Date().toISOString(),
       });
       enqueueMessage(message);
-    },
-
-    resendInterruptedMessages() {
-      for (const message of store.getState()) {
-        const isRecent =
-          Date.now() - Date.parse(message.sentAt) < MAX_AUTOMATIC_RESEND_AGE_MS;
-        if (isRecent && isConnectionFailure(message)) {
-          updateMessage(message.id, {error: null});
-          enqueueMessage(message);
-        }
-      }
     },
   };
 }
