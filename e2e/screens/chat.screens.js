@@ -1,3 +1,4 @@
+import {openBookingDetails} from '../support/booking.js';
 import {attachPhoto, sendMessages, submitMessage} from '../support/chat.js';
 import {
   createAppointment,
@@ -99,4 +100,28 @@ test('New, long and blocked threads', async ({phone, server, capturer}) => {
 
   await phone.tapButton('Back');
   await capturer.captureScreen('chats-long');
+});
+
+test('Message on an appointment after a user block', async ({
+  phone,
+  server,
+  capturer,
+}) => {
+  const client = await createUser(server);
+  const {owner, service} = await createBookableBusiness(server);
+  const appointment = await createAppointment(server, {
+    client,
+    service,
+    start: '2027-01-14T19:00:00Z',
+  });
+  await server.sendRequest('PUT', `/user-blocks/${client.id}`, {
+    login: owner.login,
+  });
+  await openBookingDetails(phone, client, appointment);
+  await phone.expectText('Need another time?');
+  await capturer.captureScreen('booking-details-starts-soon');
+
+  await phone.tapButton('Message');
+  await phone.expectText("You can't message this account");
+  await capturer.captureScreen('chat-thread-unavailable');
 });

@@ -7,14 +7,16 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
+import {ChatThreadScreen} from './ChatThreadScreen';
 import {buildPage} from '../../../test/fixtures';
-import {mockRoute} from '../../../test/mockApi';
+import {buildErrorResponse, mockRoute} from '../../../test/mockApi';
 import {
   buildMessage,
   CURRENT_USER,
   renderChatThread,
   THREAD,
 } from '../../../test/renderChatThread';
+import {renderScreen} from '../../../test/renderScreen';
 
 function listDisplayedTexts() {
   return screen
@@ -154,4 +156,16 @@ it('does not reveal that the other member has blocked the user', async () => {
 
   expect(screen.getByText("You can't message this account.")).toBeVisible();
   expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+it('offers to go back if the other member is hidden from the user', async () => {
+  mockRoute('POST /threads', buildErrorResponse(404, 'not_found'));
+  const {navigate} = renderScreen(ChatThreadScreen, {
+    params: {userId: THREAD.otherMember.id},
+  });
+  await screen.findByText("You can't message this account");
+
+  await userEvent.press(screen.getByRole('button', {name: 'Go back'}));
+
+  expect(navigate).toHaveBeenCalledWith('GO_BACK');
 });
