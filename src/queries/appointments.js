@@ -41,7 +41,7 @@ export function useAppointmentListQuery(scope) {
       });
       return {...page, items: page.items.map(omitPaymentSecret)};
     },
-    meta: {isPersisted: true},
+    meta: {isPersisted: true, isEssential: scope === 'upcoming'},
   });
 }
 
@@ -56,18 +56,6 @@ export function useAppointmentQuery(appointmentId, queryOptions) {
     initialDataUpdatedAt: 0,
     meta: {isPersisted: true},
     ...queryOptions,
-  });
-}
-
-/** `data` is the instants at which the server will remind the user of the appointment. */
-export function useReminderTimesQuery(appointmentId) {
-  return useQuery({
-    queryKey: [QUERY_KEYS.appointments, appointmentId, 'reminders'],
-    queryFn: ({signal}) => apiClient.get('/me/reminders', {signal}),
-    select: ({items}) =>
-      items
-        .filter(reminder => reminder.appointmentId === appointmentId)
-        .map(reminder => reminder.sendAt),
   });
 }
 

@@ -17,8 +17,12 @@ export function fetchReminders() {
   return apiClient.get('/me/reminders');
 }
 
-export function useRemindersQuery({enabled}) {
-  return useQuery({queryKey: REMINDERS_KEY, queryFn: fetchReminders, enabled});
+export function useRemindersQuery(queryOptions) {
+  return useQuery({
+    queryKey: REMINDERS_KEY,
+    queryFn: fetchReminders,
+    ...queryOptions,
+  });
 }
 
 /** @returns {Promise<{items: Push[]}>} */

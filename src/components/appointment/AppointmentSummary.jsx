@@ -17,6 +17,9 @@ export function AppointmentSummary({appointment, onBusinessPress}) {
   const styles = useStyles();
   const {business, staff, start, end, allowedActions} = appointment;
   const {timezone} = business;
+  const hasRefundTerms =
+    appointment.status === 'pending_payment' ||
+    (appointment.depositStatus === 'paid' && allowedActions.includes('cancel'));
   return (
     <View style={styles.card}>
       <ServiceRow
@@ -44,7 +47,7 @@ export function AppointmentSummary({appointment, onBusinessPress}) {
       />
       <Divider />
       <DepositSummary appointment={appointment} />
-      {appointment.depositCents > 0 && allowedActions.includes('cancel') && (
+      {hasRefundTerms && (
         <RefundTerms
           deadline={appointment.refundDeadline}
           timezone={timezone}

@@ -30,6 +30,9 @@ function describeConsequence(appointment, isClient) {
       }
     );
   }
+  if (appointment.status === 'pending_payment') {
+    return {message: `You won't pay the ${deposit} deposit.`};
+  }
   if (depositStatus !== 'paid') {
     return null;
   }

@@ -22,22 +22,21 @@ function listAmounts(appointment, isClient) {
   const deposits = depositLabel
     ? [{label: depositLabel, amountCents: depositCents}]
     : [];
+  // A refund made in Stripe's dashboard leaves the appointment confirmed.
+  const balanceCents = ['refund_pending', 'refunded'].includes(depositStatus)
+    ? priceCents
+    : priceCents - depositCents;
   const isBalanceDue = isClient
     ? status === 'confirmed' && Date.now() < Date.parse(end)
     : status === 'confirmed';
 
   if (isHold || isBalanceDue) {
     const label = isClient ? 'Pay at the salon' : 'To collect';
-    return [...deposits, {label, amountCents: priceCents - depositCents}];
+    return [...deposits, {label, amountCents: balanceCents}];
   }
   const balances =
     depositStatus === 'paid'
-      ? [
-          {
-            label: 'Balance at the salon',
-            amountCents: priceCents - depositCents,
-          },
-        ]
+      ? [{label: 'Balance at the salon', amountCents: balanceCents}]
       : [];
   return [{label: 'Price', amountCents: priceCents}, ...deposits, ...balances];
 }
@@ -46,11 +45,13 @@ function listAmounts(appointment, isClient) {
 export function DepositSummary({appointment, style}) {
   const isClient = useCurrentUser().id === appointment.clientUserId;
   const amounts = listAmounts(appointment, isClient);
+  const emphasizedIndex =
+    appointment.status === 'pending_payment' ? 0 : amounts.length - 1;
   return (
     <View style={[styles.summary, style]}>
       {amounts.map(({label, amountCents}, index) => {
         const textProps =
-          index === amounts.length - 1
+          index === emphasizedIndex
             ? {weight: 'semibold'}
             : {color: 'textMuted'};
         return (

@@ -44,11 +44,14 @@ function listRows(appointment, {navigate, openCancelSheet}) {
       onPress: () => navigate('Reschedule', {appointmentId}),
     },
     isUpcoming &&
-      !isAllowed('reschedule') && {
+      !isAllowed('reschedule') &&
+      isAllowed('message') && {
         icon: 'time-outline',
         title: 'Need another time?',
         subtitle:
           "It's too close to the start to move it here. Message your provider to ask.",
+        onPress: () =>
+          navigate('ChatThread', {userId: appointment.staffUserId}),
       },
     isAllowed('cancel') && {
       icon: 'close-circle-outline',

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 
+import {wasRefundableWhenHeld} from './holdTerms';
 import {OutcomeLayout} from './OutcomeLayout';
 import {useReturnToBooking} from './useReturnToBooking';
 import {getErrorMessage} from '../../api/errorMessages';
@@ -12,7 +13,7 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useCancelAppointmentMutation} from '../../queries/appointments';
 import {usePayDepositMutation} from '../../queries/deposits';
 
-function describeHold({holdExpiresAt, business}, {isSubmitted, canPay}) {
+function describeHold(hold, {isSubmitted, canPay}) {
   if (isSubmitted) {
     return {
       title: 'Confirming your payment',
@@ -22,9 +23,12 @@ function describeHold({holdExpiresAt, business}, {isSubmitted, canPay}) {
   if (!canPay) {
     return {title: 'Checking your hold', message: 'This takes a moment.'};
   }
+  const deposit = wasRefundableWhenHeld(hold)
+    ? 'deposit'
+    : 'non-refundable deposit';
   return {
     title: 'Held for you',
-    message: `Pay the deposit by ${formatZonedTime(holdExpiresAt, business.timezone)} to confirm.`,
+    message: `Pay the ${deposit} by ${formatZonedTime(hold.holdExpiresAt, hold.business.timezone)} to confirm.`,
   };
 }
 

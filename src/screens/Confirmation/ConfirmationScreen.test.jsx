@@ -103,3 +103,57 @@ it('stops offering another card once the slot is taken', async () => {
   expect(await screen.findByText(/That time was just taken/)).toBeVisible();
   expect(screen.queryByLabelText('Try another card')).toBeNull();
 });
+
+it('caches the upcoming bookings once the booking is confirmed', async () => {
+  const listBookings = mockRoute('GET /bookings', buildPage([]));
+  renderConfirmation({status: 'confirmed'});
+
+  await screen.findByText(/We'll remind you/);
+
+  expect(listBookings.mock.lastCall[0].query.scope).toBe('upcoming');
+});
+
+describe('holding the time again', () => {
+  const TERMS = {
+    priceCents: 8000,
+    depositCents: 2000,
+    createdAt: '2027-01-13T18:55:00.000Z',
+    refundDeadline: '2027-01-13T19:00:00.000Z',
+  };
+
+  async function holdAgain(changedTerms) {
+    renderConfirmation(
+      {...TERMS, status: 'cancelled', cancellationReason: 'hold_expired'},
+      {collectPayment: async () => ({isSubmitted: true})},
+    );
+    const holdButton = await screen.findByLabelText('Hold this time again');
+    const newHold = buildFixture('AppointmentDetail', {
+      ...HOLD_FIELDS,
+      ...TERMS,
+      ...changedTerms,
+    });
+    mockRoute('POST /bookings', {...newHold, clientHistory: undefined});
+    mockRoute('GET /bookings/{id}', newHold);
+    await userEvent.press(holdButton);
+  }
+
+  it('opens the payment sheet if the terms are the same', async () => {
+    await holdAgain();
+
+    expect(await screen.findByText('Confirming your payment')).toBeVisible();
+  });
+
+  it.each([
+    [{createdAt: '2027-01-13T19:06:00.000Z'}, /Pay the non-refundable deposit/],
+    [{depositCents: 3000}, '$30'],
+    [{priceCents: 9000}, '$70'],
+  ])(
+    'waits for a tap after the change %j',
+    async (changedTerms, expectedText) => {
+      await holdAgain(changedTerms);
+
+      expect(await screen.findByText(expectedText)).toBeVisible();
+      expect(screen.getByRole('button', {name: /^Pay \$/})).toBeEnabled();
+    },
+  );
+});

@@ -8,12 +8,13 @@ import {ReminderBanner} from '../../components/ReminderBanner';
 import {formatCount} from '../../format/numbers';
 import {HOUR_MS} from '../../format/time';
 import {usePlatform} from '../../platform/PlatformContext';
-import {useReminderTimesQuery} from '../../queries/appointments';
+import {useAppointmentListQuery} from '../../queries/appointments';
 import {useCurrentUser} from '../../queries/currentUser';
+import {useRemindersQuery} from '../../queries/pushes';
 import {useNotificationPermission} from '../../session/notifications/useNotificationPermission';
 
-function describeReminders(reminderTimes, start) {
-  const leadTimes = reminderTimes.map(sendAt =>
+function describeReminders(reminders, start) {
+  const leadTimes = reminders.map(({sendAt}) =>
     formatCount((Date.parse(start) - Date.parse(sendAt)) / HOUR_MS, 'hour'),
   );
   return `We'll remind you ${leadTimes.join(' and ')} before.`;
@@ -25,8 +26,12 @@ export function ConfirmedBooking({appointment}) {
   const isProfessional = useCurrentUser().role === 'pro';
   const {status: permissionStatus, requestPermission} =
     useNotificationPermission();
-  const {data: reminderTimes = []} = useReminderTimesQuery(appointment.id);
-  const hasReminders = reminderTimes.length > 0;
+  const reminders = (useRemindersQuery().data?.items ?? []).filter(
+    ({appointmentId}) => appointmentId === appointment.id,
+  );
+  const hasReminders = reminders.length > 0;
+  // Caches the list, so that this booking opens offline without a visit to Bookings.
+  useAppointmentListQuery('upcoming');
 
   useEffect(() => {
     haptics.playFeedback('success');
@@ -53,7 +58,7 @@ export function ConfirmedBooking({appointment}) {
       title="You're booked"
       message={
         hasReminders && permissionStatus === 'granted'
-          ? describeReminders(reminderTimes, appointment.start)
+          ? describeReminders(reminders, appointment.start)
           : "It's in your provider's calendar."
       }
       footer={<Button label="See my bookings" onPress={openBookings} />}>

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {v4 as createUuid} from 'uuid';
 
+import {hasSameTerms} from './holdTerms';
 import {OutcomeLayout} from './OutcomeLayout';
 import {useReturnToBooking} from './useReturnToBooking';
 import {describeOutcome} from '../../components/appointment/describeOutcome';
@@ -27,8 +28,12 @@ export function EndedHold({appointment: hold}) {
     bookingMutation.mutate(
       {id, serviceId, staffUserId, start, postId, note},
       {
-        onSuccess: () =>
-          navigation.setParams({appointmentId: id, shouldOpenPayment: true}),
+        onSuccess: newHold =>
+          navigation.setParams({
+            appointmentId: newHold.id,
+            // The payment sheet would cover terms that the client has not seen.
+            shouldOpenPayment: hasSameTerms(hold, newHold),
+          }),
       },
     );
   }

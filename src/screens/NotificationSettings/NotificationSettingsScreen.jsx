@@ -91,9 +91,9 @@ function GroupSwitches({settings}) {
       ))}
       <Divider style={styles.inset} />
       <Text variant="small" color="textMuted" style={styles.inset}>
-        If a booking update or reminder can't reach this phone, we send it by
-        e-mail or text. Switching it off stops those too. You'll still find
-        everything in Activity and Chats.
+        While Preen is closed or can't notify you, booking updates and reminders
+        also come by e-mail or text. Switching one off here stops those too.
+        You'll still find everything in Activity and Chats.
       </Text>
     </ScrollView>
   );
