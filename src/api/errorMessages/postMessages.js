@@ -4,4 +4,5 @@ export const POST_MESSAGES = {
   video_with_other_media: 'A post can have photos or one video, but not both.',
   poster_without_video: "The video didn't upload properly. Add it again.",
   cannot_follow_self: "You can't follow yourself.",
+  user_blocked: "You can't follow or message this person.",
 };
