@@ -23,7 +23,6 @@ const NOTE_PROBABILITY = 0.15;
 const NO_SHOW_PROBABILITY = 0.03;
 const REGULAR_CLIENT_PROBABILITY = 0.4;
 
-// No row has a deposit, because no payment exists that a refund could reverse.
 function buildAppointment(now, {id, staff, service, startMs}) {
   const start = new Date(startMs);
   const end = addMilliseconds(start, service.durationMin * MINUTE_MS);

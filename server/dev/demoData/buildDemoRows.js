@@ -1,5 +1,6 @@
 import {buildAppointments} from './buildAppointments.js';
 import {buildBusinesses} from './buildBusinesses.js';
+import {buildDeposits} from './buildDeposits.js';
 import {buildFollows} from './buildFollows.js';
 import {buildNotifications} from './buildNotifications.js';
 import {buildPosts} from './buildPosts.js';
@@ -14,6 +15,7 @@ const BUILDERS = [
   buildPosts,
   buildFollows,
   buildAppointments,
+  buildDeposits,
   buildReviews,
   buildThreads,
   buildNotifications,

@@ -88,6 +88,23 @@ describe('an empty database', {timeout: SEED_TIMEOUT_MS}, () => {
     expect(outbox.listEntries()).toEqual([]);
   });
 
+  test('gets a deposit that a cancellation refunds', async () => {
+    await seedDatabase({photoDirectory});
+    const user = await signInClient();
+    const {body: page} = await sendRequest('GET', '/bookings', {user});
+    const bookingPath = `/bookings/${page.items[0].id}`;
+
+    await sendRequest('POST', `${bookingPath}/cancel`, {user, body: {}});
+    await runJobs();
+
+    const {body} = await sendRequest('GET', bookingPath, {user});
+    expect(body).toMatchObject({
+      serviceName: 'Balayage',
+      depositCents: 4000,
+      depositStatus: 'refunded',
+    });
+  });
+
   test('stays empty when a photo is corrupt', async () => {
     const filePath = path.join(photoDirectory, 'interiors', '01.JPG');
     await writeFile(filePath, 'not a photo');
