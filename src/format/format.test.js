@@ -55,6 +55,17 @@ it.each([
   expect(formatZonedTime(TWO_PM, timezone)).toBe(expected);
 });
 
+it.each([
+  ['2027-11-07T04:45:00Z', '12:45 AM'],
+  ['2027-11-07T05:00:00Z', '1:00 AM EDT'],
+  ['2027-11-07T06:00:00Z', '1:00 AM EST'],
+  ['2027-11-07T06:45:00Z', '1:45 AM EST'],
+  ['2027-11-07T07:00:00Z', '2:00 AM'],
+  ['2027-03-14T07:00:00Z', '3:00 AM'],
+])('formats %s, near a daylight saving transition, as %s', (instant, expected) => {
+  expect(formatZonedTime(instant, NEW_YORK)).toBe(expected);
+});
+
 it("takes an instant's date from the business's zone", () => {
   expect(getLocalDate('2027-01-15T03:00:00Z', NEW_YORK)).toBe('2027-01-14');
 });

@@ -19,27 +19,52 @@ export function formatWallClockTime(time) {
   return moment.utc(time, 'HH:mm').format(getClockFormat());
 }
 
-/** The zone's abbreviation at `instant`, or '' if the phone's clock shows the same time. */
-export function formatZoneLabel(instant, timezone) {
+function getUtcOffsetMs(instant, timezone) {
+  return moment.tz(instant, timezone).utcOffset() * MINUTE_MS;
+}
+
+/** True if the wall-clock time at `instant` occurs twice, because daylight saving ends. */
+export function isRepeatedTime(instant, timezone) {
+  const instantMs = moment(instant).valueOf();
+  const getClockShiftMs = radiusMs =>
+    getUtcOffsetMs(instantMs - radiusMs, timezone) -
+    getUtcOffsetMs(instantMs + radiusMs, timezone);
+  const shiftMs = getClockShiftMs(DAY_MS);
+  return shiftMs > 0 && getClockShiftMs(shiftMs) > 0;
+}
+
+function formatZoneAbbreviation(instant, timezone) {
   const zonedTime = moment.tz(instant, timezone);
-  if (
-    zonedTime.utcOffset() ===
-    moment.tz(instant, getLocale().timezone).utcOffset()
-  ) {
-    return '';
-  }
   return /^[A-Z]/.test(zonedTime.zoneAbbr())
     ? zonedTime.zoneAbbr()
     : `GMT${zonedTime.format('Z')}`;
 }
 
-/** "2:00 PM", or "2:00 PM EST" on a phone in another zone. */
+/** The zone's abbreviation at `instant`, or '' if the phone's clock shows the same time. */
+export function formatZoneLabel(instant, timezone) {
+  return getUtcOffsetMs(instant, timezone) ===
+    getUtcOffsetMs(instant, getLocale().timezone)
+    ? ''
+    : formatZoneAbbreviation(instant, timezone);
+}
+
+/** "2:00 PM", or "2:00 PM EST" on a phone in another zone and for a repeated time. */
 export function formatZonedTime(instant, timezone) {
-  return `${formatTime(instant, timezone)} ${formatZoneLabel(instant, timezone)}`.trim();
+  const zoneLabel = isRepeatedTime(instant, timezone)
+    ? formatZoneAbbreviation(instant, timezone)
+    : formatZoneLabel(instant, timezone);
+  return `${formatTime(instant, timezone)} ${zoneLabel}`.trim();
+}
+
+/** For a time whose zone is stated elsewhere: only a repeated time has a label. */
+export function formatUnambiguousTime(instant, timezone) {
+  return isRepeatedTime(instant, timezone)
+    ? formatZonedTime(instant, timezone)
+    : formatTime(instant, timezone);
 }
 
 export function formatTimeRange(start, end, timezone) {
-  return `${formatTime(start, timezone)} – ${formatZonedTime(end, timezone)}`;
+  return `${formatUnambiguousTime(start, timezone)} – ${formatZonedTime(end, timezone)}`;
 }
 
 export function formatDateTime(instant, timezone, separator = ' · ') {

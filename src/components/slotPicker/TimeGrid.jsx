@@ -1,7 +1,7 @@
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {moment} from '../../format/dates';
-import {formatTime, formatZoneLabel} from '../../format/time';
+import {formatUnambiguousTime, formatZoneLabel, isRepeatedTime} from '../../format/time';
 import {usePlatform} from '../../platform/PlatformContext';
 import {GUTTER, MAX_FONT_SCALE, SPACING, TOUCH_TARGET} from '../../theme';
 import {Chip} from '../Chip';
@@ -10,6 +10,7 @@ import {Skeleton, SkeletonBox} from '../skeleton/Skeleton';
 import {Text} from '../Text';
 
 const MIN_CHIP_WIDTH = 76;
+const MIN_ZONED_CHIP_WIDTH = 136;
 const CHIP_GAP = SPACING.sm;
 
 const DAY_PARTS = [
@@ -28,10 +29,10 @@ function groupByDayPart(slots, timezone) {
   })).filter(group => group.starts.length > 0);
 }
 
-function useChipWidth() {
+function useChipWidth(minChipWidth = MIN_CHIP_WIDTH) {
   const {width, fontScale} = useWindowDimensions();
   const rowWidth = width - 2 * GUTTER + CHIP_GAP;
-  const minWidth = MIN_CHIP_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const minWidth = minChipWidth * Math.min(fontScale, MAX_FONT_SCALE);
   const columnCount = Math.floor(rowWidth / (minWidth + CHIP_GAP));
   return Math.floor(rowWidth / columnCount) - CHIP_GAP;
 }
@@ -50,11 +51,14 @@ export function TimeGridSkeleton() {
   );
 }
 
-export function TimeGrid({selection}) {
-  const {slots, timezone} = selection;
+function DayPart({title, starts, selection}) {
+  const {timezone} = selection;
   const {haptics} = usePlatform();
-  const width = useChipWidth();
-  const zoneLabel = formatZoneLabel(slots[0], timezone);
+  const width = useChipWidth(
+    starts.some(start => isRepeatedTime(start, timezone))
+      ? MIN_ZONED_CHIP_WIDTH
+      : MIN_CHIP_WIDTH,
+  );
 
   function selectStart(start) {
     Keyboard.dismiss();
@@ -62,6 +66,29 @@ export function TimeGrid({selection}) {
     selection.selectStart(start);
   }
 
+  return (
+    <View style={styles.group}>
+      <Text role="heading" variant="small" weight="semibold" color="textMuted">
+        {title}
+      </Text>
+      <View style={styles.chips}>
+        {starts.map(start => (
+          <Chip
+            key={start}
+            label={formatUnambiguousTime(start, timezone)}
+            isSelected={start === selection.start}
+            style={[styles.chip, {width}]}
+            onPress={() => selectStart(start)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function TimeGrid({selection}) {
+  const {slots, timezone} = selection;
+  const zoneLabel = formatZoneLabel(slots.at(-1), timezone);
   return (
     <View style={styles.groups}>
       {zoneLabel !== '' && (
@@ -71,27 +98,8 @@ export function TimeGrid({selection}) {
           message={`Times are in ${zoneLabel}, the provider's time zone.`}
         />
       )}
-      {groupByDayPart(slots, timezone).map(({title, starts}) => (
-        <View key={title} style={styles.group}>
-          <Text
-            role="heading"
-            variant="small"
-            weight="semibold"
-            color="textMuted">
-            {title}
-          </Text>
-          <View style={styles.chips}>
-            {starts.map(start => (
-              <Chip
-                key={start}
-                label={formatTime(start, timezone)}
-                isSelected={start === selection.start}
-                style={[styles.chip, {width}]}
-                onPress={() => selectStart(start)}
-              />
-            ))}
-          </View>
-        </View>
+      {groupByDayPart(slots, timezone).map(group => (
+        <DayPart key={group.title} selection={selection} {...group} />
       ))}
     </View>
   );

@@ -76,6 +76,18 @@ it('opens on the first free day, even if that is months away', async () => {
   expect(screen.getByText('Tue, Jun 1 · 10:00 AM – 11:00 AM')).toBeVisible();
 });
 
+it('distinguishes the repeated hour when daylight saving ends', async () => {
+  jest.setSystemTime(new Date('2027-11-05T12:00:00Z'));
+  renderBooking({
+    slots: ['2027-11-07T05:00:00.000Z', '2027-11-07T06:00:00.000Z'],
+  });
+
+  fireEvent.press(await screen.findByLabelText('1:00 AM EDT'));
+
+  expect(screen.getByLabelText('1:00 AM EST')).not.toBeChecked();
+  expect(screen.getByText(/1:00 AM EDT – 1:00 AM EST/)).toBeVisible();
+});
+
 it('says so if no bookable date has a slot', async () => {
   renderBooking({slots: []});
 
