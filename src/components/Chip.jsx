@@ -3,10 +3,11 @@ import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-/** One choice. Pass `role="checkbox"` where several can be selected. */
+/** One choice, after an `icon` or a `leading` element. Pass `role="checkbox"` where several can be selected. */
 export function Chip({
   label,
   icon,
+  leading,
   isSelected = false,
   role = 'radio',
   style,
@@ -21,7 +22,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       style={[styles.chip, isSelected && styles.selected, style]}
       {...touchableProps}>
-      {icon && <Icon name={icon} size={16} color={color} />}
+      {icon ? <Icon name={icon} size={16} color={color} /> : leading}
       <Text
         color={color}
         weight={isSelected ? 'semibold' : 'regular'}

@@ -1,14 +1,18 @@
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 
 import {Avatar} from '../../components/Avatar';
+import {Chip} from '../../components/Chip';
 import {Icon} from '../../components/Icon';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {getFirstName} from '../../format/text';
-import {createThemedStyles, RADIUS, SPACING} from '../../theme';
+import {createThemedStyles, GUTTER, RADIUS, SPACING} from '../../theme';
 
 const AVATAR_SIZE = 56;
+const CHIP_AVATAR_SIZE = 24;
+// In a shorter window, the avatars would push the times out of view.
+const MIN_AVATAR_ROW_WINDOW_HEIGHT = 700;
 
 /** The first name, or the full name if a colleague has the same first name. */
 function getShortName({displayName}, staff) {
@@ -19,7 +23,19 @@ function getShortName({displayName}, staff) {
   return matches.length > 1 ? displayName : firstName;
 }
 
-function StaffOption({user, label, isSelected, onPress}) {
+function StaffChip({user, label, ...chipProps}) {
+  return (
+    <Chip
+      label={label}
+      aria-label={user?.displayName ?? label}
+      icon={user ? undefined : 'people-outline'}
+      leading={<Avatar user={user} size={CHIP_AVATAR_SIZE} />}
+      {...chipProps}
+    />
+  );
+}
+
+function StaffAvatar({user, label, isSelected, onPress}) {
   const styles = useStyles();
   return (
     <Touchable
@@ -51,14 +67,16 @@ function StaffOption({user, label, isSelected, onPress}) {
 /** A null `selectedId` is "Anyone". */
 export function StaffPicker({staff, selectedId, onSelect}) {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < MIN_AVATAR_ROW_WINDOW_HEIGHT;
+  const StaffOption = isCompact ? StaffChip : StaffAvatar;
   return (
     <View>
-      <SectionHeader title="With" />
+      {!isCompact && <SectionHeader title="With" />}
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.options}>
+        contentContainerStyle={isCompact ? styles.chips : styles.avatars}>
         {[null, ...staff].map(user => {
           const id = user?.id ?? null;
           return (
@@ -77,7 +95,8 @@ export function StaffPicker({staff, selectedId, onSelect}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  options: {gap: SPACING.sm, paddingHorizontal: SPACING.md},
+  chips: {gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.md},
+  avatars: {gap: SPACING.sm, paddingHorizontal: SPACING.md},
   option: {alignItems: 'center', gap: SPACING.xs},
   ring: {
     padding: 2,
