@@ -165,6 +165,27 @@ test('a retry after a lost response creates one appointment', async ({
   );
 });
 
+test('going back while booking keeps the previous screen under Confirmation', async ({
+  phone,
+  page,
+  server,
+}) => {
+  await openBooking(phone, scenario);
+  await selectOptions(phone, MONDAY, '2:00 PM');
+  const bookButton = phone.findButton(`Book ${scenario.service.name}`);
+  await page.route(`${server.url}/bookings`, async route => {
+    await bookButton.waitFor();
+    await route.continue();
+  });
+  await phone.tapButton('Confirm booking');
+
+  await phone.tapButton('Back');
+  await phone.expectText("You're booked");
+  await phone.tapButton('Done');
+
+  await expect(bookButton).toBeVisible();
+});
+
 test('reschedules an appointment', async ({phone, server}) => {
   const {client, service} = scenario;
   const appointment = await createAppointment(server, {

@@ -41,7 +41,11 @@ export function useBookingSubmit(form, booking) {
     if (isEarlierAttempt) {
       showToast('Your first try went through, so we kept that booking.');
     }
-    navigation.replace('Confirmation', {
+    // replace acts on the focused screen, which is another one if the user left while waiting.
+    const openScreen = navigation.isFocused()
+      ? navigation.replace
+      : navigation.navigate;
+    openScreen('Confirmation', {
       appointmentId: appointment.id,
       shouldOpenPayment: !isEarlierAttempt,
     });
