@@ -60,7 +60,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isPending}
-      disabled={Boolean(isUnavailable || isPending)}
+      disabled={isUnavailable || isPending}
       style={[
         styles.button,
         isCompact && styles.compact,

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {RADIUS, SPACING, TONES, useColors} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -18,6 +19,7 @@ export function Notice({
   const colors = useColors();
   const {foreground, background} = TONES[tone];
   const isError = tone === 'danger';
+  useAnnouncement(isError && (title ?? message));
   return (
     <View style={[styles.notice, {backgroundColor: colors[background]}, style]}>
       <Icon

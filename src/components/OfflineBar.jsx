@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {createThemedStyles, SPACING} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -8,6 +9,7 @@ import {Text} from './Text';
 export function OfflineBar() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useAnnouncement('Offline');
   return (
     <View
       accessible

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {SPACING} from '../../theme';
 import {Text} from '../Text';
 
@@ -12,6 +13,7 @@ export function Field({
   style,
   children,
 }) {
+  useAnnouncement(errorMessage);
   return (
     <View style={[styles.field, style]}>
       {label && (
@@ -26,7 +28,7 @@ export function Field({
         </Text>
       ) : (
         Boolean(hint) && (
-          <Text aria-live="polite" variant="small" color={hintColor}>
+          <Text variant="small" color={hintColor}>
             {hint}
           </Text>
         )

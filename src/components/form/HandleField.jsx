@@ -2,6 +2,7 @@ import {useWatch} from 'react-hook-form';
 
 import {getErrorMessage} from '../../api/errorMessages';
 import LIMITS from '../../api/limits.json';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useHandleAvailabilityQuery} from '../../queries/currentUser';
 import {Icon} from '../Icon';
@@ -45,6 +46,9 @@ export function HandleField({control, currentHandle, ...fieldProps}) {
   const {data: availability} = useHandleAvailabilityQuery(
     shouldCheck ? debouncedHandle : null,
   );
+  const availabilityProps =
+    availability?.handle === handle ? describeAvailability(availability) : {};
+  useAnnouncement(availabilityProps.hint);
 
   return (
     <TextField
@@ -60,8 +64,7 @@ export function HandleField({control, currentHandle, ...fieldProps}) {
       autoCapitalize="none"
       autoComplete="username"
       autoCorrect={false}
-      {...(availability?.handle === handle &&
-        describeAvailability(availability))}
+      {...availabilityProps}
       {...fieldProps}
     />
   );

@@ -22,6 +22,8 @@ export function CodeInput({ref, isInvalid, isDisabled, onFilled}) {
       textProps={{maxFontSizeMultiplier: COMPACT_FONT_SCALE}}
       textInputProps={{
         'aria-label': 'Sign-in code',
+        caretHidden: true,
+        style: styles.input,
         // The library would reject a pasted "123 456".
         maxLength: undefined,
         onChangeText: text => ref.current.setValue(text.replace(/\D/g, '')),
@@ -38,6 +40,8 @@ export function CodeInput({ref, isInvalid, isDisabled, onFilled}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  // TalkBack skips a view whose opacity is 0, the library's value on Android.
+  input: {opacity: 0.02, color: colors.transparent},
   row: {gap: SPACING.sm},
   cell: {
     flex: 1,

@@ -70,6 +70,12 @@ export function CodeScreen({route}) {
     }
   }
 
+  function resetInput() {
+    verifyMutation.reset();
+    codeInputRef.current.clear();
+    codeInputRef.current.focus();
+  }
+
   return (
     <Screen>
       <ScreenHeader />
@@ -101,7 +107,7 @@ export function CodeScreen({route}) {
           <ResendCodeButton
             identifier={identifier}
             hasRecentCode={lockedUntil === 0}
-            onSent={verifyMutation.reset}
+            onSent={resetInput}
           />
         )}
       </FormScrollView>

@@ -5,6 +5,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {CodeScreen} from './CodeScreen';
 import {
@@ -62,6 +63,19 @@ it('clears a wrong code', async () => {
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
 });
 
+it('announces a wrong code to screen readers', async () => {
+  mockRoute('POST /auth/verify', buildErrorResponse(401, 'invalid_code'));
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  renderCodeScreen();
+
+  enterCode('123456');
+  await screen.findByRole('alert');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringContaining("That code isn't right"),
+  );
+});
+
 it('counts down a lock', async () => {
   mockRoute(
     'POST /auth/verify',
@@ -101,4 +115,17 @@ it('offers a new code after 30 seconds', async () => {
   await act(() => jest.advanceTimersByTimeAsync(30_000));
 
   expect(screen.getByRole('button', {name: 'Send a new code'})).toBeEnabled();
+});
+
+it('clears a partial code when a new one is sent', async () => {
+  jest.useFakeTimers();
+  mockRoute('POST /auth/request');
+  renderCodeScreen();
+  enterCode('123');
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  fireEvent.press(screen.getByRole('button', {name: 'Send a new code'}));
+  await screen.findByText('We sent you a new code.');
+
+  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
 });
