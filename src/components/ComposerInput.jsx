@@ -23,7 +23,7 @@ function SendButton({label, isDisabled, isPending, onPress}) {
     <Touchable
       aria-label={label}
       aria-busy={isPending}
-      disabled={Boolean(isDisabled || isPending)}
+      disabled={isDisabled || isPending}
       style={[styles.sendButton, isDisabled && styles.disabledSendButton]}
       onPress={() => onPress()}>
       {isPending ? (

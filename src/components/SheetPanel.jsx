@@ -11,6 +11,7 @@ import {
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {
   createThemedStyles,
@@ -87,6 +88,7 @@ export function SheetPanel({
     onClose,
     onHidden,
   });
+  useAnnouncement(isOpen && title);
 
   return (
     <View
