@@ -20,7 +20,7 @@ iframe {
 }
 aside {
   width: 320px;
-  max-height: 100dvh;
+  height: min(844px, 100dvh - 40px);
   overflow: auto;
 }
 h1,
@@ -77,7 +77,7 @@ label {
   }
   aside {
     width: auto;
-    max-height: none;
+    height: auto;
     padding: 16px;
   }
 }
