@@ -79,6 +79,19 @@ test.describe('on a phone in another time zone', () => {
   });
 });
 
+test('Booking when daylight saving ends', async ({phone, server, capturer}) => {
+  const scenario = await createBookingScenario(server, {
+    business: {hours: {0: [{start: '00:30', end: '03:00'}]}},
+  });
+  await openBooking(phone, scenario);
+  await phone.tapButton('Pick a date');
+  for (let monthIndex = 0; monthIndex < 10; monthIndex += 1) {
+    await phone.tapButton('Next month');
+  }
+  await selectOptions(phone, 'Sunday, November 7', '1:15 AM EDT');
+  await capturer.captureScreen('booking-repeated-hour');
+});
+
 test('Confirmation', async ({phone, server, capturer}) => {
   const scenario = await createBookingScenario(server, {hasDeposit: true});
   await openBooking(phone, scenario);

@@ -45,7 +45,10 @@ test('Bookings, Booking details and Reschedule', async ({
   await capturer.captureScreen('booking-details-cancel-sheet');
   await tapSheetButton(phone, 'Keep my booking');
 
-  await phone.tapButton('Reschedule');
+  await capturer.captureQueryStates('reschedule', {
+    pathPattern: /\/slots$/,
+    openScreen: () => phone.tapButton('Reschedule'),
+  });
   await findOption(phone, /[AP]M$/)
     .first()
     .click();

@@ -1,7 +1,12 @@
 import {Pressable, StyleSheet} from 'react-native';
 
 /** A Pressable with a role and a pressed state. */
-export function Touchable({role = 'button', disabled, style, ...pressableProps}) {
+export function Touchable({
+  role = 'button',
+  disabled,
+  style,
+  ...pressableProps
+}) {
   return (
     <Pressable
       role={role}

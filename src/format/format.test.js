@@ -62,9 +62,12 @@ it.each([
   ['2027-11-07T06:45:00Z', '1:45 AM EST'],
   ['2027-11-07T07:00:00Z', '2:00 AM'],
   ['2027-03-14T07:00:00Z', '3:00 AM'],
-])('formats %s, near a daylight saving transition, as %s', (instant, expected) => {
-  expect(formatZonedTime(instant, NEW_YORK)).toBe(expected);
-});
+])(
+  'formats %s, near a daylight saving transition, as %s',
+  (instant, expected) => {
+    expect(formatZonedTime(instant, NEW_YORK)).toBe(expected);
+  },
+);
 
 it("takes an instant's date from the business's zone", () => {
   expect(getLocalDate('2027-01-15T03:00:00Z', NEW_YORK)).toBe('2027-01-14');

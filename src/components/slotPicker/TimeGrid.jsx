@@ -1,7 +1,11 @@
 import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {moment} from '../../format/dates';
-import {formatUnambiguousTime, formatZoneLabel, isRepeatedTime} from '../../format/time';
+import {
+  formatUnambiguousTime,
+  formatZoneLabel,
+  isRepeatedTime,
+} from '../../format/time';
 import {usePlatform} from '../../platform/PlatformContext';
 import {GUTTER, MAX_FONT_SCALE, SPACING, TOUCH_TARGET} from '../../theme';
 import {Chip} from '../Chip';
