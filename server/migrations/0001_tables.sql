@@ -7,7 +7,7 @@ CREATE TYPE "public"."team_member_status" AS ENUM('invited', 'active', 'removed'
 CREATE TYPE "public"."category" AS ENUM('hair', 'barber', 'nails', 'brows_lashes', 'makeup', 'waxing', 'massage_spa', 'tattoo', 'piercing');--> statement-breakpoint
 CREATE TYPE "public"."media_purpose" AS ENUM('post', 'profile', 'message');--> statement-breakpoint
 CREATE TYPE "public"."media_type" AS ENUM('photo', 'video');--> statement-breakpoint
-CREATE TYPE "public"."notification_type" AS ENUM('booked', 'rescheduled', 'cancelled', 'refunded', 'reminder', 'team_invite', 'tag', 'comment', 'follow', 'review');--> statement-breakpoint
+CREATE TYPE "public"."notification_type" AS ENUM('booked', 'rescheduled', 'cancelled', 'refunded', 'refund_failed', 'reminder', 'team_invite', 'tag', 'comment', 'follow', 'review');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('spam', 'harassment', 'inappropriate', 'impersonation', 'other');--> statement-breakpoint
 CREATE TYPE "public"."report_resolution" AS ENUM('dismissed', 'removed', 'suspended');--> statement-breakpoint
 CREATE TYPE "public"."report_subject_type" AS ENUM('post', 'comment', 'message', 'review', 'review_reply', 'user');--> statement-breakpoint

@@ -33,6 +33,7 @@ describe('appointment notifications', () => {
     ],
     ['cancelled', 'Appointment cancelled', 'at 2:00 PM was cancelled.'],
     ['refunded', 'Deposit refunded', 'The $19.99 deposit for Cut and finish'],
+    ['refund_failed', 'Refund failed', 'Ask your provider to send it again.'],
     ['reminder', 'Appointment reminder', 'is coming up on Thu, Mar 4'],
   ])('renders %s for the client', async (type, title, expectedText) => {
     const {id, client} = await createNotifiedAppointment({

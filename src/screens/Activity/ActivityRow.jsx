@@ -24,6 +24,7 @@ const APPEARANCE_BY_TYPE = {
   rescheduled: {icon: 'swap-horizontal', tone: 'warning'},
   cancelled: {icon: 'close-circle', tone: 'danger'},
   refunded: {icon: 'card', tone: 'brand'},
+  refund_failed: {icon: 'card', tone: 'danger'},
   reminder: {icon: 'alarm', tone: 'warning'},
   team_invite: {icon: 'people', tone: 'brand'},
   tag: {icon: 'pricetag', tone: 'accent'},

@@ -27,6 +27,7 @@ export const notificationTypeEnum = pgEnum('notification_type', [
   'rescheduled',
   'cancelled',
   'refunded',
+  'refund_failed',
   'reminder',
   'team_invite',
   'tag',

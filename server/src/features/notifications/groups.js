@@ -2,7 +2,7 @@ import {sql} from 'drizzle-orm';
 
 /** The groups that a user can switch off. `messages` has no notification rows. */
 const TYPES_BY_GROUP = {
-  bookings: ['booked', 'rescheduled', 'cancelled', 'refunded'],
+  bookings: ['booked', 'rescheduled', 'cancelled', 'refunded', 'refund_failed'],
   reminders: ['reminder'],
   messages: [],
   social: ['tag', 'comment', 'follow'],

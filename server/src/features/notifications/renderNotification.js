@@ -51,6 +51,12 @@ const RENDERER_BY_TYPE = {
       body: `The ${formatPrice(depositCents, currency)} deposit for ${service} was refunded. It can take 5–10 business days to reach the card.`,
     }),
   ),
+  refund_failed: createAppointmentRenderer(
+    ({isClient, service}, {depositCents, currency}) => ({
+      title: 'Refund failed',
+      body: `The ${formatPrice(depositCents, currency)} deposit for ${service} couldn't be refunded. ${isClient ? 'Ask your provider' : 'Open the booking'} to send it again.`,
+    }),
+  ),
   reminder: createAppointmentRenderer(({service, time, staffSuffix}) => ({
     title: 'Appointment reminder',
     body: `${service} is coming up on ${time}${staffSuffix}.`,
