@@ -33,7 +33,7 @@ export function SettingsScreen({navigation}) {
           accessible
           leading={<Avatar user={user} size={56} />}
           title={user.displayName}
-          subtitle={`Signed in as ${user.identifier}`}
+          subtitle={`Signed in as ${user.formattedIdentifier}`}
         />
         <SettingsSection title="Account">
           {ACCOUNT_ROWS.map(({screenName, ...rowProps}) => (

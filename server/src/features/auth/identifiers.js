@@ -1,3 +1,4 @@
+import {parsePhoneNumberWithError} from 'libphonenumber-js';
 import {z} from 'zod';
 
 import {ValidationError} from '../../http/errors.js';
@@ -25,6 +26,13 @@ export function normalizeIdentifier({identifier, countryCode}) {
     );
   }
   return identifier.toLowerCase();
+}
+
+/** Formats a normalized `identifier` for display, as "+1 718 555 0142". */
+export function formatIdentifier(identifier) {
+  return isEmailIdentifier(identifier)
+    ? identifier
+    : parsePhoneNumberWithError(identifier).formatInternational();
 }
 
 /** Sends `text` by e-mail or SMS. An SMS has no subject. */

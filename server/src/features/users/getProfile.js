@@ -5,6 +5,7 @@ import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {accounts, users} from '../../db/schema/accounts.js';
 import {businesses, teamMembers} from '../../db/schema/businesses.js';
 import {ApiError, NotFoundError} from '../../http/errors.js';
+import {formatIdentifier} from '../auth/identifiers.js';
 import {isActiveMembershipOf} from '../businesses/businessAccess.js';
 import {isFollowedBy} from '../follows/followState.js';
 import {hasBlocked} from '../safety/userBlockRules.js';
@@ -75,7 +76,7 @@ export async function getCurrentUser({config, db}, accountId) {
       `account ${accountId} has no profile`,
     );
   }
-  return serializeProfile(config, row);
+  return {...serializeProfile(config, row), formattedIdentifier: formatIdentifier(row.identifier)};
 }
 
 /** A suspended user, and one who has blocked the caller, are not found. */

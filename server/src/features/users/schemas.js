@@ -74,6 +74,7 @@ export const currentUserSchema = z
     ...profileShape,
     authId: idSchema,
     identifier: z.string(),
+    formattedIdentifier: z.string(),
     phone: z.string().nullable(),
     hasAnsweredPhonePrompt: z.boolean(),
     teamMemberId: idSchema.nullable(),
