@@ -1,10 +1,6 @@
-import {useWindowDimensions} from 'react-native';
-
+import {useIsShortWindow} from './useIsShortWindow';
 import {useWiderRadiusAction} from './useWiderRadiusAction';
 import {EmptyState} from '../EmptyState';
-
-// In a shorter window, the illustration would push the action below the viewport.
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 640;
 
 /** Says that no `subject` is within `radiusKm`, and offers a wider radius in one tap. */
 export function NoResultsState({
@@ -14,10 +10,11 @@ export function NoResultsState({
   ...emptyStateProps
 }) {
   const widerRadiusAction = useWiderRadiusAction(radiusKm);
-  const {height} = useWindowDimensions();
+  // In a short window, the illustration would push the action below the viewport.
+  const isShortWindow = useIsShortWindow();
   return (
     <EmptyState
-      illustration={height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && illustration}
+      illustration={!isShortWindow && illustration}
       title={`No ${subject} within ${radiusKm} km`}
       message={
         widerRadiusAction

@@ -7,6 +7,7 @@ import {SearchButton} from './SearchButton';
 import {ActivityButton} from '../../components/ActivityButton';
 import {CategoryChips} from '../../components/CategoryChips';
 import {LocationBoundary} from '../../components/discovery/LocationBoundary';
+import {useIsShortWindow} from '../../components/discovery/useIsShortWindow';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -18,6 +19,8 @@ export function DiscoverScreen() {
   const [isMapVisible, setIsMapVisible] = useState(false);
   const hasLocation = Boolean(useDiscoveryFilters().filters?.location);
   const Results = isMapVisible ? DiscoverMap : DiscoverList;
+  // In a short window, the map needs that height to show a pin above its card.
+  const isSearchHidden = useIsShortWindow() && isMapVisible;
 
   return (
     <Screen>
@@ -37,7 +40,7 @@ export function DiscoverScreen() {
       <LocationBoundary skeleton={<DiscoverSkeleton />}>
         {filters => (
           <>
-            <SearchButton />
+            {!isSearchHidden && <SearchButton />}
             <CategoryChips
               allLabel="All"
               category={category}

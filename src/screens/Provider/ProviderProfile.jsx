@@ -11,6 +11,7 @@ import {ProviderTopBar} from './ProviderTopBar';
 import {ReviewSheets, useReviewSheets} from './ReviewSheets';
 import {useCollapsingHeader} from './useCollapsingHeader';
 import {PaginatedList} from '../../components/PaginatedList';
+import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {UnderlineTabs} from '../../components/UnderlineTabs';
 import {useRefreshControl} from '../../components/useRefreshControl';
@@ -30,7 +31,7 @@ export function ProviderProfile({businessQuery, postsQuery}) {
     useCollapsingHeader(params.tab);
   const [tabBarHeight, setTabBarHeight] = useState(0);
 
-  const {intro, ...tabListProps} = tab.buildListProps({
+  const {intro, skeleton, emptyState, ...tabListProps} = tab.buildListProps({
     business,
     businessQuery,
     postsQuery,
@@ -77,6 +78,14 @@ export function ProviderProfile({businessQuery, postsQuery}) {
       {intro}
     </>
   );
+  // Without the View, a state would centre itself in the list, partly below the viewport.
+  const tabPlaceholder = (
+    <View>
+      <QueryBoundary query={tabListProps.query} skeleton={skeleton}>
+        {() => emptyState}
+      </QueryBoundary>
+    </View>
+  );
 
   return (
     <Screen isUnderStatusBar>
@@ -85,6 +94,7 @@ export function ProviderProfile({businessQuery, postsQuery}) {
       </ProviderTopBar>
       <PaginatedList
         ListHeaderComponent={listHeader}
+        ListEmptyComponent={tabPlaceholder}
         getItemType={() => tab.value}
         refreshControl={refreshControl}
         showsVerticalScrollIndicator={false}

@@ -1,5 +1,3 @@
-import {View} from 'react-native';
-
 import {AboutSection} from './AboutSection';
 import {listActiveServices} from './bookableServices';
 import {groupPostsIntoRows, PostGridRow} from './PostGridRow';
@@ -11,22 +9,13 @@ import {EmptyState} from '../../components/EmptyState';
 import {PostGridSkeleton} from '../../components/post/PostGridSkeleton';
 import {RowListSkeleton} from '../../components/skeleton/RowListSkeleton';
 
-/** Stays directly below the tabs, where an EmptyState alone would centre itself in the list. */
-function TabEmptyState(props) {
-  return (
-    <View>
-      <EmptyState {...props} />
-    </View>
-  );
-}
-
 function buildServiceListProps({business, businessQuery}) {
   return {
     query: businessQuery,
     items: listActiveServices(business),
     renderItem: ({item}) => <ServiceRow business={business} service={item} />,
     emptyState: (
-      <TabEmptyState
+      <EmptyState
         icon="pricetags-outline"
         title="No services yet"
         message={
@@ -46,7 +35,7 @@ function buildPostListProps({business, postsQuery, navigation}) {
     renderItem: ({item}) => <PostGridRow posts={item.posts} />,
     skeleton: <PostGridSkeleton />,
     emptyState: (
-      <TabEmptyState
+      <EmptyState
         icon="images-outline"
         title="No looks yet"
         message={
@@ -85,7 +74,7 @@ function buildReviewListProps({business, reviewsQuery, reviewSheets}) {
     ),
     skeleton: <RowListSkeleton avatarSize={40} />,
     emptyState: (
-      <TabEmptyState
+      <EmptyState
         icon="star-outline"
         title="No reviews yet"
         message="Only clients who have had an appointment here can leave one."
