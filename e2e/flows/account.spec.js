@@ -1,7 +1,7 @@
 import {expect, LOGINS, test} from '../support/fixtures.js';
 import {signInWithCode} from '../support/signIn.js';
 import {
-  createUpcomingVisit,
+  createUpcomingScenario,
   launchSettings,
 } from '../support/trustScenarios.js';
 
@@ -18,7 +18,7 @@ test('a client who deletes their account signs in as a new user', async ({
   phone,
   server,
 }) => {
-  const {client} = await createUpcomingVisit(server);
+  const {client} = await createUpcomingScenario(server);
 
   await deleteAccount(phone, client.login);
 
@@ -31,7 +31,7 @@ test("an owner's deletion closes the business and cancels its appointments", asy
   server,
 }) => {
   const {owner, business, client, appointment} =
-    await createUpcomingVisit(server);
+    await createUpcomingScenario(server);
   const {login} = client;
 
   await deleteAccount(phone, owner.login);

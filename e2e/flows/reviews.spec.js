@@ -1,5 +1,5 @@
 import {expect, test} from '../support/fixtures.js';
-import {createCompletedVisit} from '../support/trustScenarios.js';
+import {createCompletedScenario} from '../support/trustScenarios.js';
 
 test('a client reviews a completed appointment and the owner replies', async ({
   phone,
@@ -8,7 +8,7 @@ test('a client reviews a completed appointment and the owner replies', async ({
   server,
 }) => {
   const {owner, business, client, appointment} =
-    await createCompletedVisit(server);
+    await createCompletedScenario(server);
   const reviewsLink = `preen://businesses/${business.id}?tab=reviews`;
   await phone.launchApp({
     login: client.login,

@@ -8,9 +8,7 @@ import {
 } from '../support/discovery.js';
 import {createBookableBusiness} from '../support/factories.js';
 import {LOGINS, test} from '../support/fixtures.js';
-
-const LONG_NAME =
-  'The Extraordinarily Well-Groomed Gentlemen of North Brooklyn';
+import {LONG_NAME} from '../support/trustScenarios.js';
 
 test('Discover list', async ({phone, page, server, capturer}) => {
   await capturer.captureQueryStates('discover', {

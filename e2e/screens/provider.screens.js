@@ -1,7 +1,7 @@
 import {createBookableBusiness} from '../support/factories.js';
 import {LOGINS, test} from '../support/fixtures.js';
 import {
-  createCompletedVisit,
+  createCompletedScenario,
   getBusinessLink,
   LONG_NAME,
 } from '../support/trustScenarios.js';
@@ -98,7 +98,7 @@ test('Provider that is new, unlisted or closed', async ({
 });
 
 test('Write a review', async ({phone, page, server, capturer}) => {
-  const {client, appointment} = await createCompletedVisit(server);
+  const {client, appointment} = await createCompletedScenario(server);
   await capturer.captureQueryStates('write-review', {
     pathPattern: /^\/bookings\/[^/]+$/,
     openScreen: () =>

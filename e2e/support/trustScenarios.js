@@ -14,7 +14,7 @@ export async function getBusinessLink(server, login) {
 }
 
 /** A new client's appointment at a new business, today at 11:00. */
-export async function createUpcomingVisit(server) {
+export async function createUpcomingScenario(server) {
   const {owner, business, service} = await createBookableBusiness(server);
   const client = await createUser(server);
   const appointment = await createAppointment(server, {
@@ -25,18 +25,18 @@ export async function createUpcomingVisit(server) {
   return {owner, business, client, appointment};
 }
 
-/** Moves the server's clock to the end of a new visit, and completes it. */
-export async function createCompletedVisit(server) {
-  const visit = await createUpcomingVisit(server);
-  await server.setClock(visit.appointment.end);
+/** Moves the server's clock to the end of a new appointment, and completes it. */
+export async function createCompletedScenario(server) {
+  const scenario = await createUpcomingScenario(server);
+  await server.setClock(scenario.appointment.end);
   await server.sendRequest(
     'POST',
-    `/bookings/${visit.appointment.id}/complete`,
+    `/bookings/${scenario.appointment.id}/complete`,
     {
-      login: visit.owner.login,
+      login: scenario.owner.login,
     },
   );
-  return visit;
+  return scenario;
 }
 
 export async function launchSettings(phone, login) {
