@@ -182,10 +182,13 @@ describe('GET /users/{id}', () => {
 it.each([
   ['+17185550142', '+1 718 555 0142'],
   ['kim@example.com', 'kim@example.com'],
-])('formats the identifier %s as %s in GET /me', async (identifier, expectedText) => {
-  const user = await createTestUser({identifier});
+])(
+  'formats the identifier %s as %s in GET /me',
+  async (identifier, expectedText) => {
+    const user = await createTestUser({identifier});
 
-  const {body} = await sendRequest('GET', '/me', {user});
+    const {body} = await sendRequest('GET', '/me', {user});
 
-  expect(body.formattedIdentifier).toBe(expectedText);
-});
+    expect(body.formattedIdentifier).toBe(expectedText);
+  },
+);

@@ -42,6 +42,9 @@ export function DiscoverMap({search}) {
         pinSize: estimatePinSize(businesses),
       })
     : [];
+  const selectedCluster = clusters.find(cluster =>
+    cluster.includes(selectedBusiness),
+  );
 
   const movePinAboveCard = useEffectEvent(() => {
     if (selectedBusiness) {
@@ -83,9 +86,7 @@ export function DiscoverMap({search}) {
         {selectedBusiness ? (
           <MapCard
             business={selectedBusiness}
-            cluster={clusters.find(cluster =>
-              cluster.includes(selectedBusiness),
-            )}
+            cluster={selectedCluster}
             onSelect={setSelectedId}
             onClose={() => setSelectedId(null)}
           />

@@ -76,7 +76,10 @@ export async function getCurrentUser({config, db}, accountId) {
       `account ${accountId} has no profile`,
     );
   }
-  return {...serializeProfile(config, row), formattedIdentifier: formatIdentifier(row.identifier)};
+  return {
+    ...serializeProfile(config, row),
+    formattedIdentifier: formatIdentifier(row.identifier),
+  };
 }
 
 /** A suspended user, and one who has blocked the caller, are not found. */
