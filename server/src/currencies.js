@@ -1,6 +1,7 @@
 /**
  * The currencies that a business can use. `fractionDigits` is the exponent of
- * the minor unit, and `minDepositCents` is Stripe's minimum charge in that unit.
+ * the minor unit, and `minDepositCents` is Stripe's minimum charge in that unit:
+ * https://docs.stripe.com/currencies#minimum-and-maximum-charge-amounts
  */
 export const CURRENCIES = {
   AED: {fractionDigits: 2, minDepositCents: 200},

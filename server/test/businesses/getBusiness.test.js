@@ -2,7 +2,11 @@ import {randomUUID} from 'node:crypto';
 
 import {beforeEach, expect, it} from 'vitest';
 
-import {fetchBusiness, listIds} from '../support/businessRequests.js';
+import {
+  fetchBusiness,
+  listIds,
+  patchTeamMember,
+} from '../support/businessRequests.js';
 import {
   createTestBusiness,
   createTestService,
@@ -82,6 +86,24 @@ it('gives the owner the payout status and checklist', async () => {
     {step: 'cover'},
     {step: 'description'},
   ]);
+});
+
+it('omits the staff step from the checklist of a business without services', async () => {
+  const {checklist} = await fetchBusiness(await createTestBusiness());
+
+  expect(checklist.map(({step}) => step)).not.toContain('staff');
+});
+
+it('adds the staff step to the checklist while a service has no staff', async () => {
+  await patchTeamMember(business.owner, {serviceIds: []});
+
+  const {checklist} = await fetchBusiness(business);
+
+  expect(checklist).toContainEqual({
+    step: 'staff',
+    isRequired: false,
+    isDone: false,
+  });
 });
 
 it.each(['stripeAccountId', 'payoutStatus', 'checklist'])(

@@ -10,17 +10,15 @@ function getPayoutStatus({stripeAccountId, canReceiveTransfers}) {
 function buildChecklist({hours, coverKey, description}, services) {
   const activeServices = services.filter(({active}) => active);
   const hasService = activeServices.length > 0;
-  const isEveryServiceStaffed = activeServices.every(
-    ({staffUserIds}) => staffUserIds.length > 0,
+  const hasUnstaffedService = activeServices.some(
+    ({staffUserIds}) => staffUserIds.length === 0,
   );
   return [
     {step: 'hours', isRequired: true, isDone: hasOpeningHours(hours)},
     {step: 'service', isRequired: true, isDone: hasService},
-    {
-      step: 'staff',
-      isRequired: false,
-      isDone: hasService && isEveryServiceStaffed,
-    },
+    ...(hasUnstaffedService
+      ? [{step: 'staff', isRequired: false, isDone: false}]
+      : []),
     {step: 'cover', isRequired: false, isDone: coverKey !== null},
     {step: 'description', isRequired: false, isDone: description !== null},
   ];

@@ -1,6 +1,7 @@
 import {eq} from 'drizzle-orm';
 
 import {assertOwner, lockBusiness} from './businessAccess.js';
+import {emitBusinessChanged} from './businessEvents.js';
 import {getBusiness} from './getBusiness.js';
 import {refreshListing} from './refreshListing.js';
 import {resolveLocation, resolveLocationChange} from './resolveLocation.js';
@@ -104,5 +105,6 @@ export async function updateBusiness(
       .where(eq(businesses.id, businessId));
     await refreshListing(tx, businessId);
   });
+  await emitBusinessChanged(dependencies, businessId);
   return getBusiness(dependencies, {caller, businessId});
 }

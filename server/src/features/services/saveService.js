@@ -10,6 +10,7 @@ import {runTransaction} from '../../db/transaction.js';
 import {ConflictError, NotFoundError} from '../../http/errors.js';
 import {LIMITS} from '../../limits.js';
 import {assertOwner, lockBusiness} from '../businesses/businessAccess.js';
+import {emitBusinessChanged} from '../businesses/businessEvents.js';
 import {refreshListing} from '../businesses/refreshListing.js';
 
 async function findService(db, {businessId, serviceId}) {
@@ -28,11 +29,11 @@ function getDefaultStaffUserIds(ownerId, existingServices) {
 }
 
 export async function createService(
-  {db},
+  {db, io},
   {caller, businessId, id: serviceId = randomUUID(), staffUserIds, ...columns},
 ) {
   await assertOwner(db, {businessId, userId: caller.userId});
-  return runTransaction(db, async tx => {
+  const service = await runTransaction(db, async tx => {
     const business = await lockBusiness(tx, businessId);
     const existingServices = await listServices(tx, businessId);
     const repeatedService = existingServices.find(({id}) => id === serviceId);
@@ -71,10 +72,12 @@ export async function createService(
     await refreshListing(tx, businessId);
     return findService(tx, {businessId, serviceId});
   });
+  await emitBusinessChanged({db, io}, businessId);
+  return service;
 }
 
 export async function updateService(
-  {db},
+  {db, io},
   {caller, serviceId, staffUserIds, ...changes},
 ) {
   const [row] = await db
@@ -87,7 +90,7 @@ export async function updateService(
   const {businessId} = row;
   await assertOwner(db, {businessId, userId: caller.userId});
 
-  return runTransaction(db, async tx => {
+  const service = await runTransaction(db, async tx => {
     const business = await lockBusiness(tx, businessId);
     const {priceCents, depositCents} = await findService(tx, {
       businessId,
@@ -106,4 +109,6 @@ export async function updateService(
     await refreshListing(tx, businessId);
     return findService(tx, {businessId, serviceId});
   });
+  await emitBusinessChanged({db, io}, businessId);
+  return service;
 }
