@@ -1,23 +1,13 @@
 import {
   addGuestBooking,
-  addLateCancellation,
   addTeamMember,
   fetchCalendar,
   getInstantToday,
   tapRadio,
 } from '../support/calendar.js';
-import {
-  createAppointment,
-  createBookableBusiness,
-  createUser,
-} from '../support/factories.js';
-import {expect, test as baseTest} from '../support/fixtures.js';
-
-const test = baseTest.extend({
-  async salon({server}, provideFixture) {
-    await provideFixture(await createBookableBusiness(server));
-  },
-});
+import {createAppointment, createUser} from '../support/factories.js';
+import {expect} from '../support/fixtures.js';
+import {test} from '../support/salonFixture.js';
 
 async function tapEmptyTime(phone, hourLabel) {
   const label = phone.page.getByText(hourLabel, {exact: true});
@@ -75,6 +65,22 @@ test('the calendar moves to the day of a booking made with the add button', asyn
   ).toBeInViewport();
   await phone.tapButton('Today');
   await phone.expectText('No visits');
+});
+
+test('a calendar left open overnight moves to the new day', async ({
+  phone,
+  server,
+  salon,
+}) => {
+  await addGuestBooking(server, salon, {start: '2027-01-15T15:00:00.000Z'});
+  await phone.launchApp({login: salon.owner.login});
+  await tapRadio(phone, 'Wednesday, January 13');
+  await phone.expectText('No visits');
+
+  await phone.setClock('2027-01-15T09:00:00-05:00');
+  await phone.page.clock.fastForward('00:30');
+
+  await expect(phone.findButton(/^Sam/)).toBeInViewport();
 });
 
 test('a new booking appears on an open calendar without a refresh', async ({
@@ -137,29 +143,6 @@ test('time off lists the appointments that it covers, and can be edited and remo
   await expect(phone.findButton(/^Blocked/)).toBeHidden();
 });
 
-test('an appointment can be completed from its start, then corrected', async ({
-  phone,
-  server,
-  salon,
-}) => {
-  const start = getInstantToday('11:00');
-  await addGuestBooking(server, salon, {start});
-  await phone.launchApp({login: salon.owner.login});
-  await phone.tapButton(/^Sam/);
-  await expect(phone.findButton('Complete')).toBeDisabled();
-
-  await phone.setClock(start);
-  await phone.tapButton('Complete');
-  await phone.expectText(/^Completed$/);
-
-  await phone.tapButton('Change to no-show');
-  await phone.tapButton('Mark as no-show');
-  await expect(phone.findButton('Change to completed')).toBeVisible();
-  expect((await fetchCalendar(server, salon)).appointments).toMatchObject([
-    {status: 'no_show'},
-  ]);
-});
-
 test('a team member sees only their own column', async ({
   phone,
   server,
@@ -174,53 +157,6 @@ test('a team member sees only their own column', async ({
 
   await expect(phone.findButton(/^Sam,.*with Tess Moon/)).toBeVisible();
   await expect(phone.findText(/Rosa|Olive/)).toBeHidden();
-});
-
-test("the owner reassigns a former team member's appointment", async ({
-  phone,
-  server,
-  salon,
-}) => {
-  const {login} = salon.owner;
-  const member = await addTeamMember(server, salon, 'Tess Moon');
-  await addGuestBooking(server, salon, {
-    start: getInstantToday('11:00'),
-    staffUserId: member.id,
-  });
-  await server.sendRequest('DELETE', `/team-members/${member.teamMemberId}`, {
-    login,
-  });
-  await phone.launchApp({login});
-
-  await phone.tapButton('Review');
-  await phone.tapButton(/^Sam/);
-  await phone.tapButton('Move or reassign');
-  await phone.tapButton('Team member, Choose someone');
-  await tapRadio(phone, 'Rosa Vale');
-  await phone.tapButton('Save change');
-  await phone.tapButton('Back to the calendar');
-
-  await expect(phone.findButton(/^Sam,.*with Rosa Vale/)).toBeVisible();
-});
-
-test('the owner refunds the kept deposit of a cancelled appointment', async ({
-  phone,
-  server,
-  salon,
-}) => {
-  const {paymentId} = await addLateCancellation(server, salon);
-  await phone.launchApp({login: salon.owner.login});
-
-  await phone.tapButton('More');
-  await phone.tapButton('Cancelled and no-shows');
-  await phone.tapButton(/\$20 kept/);
-  await phone.tapButton('Refund the deposit');
-  await phone.tapButton('Refund $20');
-
-  await phone.expectText('Deposit refunded');
-  expect(
-    await server.sendRequest('GET', `/dev/payments/${paymentId}`),
-  ).toMatchObject({refundedCents: 2000});
 });
 
 test('the calendar and its appointments open offline after a restart', async ({

@@ -10,7 +10,11 @@ import {
   tapControl,
   TEAM_INVITES_LINK,
 } from '../support/businessSteps.js';
-import {addTeamMember} from '../support/calendar.js';
+import {
+  addGuestBooking,
+  addTeamMember,
+  getInstantToday,
+} from '../support/calendar.js';
 import {createUser} from '../support/factories.js';
 import {expect, test} from '../support/fixtures.js';
 
@@ -86,9 +90,44 @@ test('an owner withdraws an invite', async ({phone, server}) => {
   await phone.tapButton('Withdraw invite');
   await phone.expectText("They won't be able to accept it.");
   await phone.tapButton('Withdraw invite');
-  await phone.tapButton('Done');
 
   await phone.expectText('Work with others?');
+});
+
+test("the owner's new hours reach a member's open calendar", async ({
+  phone,
+  server,
+}) => {
+  const {login} = await addTeamMember(server, scenario, 'Tess Moon');
+  await phone.launchApp({login});
+  await phone.expectText('No visits');
+
+  await server.sendRequest('PATCH', `/businesses/${scenario.business.id}`, {
+    login: scenario.owner.login,
+    body: {hours: {}},
+  });
+
+  await phone.expectText('Day off');
+});
+
+test('removing a member leads to their appointments', async ({
+  phone,
+  server,
+}) => {
+  const member = await addTeamMember(server, scenario, 'Tess Moon');
+  await addGuestBooking(server, scenario, {
+    start: getInstantToday('11:00'),
+    staffUserId: member.id,
+  });
+  await openTeam(phone);
+  await phone.tapButton(/^Tess Moon/);
+
+  await phone.tapButton('Remove from team');
+  await phone.expectText('Remove Tess Moon?');
+  await phone.tapButton('Remove from team');
+  await phone.tapButton('Review');
+
+  await expect(phone.findButton(/^Sam/)).toBeVisible();
 });
 
 test("a member's own hours narrow their slots", async ({phone, server}) => {

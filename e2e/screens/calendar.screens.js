@@ -69,7 +69,8 @@ test('Calendar forms', async ({phone, page, capturer}) => {
   await phone.tapButton(/^Service/);
   await tapRadio(phone, /^Balayage/);
   await phone.tapButton(/^Team member/);
-  await tapRadio(phone, 'Nora Lind');
+  await capturer.captureScreen('calendar-staff-picker');
+  await tapRadio(phone, /^Nora Lind/);
   await phone.tapButton('Add booking');
   await phone.expectText("Enter the guest's name.");
   await capturer.captureScreen('calendar-add-booking-invalid');
@@ -131,6 +132,21 @@ test('Calendar lists', async ({phone, server, capturer}) => {
   await phone.tapButton(/Kim Lee/);
   await phone.tapButton('Refund the deposit');
   await capturer.captureScreen('calendar-refund-sheet');
+});
+
+test('Calendar of a solo professional', async ({phone, server, capturer}) => {
+  const salon = await createBookableBusiness(server);
+  await addGuestBooking(server, salon, {start: getInstantToday('09:00')});
+  await phone.launchApp({login: salon.owner.login});
+  await phone.tapButton(/^Sam/);
+  await phone.tapButton('Complete');
+  await phone.expectText('Book again');
+  await capturer.captureScreen('calendar-sheet-guest-completed');
+
+  await phone.tapButton('Close');
+  await phone.tapButton('More');
+  await phone.expectText('Opening hours');
+  await capturer.captureScreen('calendar-solo-menu');
 });
 
 test('Calendar before listing', async ({phone, server, capturer}) => {

@@ -39,7 +39,7 @@ test('Team list and member', async ({phone, server, capturer}) => {
   await phone.tapButton('Remove from team');
   await capturer.captureScreen('team-member-remove-sheet');
   await phone.tapButton('Remove from team');
-  await phone.expectText("Theo Grant isn't on your team");
+  await phone.expectText('Theo Grant is off your team list');
   await capturer.captureScreen('team-member-removed');
 });
 

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
+import {tapControl} from './businessSteps.js';
 import {createAppointment, createUser} from './factories.js';
 
 /** The instant of "HH:mm" in New York on the day of START_TIME. */
@@ -82,5 +83,5 @@ export function fetchCalendar(server, {owner, business}) {
 }
 
 export function tapRadio(phone, name) {
-  return phone.page.getByRole('radio', {name, exact: true}).click();
+  return tapControl(phone, 'radio', name);
 }

@@ -30,6 +30,18 @@ export function useCalendarWeekQuery(businessId, date) {
   );
 }
 
+/** The week of `date`. A Sunday's includes the next day, on which an appointment can end. */
+export function useAvailabilityQuery(businessId, date) {
+  const startDate = getWeekStart(date);
+  const weekEnd = addDays(startDate, 6);
+  return useCalendarRangeQuery(
+    businessId,
+    {startDate, endDate: date === weekEnd ? addDays(date, 1) : weekEnd},
+    // On other days this shares its cache entry with useCalendarWeekQuery.
+    {meta: {isPersisted: true}},
+  );
+}
+
 function selectCancellations({appointments, staff}) {
   return appointments
     .filter(({status}) => status === 'cancelled' || status === 'no_show')

@@ -4,12 +4,34 @@ import {StyleSheet, View} from 'react-native';
 import {CancelAppointmentSheet} from './CancelAppointmentSheet';
 import {OutcomeButtons} from './OutcomeButtons';
 import {RefundDepositSheet} from './RefundDepositSheet';
+import {getToday} from '../../format/dates';
 import {useSheet} from '../../hooks/useSheet';
 import {SPACING} from '../../theme';
 import {Button} from '../Button';
 import {OfflineReason} from '../calendar/OfflineReason';
 
 const STATUSES_WITH_OUTCOME = ['confirmed', 'completed', 'no_show'];
+
+function RebookGuestButton({appointment}) {
+  const {business, serviceId, staffUserId, guestName, guestPhone} = appointment;
+  const navigation = useNavigation();
+  return (
+    <Button
+      requiresConnection
+      variant="secondary"
+      label="Book again"
+      onPress={() =>
+        navigation.navigate('AddToCalendar', {
+          date: getToday(business.timezone),
+          serviceId,
+          staffUserId,
+          guestName,
+          guestPhone,
+        })
+      }
+    />
+  );
+}
 
 /** A button for each of the appointment's `allowedActions` that changes it. */
 export function StaffActions({appointment}) {
@@ -33,6 +55,9 @@ export function StaffActions({appointment}) {
             })
           }
         />
+      )}
+      {appointment.source === 'manual' && status !== 'confirmed' && (
+        <RebookGuestButton appointment={appointment} />
       )}
       {STATUSES_WITH_OUTCOME.includes(status) && (
         <OutcomeButtons appointment={appointment} />

@@ -1,7 +1,8 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {StaffAppointmentPanel} from './StaffAppointmentPanel';
 import {buildFixture} from '../../../test/fixtures';
+import {mockRoute} from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
 
 const CLIENT = buildFixture('UserSummary', {displayName: 'Maya Reed'});
@@ -51,6 +52,44 @@ it('states that a no-show keeps the deposit', async () => {
   expect(
     await screen.findByText(/The \$40 deposit will be kept/),
   ).toBeVisible();
+});
+
+describe('cancelling an appointment with a paid deposit', () => {
+  const PAID_FIELDS = {
+    allowedActions: ['cancel'],
+    depositStatus: 'paid',
+    depositCents: 4000,
+    cancellationRefundCents: 4000,
+  };
+
+  it('states the refund first', async () => {
+    renderPanel(PAID_FIELDS);
+
+    await pressButton('Cancel booking');
+
+    expect(
+      await screen.findByText('The $40 deposit will be refunded.'),
+    ).toBeVisible();
+  });
+
+  it('sends the stated refund as expectedRefundCents', async () => {
+    const {appointment} = renderPanel(PAID_FIELDS);
+    const cancelAppointment = mockRoute('POST /bookings/{id}/cancel', {
+      ...appointment,
+      status: 'cancelled',
+    });
+
+    await pressButton('Cancel booking');
+    await screen.findByText('Cancel this booking?');
+    await pressButton('Cancel booking');
+
+    await waitFor(() =>
+      expect(screen.queryByText('Cancel this booking?')).not.toBeOnTheScreen(),
+    );
+    expect(cancelAppointment.mock.lastCall[0].body).toMatchObject({
+      expectedRefundCents: 4000,
+    });
+  });
 });
 
 it('calls a guest', async () => {

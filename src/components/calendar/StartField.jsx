@@ -3,12 +3,15 @@ import {ScrollView, StyleSheet} from 'react-native';
 
 import {getCustomerName} from './entryLabels';
 import {InstantField} from './InstantField';
-import {listFreeStarts, selectScheduleAt, subtractIntervals} from './schedule';
+import {
+  isOutsideWorkingHours,
+  listFreeStarts,
+  selectScheduleAt,
+} from './schedule';
 import {getLocalDate} from '../../format/dates';
 import {formatTime, formatTimeRange, MINUTE_MS} from '../../format/time';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {usePlatform} from '../../platform/PlatformContext';
-import {useCalendarWeekQuery} from '../../queries/calendar';
 import {GUTTER, SPACING} from '../../theme';
 import {Chip} from '../Chip';
 import {Field} from '../form/Field';
@@ -16,10 +19,8 @@ import {Field} from '../form/Field';
 /** Returns the Field's hint. It only advises: the server decides whether the time is free. */
 function describeAvailability(calendar, request) {
   const {timezone} = calendar;
-  const {range, workingIntervals, entries} = selectScheduleAt(
-    calendar,
-    request,
-  );
+  const schedule = selectScheduleAt(calendar, request);
+  const {range, entries} = schedule;
   if (entries.length > 0) {
     const [{appointment, start, end}] = entries;
     const subject = appointment
@@ -28,7 +29,7 @@ function describeAvailability(calendar, request) {
     return {hint: `Overlaps ${subject}.`, hintColor: 'danger'};
   }
   const ending = `Ends at ${formatTime(range.end, timezone)}`;
-  return subtractIntervals(range, workingIntervals).length > 0
+  return isOutsideWorkingHours(schedule)
     ? {hint: `${ending}. This is outside working hours.`, hintColor: 'warning'}
     : {hint: `${ending}.`};
 }
@@ -65,19 +66,13 @@ function FreeStartChips({starts, selectedStart, timezone, onSelect}) {
   );
 }
 
-/** The form's `start` for `appointmentId`, with the openings of the form's `staffUserId` that day. */
-export function StartField({control, business, appointmentId, durationMin}) {
-  const {timezone} = business;
+/** The form's `start`, with that day's openings of its `staffUserId`. `calendar` is from useFormCalendar. */
+export function StartField({control, calendar, timezone, durationMin}) {
   const now = useCurrentTime(MINUTE_MS);
   const {field, fieldState} = useController({control, name: 'start'});
   const staffUserId = useWatch({control, name: 'staffUserId'});
   const date = getLocalDate(field.value, timezone);
-  const {data: week} = useCalendarWeekQuery(business.id, date);
-  const calendar = week &&
-    staffUserId !== null && {
-      ...week,
-      appointments: week.appointments.filter(({id}) => id !== appointmentId),
-    };
+  const hasSchedule = calendar !== undefined && staffUserId !== null;
   const request = {staffUserId, date, start: field.value, durationMin, now};
 
   return (
@@ -88,9 +83,9 @@ export function StartField({control, business, appointmentId, durationMin}) {
         timezone={timezone}
         errorMessage={fieldState.error?.message}
         onChange={field.onChange}
-        {...(calendar && describeAvailability(calendar, request))}
+        {...(hasSchedule && describeAvailability(calendar, request))}
       />
-      {calendar && (
+      {hasSchedule && (
         <FreeStartChips
           starts={listFreeStarts(calendar, request)}
           selectedStart={field.value}

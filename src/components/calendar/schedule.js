@@ -120,6 +120,10 @@ export function selectScheduleAt(calendar, {staffUserId, start, durationMin}) {
   });
 }
 
+export function isOutsideWorkingHours({range, workingIntervals}) {
+  return subtractIntervals(range, workingIntervals).length > 0;
+}
+
 export function listActiveUsers(calendar) {
   return calendar.staff.filter(({isActive}) => isActive).map(({user}) => user);
 }

@@ -3,11 +3,11 @@ import {StaffScreen} from '../../components/calendar/StaffScreen';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {FormSkeleton} from '../../components/skeleton/FormSkeleton';
 import {useBusinessQuery} from '../../queries/businesses';
-import {useCalendarWeekQuery} from '../../queries/calendar';
+import {useAvailabilityQuery} from '../../queries/calendar';
 
 function FormLoader({business, target}) {
   const businessQuery = useBusinessQuery(business.id);
-  const calendarQuery = useCalendarWeekQuery(business.id, target.date);
+  const calendarQuery = useAvailabilityQuery(business.id, target.date);
   const skeleton = <FormSkeleton />;
   return (
     <QueryBoundary query={businessQuery} skeleton={skeleton}>
@@ -27,7 +27,7 @@ function FormLoader({business, target}) {
   );
 }
 
-/** Params: `date`, and the `staffUserId` and `start` of a tapped time. */
+/** Params: `date`, and any of `staffUserId`, `start`, `serviceId`, `guestName` and `guestPhone` to prefill. */
 export function AddToCalendarScreen({route}) {
   return (
     <StaffScreen title="Add to calendar">

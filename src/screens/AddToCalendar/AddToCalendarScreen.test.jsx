@@ -93,19 +93,23 @@ it('keeps an all-day block that ends on a 25-hour day unchanged through its form
 });
 
 describe('a guest booking', () => {
-  async function fillForm(time) {
+  function renderForm(params) {
     mockRoute(
       'GET /businesses/{id}',
       buildFixture('Business', {services: [CUT]}),
     );
-    mockRoute('GET /businesses/{id}/calendar', CALENDAR);
     renderScreen(AddToCalendarScreen, {
       currentUser: buildFixture('CurrentUser', {
         id: OWNER_ID,
         business: {isOwner: true},
       }),
-      params: {date: DATE, staffUserId: OWNER_ID, start: parseTime(time)},
+      params: {staffUserId: OWNER_ID, ...params},
     });
+  }
+
+  async function fillForm(time) {
+    mockRoute('GET /businesses/{id}/calendar', CALENDAR);
+    renderForm({date: DATE, start: parseTime(time)});
     fireEvent.changeText(await screen.findByLabelText("Guest's name"), 'Sam');
   }
 
@@ -122,6 +126,38 @@ describe('a guest booking', () => {
     expect(
       await screen.findByText('Overlaps Ava, 10:00 AM – 11:00 AM.'),
     ).toBeVisible();
+  });
+
+  it("names the Monday appointment that a Sunday night's start overlaps", async () => {
+    const mondayAppointment = {
+      ...buildInterval('2027-01-18T00:00-05:00', '2027-01-18T01:00-05:00'),
+      guestName: 'Ava',
+    };
+    mockRoute('GET /businesses/{id}/calendar', ({query}) =>
+      buildCalendar({
+        appointments: query.endDate >= '2027-01-18' ? [mondayAppointment] : [],
+      }),
+    );
+
+    renderForm({
+      date: '2027-01-17',
+      start: Date.parse('2027-01-17T23:30-05:00'),
+    });
+
+    expect(
+      await screen.findByText('Overlaps Ava, 12:00 AM – 1:00 AM.'),
+    ).toBeVisible();
+  });
+
+  it('shows which staff are free at the chosen time', async () => {
+    await fillForm('10:00');
+
+    await userEvent.press(screen.getByRole('button', {name: /^Team member/}));
+
+    expect(
+      await screen.findByRole('radio', {name: /Nora Lind/})).toHaveTextContent(/Busy/);
+    expect(
+      screen.getByRole('radio', {name: /Imani Cole/})).toHaveTextContent(/Free/);
   });
 
   it('explains slot_unavailable and keeps the input', async () => {

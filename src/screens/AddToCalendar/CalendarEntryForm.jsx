@@ -63,11 +63,14 @@ export function CalendarEntryForm({business, calendar, services, target}) {
   const blockMutation = useCreateBlockMutation();
   const [id] = useState(() => createUuid());
   const [entryType, setEntryType] = useState('booking');
+  const targetService = services.find(
+    service => service.id === target.serviceId,
+  );
   const [suggestion] = useState(() =>
     suggestBooking({
       ...target,
       calendar,
-      services,
+      services: targetService ? [targetService] : services,
       currentUserId,
       now: Date.now(),
     }),
@@ -75,8 +78,8 @@ export function CalendarEntryForm({business, calendar, services, target}) {
   const form = useForm({
     defaultValues: {
       ...suggestion,
-      guestName: '',
-      guestPhone: '',
+      guestName: target.guestName ?? '',
+      guestPhone: target.guestPhone ?? '',
       note: '',
       isAllDay: false,
       end: suggestion.start + HOUR_MS,
@@ -103,7 +106,9 @@ export function CalendarEntryForm({business, calendar, services, target}) {
     haptics.playFeedback('success');
     showToast(message);
     const focus = {date: getLocalDate(start, timezone), start, staffUserId};
-    navigation.popTo('Home', {screen: 'Bookings', params: {focus}});
+    if (navigation.isFocused()) {
+      navigation.popTo('Home', {screen: 'Bookings', params: {focus}});
+    }
   }
 
   async function addBooking({isAllDay, end, start, ...booking}) {
@@ -130,9 +135,7 @@ export function CalendarEntryForm({business, calendar, services, target}) {
     }
   }
 
-  const staffField = (
-    <StaffField control={control} users={listActiveUsers(calendar)} />
-  );
+  const staffUsers = listActiveUsers(calendar);
   return (
     <>
       <UnderlineTabs
@@ -151,11 +154,12 @@ export function CalendarEntryForm({business, calendar, services, target}) {
                 business={business}
                 services={services}
                 appointmentId={id}
-                staffField={staffField}
+                staffUsers={staffUsers}
+                isNamePrefilled={Boolean(target.guestName)}
               />
             ) : (
               <>
-                {staffField}
+                <StaffField control={control} users={staffUsers} />
                 <BlockFields control={control} timezone={timezone} />
               </>
             )}

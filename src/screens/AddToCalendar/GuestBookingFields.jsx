@@ -1,7 +1,9 @@
 import {useController} from 'react-hook-form';
 
 import LIMITS from '../../api/limits.json';
+import {StaffField} from '../../components/calendar/StaffField';
 import {StartField} from '../../components/calendar/StartField';
+import {useFormCalendar} from '../../components/calendar/useFormCalendar';
 import {SelectField} from '../../components/form/SelectField';
 import {TextField} from '../../components/form/TextField';
 import {
@@ -30,8 +32,10 @@ export function GuestBookingFields({
   business,
   services,
   appointmentId,
-  staffField,
+  staffUsers,
+  isNamePrefilled,
 }) {
+  const calendar = useFormCalendar({control, business, appointmentId});
   const serviceSheet = useSheet();
   const findService = serviceId => services.find(({id}) => id === serviceId);
   const {field, fieldState} = useController({
@@ -52,7 +56,7 @@ export function GuestBookingFields({
         name="guestName"
         label="Guest's name"
         rules={createNameRules("Enter the guest's name.")}
-        autoFocus
+        autoFocus={!isNamePrefilled}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
@@ -68,12 +72,17 @@ export function GuestBookingFields({
         errorMessage={fieldState.error?.message}
         onPress={serviceSheet.open}
       />
-      {staffField}
+      <StaffField
+        control={control}
+        users={staffUsers}
+        calendar={calendar}
+        durationMin={service?.durationMin}
+      />
       {service && (
         <StartField
           control={control}
-          business={business}
-          appointmentId={appointmentId}
+          calendar={calendar}
+          timezone={business.timezone}
           durationMin={service.durationMin}
         />
       )}

@@ -3,12 +3,14 @@ import {useState} from 'react';
 
 import {CalendarBanners} from './CalendarBanners';
 import {CalendarHeader} from './CalendarHeader';
+import {CalendarMenu} from './CalendarMenu';
 import {CalendarSkeleton} from './CalendarSkeleton';
 import {DayView} from './DayView';
 import {FloatingButtons} from './FloatingButtons';
 import {TeamWeekView} from './TeamWeekView';
 import {useCalendarFocus} from './useCalendarFocus';
-import {EVERYONE, WeekToolbar} from './WeekToolbar';
+import {EVERYONE, useStaffFilter} from './useStaffFilter';
+import {WeekToolbar} from './WeekToolbar';
 import {WeekView} from './WeekView';
 import {AppointmentSheet} from '../../components/calendar/AppointmentSheet';
 import {findStaffUser} from '../../components/calendar/schedule';
@@ -22,37 +24,25 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useSheet} from '../../hooks/useSheet';
 import {useBusinessQuery} from '../../queries/businesses';
 import {useCalendarWeekQuery} from '../../queries/calendar';
-import {useCurrentUser} from '../../queries/currentUser';
-
-/** The week shows the user's own calendar unless `staffUserId` is EVERYONE or has a column. */
-function resolveStaffFilter(calendar, staffUserId, currentUserId) {
-  const isValid =
-    staffUserId === EVERYONE ||
-    (calendar && findStaffUser(calendar, staffUserId));
-  return isValid ? staffUserId : currentUserId;
-}
 
 export function BusinessCalendar({business}) {
   const {timezone} = business;
   const navigation = useNavigation();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const currentUserId = useCurrentUser().id;
   const appointmentSheet = useSheet();
   const now = useCurrentTime(30 * SECOND_MS);
   const today = getLocalDate(now, timezone);
   const [focus, setFocus] = useCalendarFocus(today);
   const [isWeekView, setIsWeekView] = useState(false);
-  const [selectedStaffId, setSelectedStaffId] = useState(currentUserId);
   const calendarQuery = useCalendarWeekQuery(business.id, focus.date);
   const refreshControl = useRefreshControl(calendarQuery);
-  const staffFilter = resolveStaffFilter(
+  const [staffFilter, setStaffFilter] = useStaffFilter(
     calendarQuery.data,
-    selectedStaffId,
-    currentUserId,
+    focus,
   );
-  // Loads the services ahead, so that a walk-in's form opens without a request.
-  useBusinessQuery(business.id);
+  // This also loads the services, so that a walk-in's form opens without a request.
+  const isSolo = useBusinessQuery(business.id).data?.staff.length === 1;
 
   function openForm(target) {
     if (isOnline) {
@@ -99,6 +89,7 @@ export function BusinessCalendar({business}) {
         date={focus.date}
         today={today}
         isWeekView={isWeekView}
+        menu={<CalendarMenu business={business} isSolo={isSolo} />}
         onDateChange={date => setFocus({date})}
         onWeekViewChange={setIsWeekView}
       />
@@ -108,7 +99,7 @@ export function BusinessCalendar({business}) {
           calendar={calendarQuery.data}
           staffFilter={staffFilter}
           onDateChange={date => setFocus({date})}
-          onStaffFilterChange={setSelectedStaffId}
+          onStaffFilterChange={setStaffFilter}
         />
       )}
       <CalendarBanners business={business} />

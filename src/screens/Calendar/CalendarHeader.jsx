@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
-import {CalendarMenu} from './CalendarMenu';
 import {GridText} from './grid/GridText';
 import {ActivityButton} from '../../components/ActivityButton';
 import {Chip} from '../../components/Chip';
@@ -48,6 +47,7 @@ export function CalendarHeader({
   date,
   today,
   isWeekView,
+  menu,
   onDateChange,
   onWeekViewChange,
 }) {
@@ -93,7 +93,7 @@ export function CalendarHeader({
         </Touchable>
         <ViewSwitch isWeekView={isWeekView} onChange={changeView} />
         <ActivityButton />
-        <CalendarMenu />
+        {menu}
       </View>
       {!isWeekView && (
         <DateStrip

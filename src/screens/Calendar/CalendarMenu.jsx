@@ -5,9 +5,10 @@ import {IconButton} from '../../components/IconButton';
 import {useSheet} from '../../hooks/useSheet';
 import {useCurrentUser} from '../../queries/currentUser';
 
-export function CalendarMenu() {
+/** A solo professional's services and hours are those of the business. */
+export function CalendarMenu({business, isSolo}) {
   const navigation = useNavigation();
-  const {business, teamMemberId} = useCurrentUser();
+  const {teamMemberId} = useCurrentUser();
   const sheet = useSheet();
   const actions = [
     {
@@ -20,12 +21,22 @@ export function CalendarMenu() {
       icon: 'close-circle-outline',
       onPress: () => navigation.navigate('Cancellations'),
     },
-    {
+    isSolo && {
+      label: 'Services',
+      icon: 'pricetags-outline',
+      onPress: () => navigation.navigate('Services'),
+    },
+    isSolo && {
+      label: 'Opening hours',
+      icon: 'time-outline',
+      onPress: () => navigation.navigate('BusinessHours'),
+    },
+    !isSolo && {
       label: 'My services and hours',
       icon: 'time-outline',
       onPress: () => navigation.navigate('TeamMember', {teamMemberId}),
     },
-    business?.isOwner && {
+    business.isOwner && {
       label: 'Business settings',
       icon: 'storefront-outline',
       onPress: () => navigation.navigate('BusinessSettings'),
@@ -38,7 +49,7 @@ export function CalendarMenu() {
         label="More"
         onPress={sheet.open}
       />
-      <ActionSheet {...sheet.props} title={business?.name} actions={actions} />
+      <ActionSheet {...sheet.props} title={business.name} actions={actions} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
+import {EVERYONE} from './useStaffFilter';
 import {PeriodStepper} from '../../components/calendar/PeriodStepper';
 import {
   findStaffUser,
@@ -13,9 +14,6 @@ import {addDays, formatDate, getWeekStart} from '../../format/dates';
 import {getFirstName} from '../../format/text';
 import {useSheet} from '../../hooks/useSheet';
 import {GUTTER, SPACING} from '../../theme';
-
-/** The staff filter that shows the whole team. Any other is a user's id. */
-export const EVERYONE = 'everyone';
 
 function StaffFilter({calendar, value, onChange}) {
   const sheet = useSheet();

@@ -3,7 +3,7 @@ import {
   useRoute,
   useScrollToTop,
 } from '@react-navigation/native';
-import {useMemo, useRef} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 
 /**
  * Returns `[focus, setFocus]`. A focus is the `{date, start?, staffUserId?}` in
@@ -20,5 +20,15 @@ export function useCalendarFocus(today) {
   const setFocus = nextFocus => navigation.setParams({focus: nextFocus});
   // A press on the active tab returns to the current time.
   useScrollToTop(useRef({scrollToTop: () => setFocus({})}));
+
+  // A calendar left open overnight does not stay on a past date.
+  const previousToday = useRef(today);
+  useEffect(() => {
+    if (previousToday.current !== today && focus.date < today) {
+      navigation.setParams({focus: {}});
+    }
+    previousToday.current = today;
+  }, [today, focus.date, navigation]);
+
   return [focus, setFocus];
 }

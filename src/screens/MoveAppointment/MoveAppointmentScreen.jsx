@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {useForm} from 'react-hook-form';
+import {useForm, useWatch} from 'react-hook-form';
 
 import {AppointmentRow} from '../../components/calendar/AppointmentRow';
 import {rethrowAsOverlap} from '../../components/calendar/rethrowAsOverlap';
 import {StaffField} from '../../components/calendar/StaffField';
 import {StaffScreen} from '../../components/calendar/StaffScreen';
 import {StartField} from '../../components/calendar/StartField';
+import {useFormCalendar} from '../../components/calendar/useFormCalendar';
 import {FormScrollView} from '../../components/form/FormScrollView';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {useFormSubmit} from '../../components/form/useFormSubmit';
@@ -23,6 +24,14 @@ import {
 import {useBusinessQuery} from '../../queries/businesses';
 import {createThemedStyles, RADIUS} from '../../theme';
 
+/** A former member's appointment goes to the only one of `staffUsers`, or awaits a choice. */
+function getDefaultStaffUserId({staffUserId}, staffUsers) {
+  if (staffUsers.some(({id}) => id === staffUserId)) {
+    return staffUserId;
+  }
+  return staffUsers.length === 1 ? staffUsers[0].id : null;
+}
+
 function MoveForm({appointment, staffUsers}) {
   const {id, business, client, durationMin} = appointment;
   const styles = useStyles();
@@ -32,11 +41,14 @@ function MoveForm({appointment, staffUsers}) {
   const form = useForm({
     defaultValues: {
       start: Date.parse(appointment.start),
-      staffUserId:
-        staffUsers.find(user => user.id === appointment.staffUserId)?.id ??
-        null,
+      staffUserId: getDefaultStaffUserId(appointment, staffUsers),
     },
   });
+  const {control} = form;
+  const calendar = useFormCalendar({control, business, appointmentId: id});
+  const fieldProps = {control, calendar, durationMin};
+  const isReassigned =
+    useWatch({control, name: 'staffUserId'}) !== appointment.staffUserId;
   const submit = useFormSubmit(form, async ({start, staffUserId}) => {
     const {staff} = await rescheduleMutation
       .mutateAsync({start: new Date(start), staffUserId})
@@ -44,7 +56,9 @@ function MoveForm({appointment, staffUsers}) {
     showToast(
       `Now ${formatDateTime(start, business.timezone, ' at ')} with ${getFirstName(staff.displayName)}`,
     );
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
 
   return (
@@ -55,13 +69,8 @@ function MoveForm({appointment, staffUsers}) {
           timezone={business.timezone}
           style={styles.summary}
         />
-        <StaffField control={form.control} users={staffUsers} />
-        <StartField
-          control={form.control}
-          business={business}
-          appointmentId={id}
-          durationMin={durationMin}
-        />
+        <StaffField users={staffUsers} {...fieldProps} />
+        <StartField timezone={business.timezone} {...fieldProps} />
         {client && (
           <Notice
             icon="notifications-outline"
@@ -71,8 +80,8 @@ function MoveForm({appointment, staffUsers}) {
       </FormScrollView>
       <ScreenFooter>
         <SubmitButton
-          label="Save change"
-          isDisabled={!form.formState.isDirty}
+          label={isReassigned ? 'Reassign' : 'Save change'}
+          isDisabled={!form.formState.isDirty && !isReassigned}
           {...submit}
         />
       </ScreenFooter>

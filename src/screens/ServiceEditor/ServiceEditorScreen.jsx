@@ -39,7 +39,10 @@ function VisibilityField({control, business, service}) {
 
 function ServiceForm({business, service}) {
   const {form, saveService} = useServiceForm(business, service);
-  const isStaffRequired = !service && business.staff.length > 1;
+  const hasTeam = business.staff.length > 1;
+  const isStaffRequired = !service && hasTeam;
+  const hasStaffChoice =
+    hasTeam || form.formState.defaultValues.staffUserIds.length === 0;
   return (
     <EditorForm
       form={form}
@@ -59,19 +62,21 @@ function ServiceForm({business, service}) {
         business={business}
         hasSavedDeposit={service?.depositCents > 0}
       />
-      <CheckboxListField
-        control={form.control}
-        name="staffUserIds"
-        label="Who performs it"
-        allLabel="Everyone"
-        emptyHint="Clients can't book it until someone performs it."
-        rules={{required: isStaffRequired && 'Choose at least one person.'}}
-        options={business.staff.map(user => ({
-          value: user.id,
-          title: user.displayName,
-          leading: <Avatar user={user} size={32} />,
-        }))}
-      />
+      {hasStaffChoice && (
+        <CheckboxListField
+          control={form.control}
+          name="staffUserIds"
+          label="Who performs it"
+          allLabel="Everyone"
+          emptyHint="Clients can't book it until someone performs it."
+          rules={{required: isStaffRequired && 'Choose at least one person.'}}
+          options={business.staff.map(user => ({
+            value: user.id,
+            title: user.displayName,
+            leading: <Avatar user={user} size={32} />,
+          }))}
+        />
+      )}
     </EditorForm>
   );
 }

@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
 
 import {Avatar} from '../../components/Avatar';
 import {OwnerScreen} from '../../components/business/OwnerScreen';
 import {Button} from '../../components/Button';
+import {ReassignmentBanner} from '../../components/calendar/ReassignmentBanner';
 import {EmptyState} from '../../components/EmptyState';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
@@ -14,6 +16,7 @@ import {formatOpenWeekdays} from '../../format/businessSettings';
 import {formatCount} from '../../format/numbers';
 import {joinDetails} from '../../format/text';
 import {useTeamMembersQuery} from '../../queries/team';
+import {GUTTER, SPACING} from '../../theme';
 
 const SKELETON = <RowListSkeleton rowCount={4} />;
 
@@ -70,6 +73,7 @@ export function TeamScreen({navigation}) {
     <OwnerScreen title="Team" skeleton={SKELETON}>
       {business => (
         <>
+          <ReassignmentBanner businessId={business.id} style={styles.banner} />
           <TeamList businessId={business.id} />
           <ScreenFooter>
             <Button
@@ -83,3 +87,7 @@ export function TeamScreen({navigation}) {
     </OwnerScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: {marginHorizontal: GUTTER, marginVertical: SPACING.sm},
+});

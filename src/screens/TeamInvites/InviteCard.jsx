@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import {Card} from '../../components/business/Card';
@@ -28,7 +29,8 @@ function describeServices({business, serviceIds}) {
 
 /** `acceptMutation` is given only while it concerns this `invite`. */
 export function InviteCard({invite, acceptMutation, onAccept, onDecline}) {
-  const {role, business: currentBusiness} = useCurrentUser();
+  const navigation = useNavigation();
+  const {role, teamMemberId, business: currentBusiness} = useCurrentUser();
   const {name, address, cover} = invite.business;
   const terms = [
     {icon: 'pricetags-outline', text: describeServices(invite)},
@@ -67,7 +69,11 @@ export function InviteCard({invite, acceptMutation, onAccept, onDecline}) {
               message={
                 currentBusiness.isOwner
                   ? `You run ${currentBusiness.name}, so you can't join another team.`
-                  : `To accept, first leave ${currentBusiness.name} under My services and hours.`
+                  : `To accept, first leave ${currentBusiness.name}.`
+              }
+              actionLabel={currentBusiness.isOwner ? undefined : 'Manage'}
+              onActionPress={() =>
+                navigation.navigate('TeamMember', {teamMemberId})
               }
             />
           ) : (
