@@ -136,14 +136,20 @@ test('Calendar lists', async ({phone, server, capturer}) => {
 
 test('Calendar of a solo professional', async ({phone, server, capturer}) => {
   const salon = await createBookableBusiness(server);
-  await addGuestBooking(server, salon, {start: getInstantToday('09:00')});
+  await addGuestBooking(server, salon, {start: getInstantToday('10:00')});
   await phone.launchApp({login: salon.owner.login});
   await phone.tapButton(/^Sam/);
   await phone.tapButton('Complete');
   await phone.expectText('Book again');
   await capturer.captureScreen('calendar-sheet-guest-completed');
 
-  await phone.tapButton('Close');
+  await phone.tapButton('Book again');
+  await phone.expectText('Openings');
+  await capturer.captureScreen('calendar-book-again');
+  await phone.tapButton('Add booking');
+  await phone.expectText('2 visits');
+  await capturer.captureScreen('calendar-overlapping');
+
   await phone.tapButton('More');
   await phone.expectText('Opening hours');
   await capturer.captureScreen('calendar-solo-menu');

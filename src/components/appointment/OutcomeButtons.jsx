@@ -33,10 +33,11 @@ function NotStartedReason({appointment: {id, start}}) {
 }
 
 function describeNoShow({depositStatus, depositCents, currency}) {
-  const correction = 'You can change this later.';
+  const consequence =
+    'Any time left opens up for other bookings. You can change this later.';
   return depositStatus === 'paid'
-    ? `The ${formatPrice(depositCents, currency)} deposit will be kept. ${correction}`
-    : correction;
+    ? `The ${formatPrice(depositCents, currency)} deposit will be kept. ${consequence}`
+    : consequence;
 }
 
 /** Records that an appointment was completed or a no-show, or corrects one to the other. */

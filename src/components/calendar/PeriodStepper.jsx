@@ -1,10 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
 
 /** Calls `onStep(-1)` or `onStep(1)`. `periodName`, such as "week", completes the buttons' labels. */
 export function PeriodStepper({periodName, label, style, onStep}) {
+  useAnnouncement(label);
   return (
     <View style={[styles.stepper, style]}>
       <IconButton
@@ -13,11 +15,7 @@ export function PeriodStepper({periodName, label, style, onStep}) {
         label={`Previous ${periodName}`}
         onPress={() => onStep(-1)}
       />
-      <Text
-        aria-live="polite"
-        weight="semibold"
-        align="center"
-        style={styles.label}>
+      <Text weight="semibold" align="center" style={styles.label}>
         {label}
       </Text>
       <IconButton

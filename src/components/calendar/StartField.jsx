@@ -9,7 +9,12 @@ import {
   selectScheduleAt,
 } from './schedule';
 import {getLocalDate} from '../../format/dates';
-import {formatTime, formatTimeRange, MINUTE_MS} from '../../format/time';
+import {
+  formatTime,
+  formatTimeRange,
+  formatUnambiguousTime,
+  MINUTE_MS,
+} from '../../format/time';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {usePlatform} from '../../platform/PlatformContext';
 import {GUTTER, SPACING} from '../../theme';
@@ -56,7 +61,7 @@ function FreeStartChips({starts, selectedStart, timezone, onSelect}) {
         {starts.map(start => (
           <Chip
             key={start}
-            label={formatTime(start, timezone)}
+            label={formatUnambiguousTime(start, timezone)}
             isSelected={start === selectedStart}
             onPress={() => selectStart(start)}
           />

@@ -79,6 +79,14 @@ export function selectSchedule(calendar, staffUserId, range) {
   };
 }
 
+/** As selectSchedule, without completed and no-show appointments, whose time can be booked again. */
+function selectBusySchedule(calendar, staffUserId, range) {
+  const appointments = calendar.appointments.filter(
+    ({status}) => status !== 'completed' && status !== 'no_show',
+  );
+  return selectSchedule({...calendar, appointments}, staffUserId, range);
+}
+
 /** The working time within the schedule's range that no entry covers. */
 export function listFreeIntervals({range, workingIntervals, entries}) {
   return workingIntervals.flatMap(interval =>
@@ -96,7 +104,7 @@ export function listFreeStarts(
 ) {
   const day = getDayInterval(date, calendar.timezone);
   const durationMs = durationMin * MINUTE_MS;
-  const schedule = selectSchedule(calendar, staffUserId, {
+  const schedule = selectBusySchedule(calendar, staffUserId, {
     start: Math.max(day.start, roundDownToStaffStep(now)),
     // The last start of the day may run past midnight.
     end: day.end + durationMs - STAFF_STEP_MS,
@@ -114,7 +122,7 @@ export function listFreeStarts(
 
 /** The schedule for the time that an appointment would take. Its `entries` are the conflicts. */
 export function selectScheduleAt(calendar, {staffUserId, start, durationMin}) {
-  return selectSchedule(calendar, staffUserId, {
+  return selectBusySchedule(calendar, staffUserId, {
     start,
     end: start + durationMin * MINUTE_MS,
   });

@@ -70,6 +70,19 @@ describe('suggestBooking', () => {
     });
   });
 
+  it.each(['no_show', 'completed'])(
+    'suggests the remaining time of a %s appointment',
+    status => {
+      const calendar = buildCalendar({
+        appointments: [{...buildInterval('10:00', '11:00'), status}],
+      });
+
+      expect(suggestAt('10:20', {calendar, staffUserId: OWNER_ID}).start).toBe(
+        parseTime('10:20'),
+      );
+    },
+  );
+
   it('suggests the current time after closing', () => {
     expect(suggestAt('19:07').start).toBe(parseTime('19:05'));
   });
@@ -155,9 +168,11 @@ describe('a guest booking', () => {
     await userEvent.press(screen.getByRole('button', {name: /^Team member/}));
 
     expect(
-      await screen.findByRole('radio', {name: /Nora Lind/})).toHaveTextContent(/Busy/);
-    expect(
-      screen.getByRole('radio', {name: /Imani Cole/})).toHaveTextContent(/Free/);
+      await screen.findByRole('radio', {name: /Nora Lind/}),
+    ).toHaveTextContent(/Busy/);
+    expect(screen.getByRole('radio', {name: /Imani Cole/})).toHaveTextContent(
+      /Free/,
+    );
   });
 
   it('explains slot_unavailable and keeps the input', async () => {

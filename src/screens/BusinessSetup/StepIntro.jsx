@@ -3,11 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {StepProgress} from '../../components/business/StepProgress';
 import {FormIntro} from '../../components/form/FormIntro';
 import {Text} from '../../components/Text';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {SPACING} from '../../theme';
 
 const STEP_COUNT = 3;
 
 export function StepIntro({stepNumber, ...introProps}) {
+  const stepLabel = `Step ${stepNumber} of ${STEP_COUNT}`;
+  useAnnouncement(stepLabel);
   return (
     <View style={styles.intro}>
       <StepProgress
@@ -15,8 +18,8 @@ export function StepIntro({stepNumber, ...introProps}) {
         stepCount={STEP_COUNT}
         style={styles.progress}
       />
-      <Text aria-live="polite" variant="small" weight="semibold" color="brand">
-        {`Step ${stepNumber} of ${STEP_COUNT}`}
+      <Text variant="small" weight="semibold" color="brand">
+        {stepLabel}
       </Text>
       <FormIntro {...introProps} />
     </View>

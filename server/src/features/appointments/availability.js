@@ -34,7 +34,7 @@ const selectStaffAvailability = definePreparedQuery(
       .select({
         isBusy: sql`exists (
         select from appointments
-        where staff_user_id = ${staffUserIdPlaceholder} and status <> 'cancelled' and id <> ${sql.placeholder('id')}
+        where staff_user_id = ${staffUserIdPlaceholder} and status in ('pending_payment', 'confirmed') and id <> ${sql.placeholder('id')}
           and tstzrange(start, "end") && tstzrange(${startPlaceholder}, ${endPlaceholder})
       ) or exists (
         select from blocks

@@ -34,7 +34,7 @@ function isInCalendarRange(table) {
 }
 
 const {status, holdExpiresAt, depositCents, depositStatus} = appointments;
-const occupiesTime = sql`(${status} <> 'cancelled' and (${status} <> 'pending_payment' or ${holdExpiresAt} > ${sql.placeholder('now')}))`;
+const isDisplayed = sql`(${status} <> 'cancelled' and (${status} <> 'pending_payment' or ${holdExpiresAt} > ${sql.placeholder('now')}))`;
 const wasBooked = sql`(${depositCents} = 0 or ${depositStatus} <> 'none')`;
 
 const selectAppointments = definePreparedQuery(
@@ -58,7 +58,7 @@ const selectAppointments = definePreparedQuery(
           // Implied by the range, but gives the index on start a lower bound.
           sql`${appointments.start} > ${sql.placeholder('earliestStart')}`,
           or(
-            occupiesTime,
+            isDisplayed,
             sql`${sql.placeholder('includeCancelled')} and ${wasBooked}`,
           ),
         ),

@@ -17,7 +17,7 @@ const busyIntervalsSql = sql`(
     select start, "end" from appointments
     where staff_user_id = member.user_id
       and start > ${sql.placeholder('windowStart')} and start < ${sql.placeholder('windowEnd')}
-      and status <> 'cancelled'
+      and status in ('pending_payment', 'confirmed')
       and (status <> 'pending_payment' or hold_expires_at > ${sql.placeholder('now')})
       and id is distinct from ${sql.placeholder('ignoredAppointmentId')}
     union all
