@@ -29,6 +29,7 @@ export function useLiveUpdates() {
     QUERY_KEYS.calendar,
     QUERY_KEYS.slots,
   ]);
+  useInvalidationOnEvent('business:changed', BUSINESS_DEPENDENT_KEYS);
   useInvalidationOnEvent('membership:changed', BUSINESS_DEPENDENT_KEYS);
   useInvalidationOnEvent('connect', EVENT_DRIVEN_KEYS);
 }
