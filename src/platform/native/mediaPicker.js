@@ -1,4 +1,4 @@
-import {Platform} from 'react-native';
+import {NativeModules, Platform} from 'react-native';
 import {
   clearCache,
   createVideoThumbnail,
@@ -39,6 +39,14 @@ const ERROR_CODE_BY_PICKER_CODE = {
   permission: 'camera_permission_denied',
   others: 'picker_failed',
 };
+
+// On iOS the picker does not check the permission: see ios/Preen/CameraPermission.m.
+async function launchCameraIfPermitted(options) {
+  const isPermitted =
+    Platform.OS !== 'ios' ||
+    (await NativeModules.CameraPermission.requestAccess());
+  return isPermitted ? launchCamera(options) : {errorCode: 'permission'};
+}
 
 async function assertFileExists(uri) {
   // For a missing file iOS rejects, and Android resolves to ''. iOS does not decode the path.
@@ -83,7 +91,7 @@ export const mediaPicker = {
    */
   async pickMedia({source, mediaType, limit}) {
     const launchPicker =
-      source === 'camera' ? launchCamera : launchImageLibrary;
+      source === 'camera' ? launchCameraIfPermitted : launchImageLibrary;
     const {
       assets = [],
       errorCode,

@@ -1,4 +1,4 @@
-import {Platform} from 'react-native';
+import {NativeModules, Platform} from 'react-native';
 import {
   clearCache,
   createVideoThumbnail,
@@ -24,8 +24,12 @@ const FILE = {uri: 'file:///tmp/a%20b', width: 800, height: 1000};
 const PHOTO = {...FILE, type: 'photo'};
 const VIDEO = {...FILE, type: 'video', durationSeconds: 12};
 const LIBRARY_OPTIONS = {source: 'library', mediaType: 'photo', limit: 2};
+const CAMERA_OPTIONS = {source: 'camera', mediaType: 'photo', limit: 1};
 
-beforeEach(() => getFileSize.mockResolvedValue('2048'));
+beforeEach(() => {
+  getFileSize.mockResolvedValue('2048');
+  NativeModules.CameraPermission = {requestAccess: async () => true};
+});
 
 describe('pickMedia', () => {
   it('returns at most limit assets', async () => {
@@ -71,9 +75,30 @@ describe('pickMedia', () => {
   ])('maps errorCode %s to %s', async (errorCode, code) => {
     launchCamera.mockResolvedValue({errorCode});
 
-    await expect(
-      mediaPicker.pickMedia({...LIBRARY_OPTIONS, source: 'camera'}),
-    ).rejects.toMatchObject({code});
+    await expect(mediaPicker.pickMedia(CAMERA_OPTIONS)).rejects.toMatchObject({code});
+  });
+});
+
+describe('with camera access denied on iOS', () => {
+  let platformProperty;
+
+  beforeEach(() => {
+    platformProperty = jest.replaceProperty(Platform, 'OS', 'ios');
+    NativeModules.CameraPermission.requestAccess = async () => false;
+  });
+  afterEach(() => platformProperty.restore());
+
+  it('fails with camera_permission_denied instead of opening the camera', async () => {
+    await expect(mediaPicker.pickMedia(CAMERA_OPTIONS)).rejects.toMatchObject({
+      code: 'camera_permission_denied',
+    });
+    expect(launchCamera).not.toHaveBeenCalled();
+  });
+
+  it('still picks from the library', async () => {
+    launchImageLibrary.mockResolvedValue({assets: [FILE]});
+
+    expect(await mediaPicker.pickMedia(LIBRARY_OPTIONS)).toEqual([PHOTO]);
   });
 });
 
