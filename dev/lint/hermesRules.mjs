@@ -17,6 +17,8 @@ const PROPERTIES = [
   {property: 'toSorted'},
   {property: 'formatRange'},
   {property: 'formatToParts'},
+  {property: 'throwIfAborted'},
+  {object: 'AbortSignal'},
   {object: 'Object', property: 'groupBy'},
   {object: 'Map', property: 'groupBy'},
   {object: 'Array', property: 'fromAsync'},

@@ -22,7 +22,8 @@ export function NativeVideo({
       // On Android, taking the audio focus would stop the user's music.
       disableFocus={isMuted}
       // Sound plays only at the user's request, so it overrides the iOS switch.
-      ignoreSilentSwitch={isMuted ? 'obey' : 'ignore'}
+      // While muted, the library mixes with other apps' audio.
+      ignoreSilentSwitch="ignore"
       preventsDisplaySleepDuringVideoPlayback={!isMuted}
       resizeMode={resizeMode}
       style={style}

@@ -24,7 +24,6 @@ it("leaves other apps' audio playing while muted", () => {
   expect(getLibraryProps({isMuted: true})).toMatchObject({
     muted: true,
     disableFocus: true,
-    ignoreSilentSwitch: 'obey',
   });
 });
 

@@ -6,7 +6,8 @@ export const links = {
   openSettings: () => Linking.openSettings(),
 
   openDirections({lat, lng, name}) {
-    const label = encodeURIComponent(name);
+    // Parentheses delimit the label of a geo: URI.
+    const label = encodeURIComponent(name.replace(/[()]/g, ''));
     return Linking.openURL(
       Platform.OS === 'ios'
         ? `maps://?daddr=${lat},${lng}`

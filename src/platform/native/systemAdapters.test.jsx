@@ -1,8 +1,9 @@
 import FastImage from '@d11/react-native-fast-image';
 import NetInfo from '@react-native-community/netinfo';
 import {render, screen} from '@testing-library/react-native';
-import {Linking, Platform, Share, Text} from 'react-native';
+import {Linking, Platform, Share, StyleSheet, Text} from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
+import LinearGradient from 'react-native-linear-gradient';
 
 import {createConnectivity} from './connectivity';
 import {haptics} from './haptics';
@@ -27,6 +28,7 @@ jest.mock('@d11/react-native-fast-image', () =>
 );
 
 const API_URL = 'https://api.preen.example';
+const PADDED_STYLE = {padding: 16};
 
 describe('connectivity', () => {
   it("checks reachability against Preen's server", () => {
@@ -57,13 +59,13 @@ describe('links', () => {
     await links.openDirections({
       lat: 40.72,
       lng: -73.958,
-      name: 'Copper & Comb',
+      name: 'Copper & Comb (Soho)',
     });
 
     expect(Linking.openURL).toHaveBeenCalledWith(
       Platform.select({
         ios: 'maps://?daddr=40.72,-73.958',
-        android: 'geo:0,0?q=40.72,-73.958(Copper%20%26%20Comb)',
+        android: 'geo:0,0?q=40.72,-73.958(Copper%20%26%20Comb%20Soho)',
       }),
     );
   });
@@ -133,4 +135,12 @@ it("renders a gradient's children", () => {
   );
 
   expect(screen.getByText('Trending')).toBeVisible();
+});
+
+it("keeps a gradient's padding off the native view", () => {
+  render(<NativeGradient colors={['white', 'black']} style={PADDED_STYLE} />);
+
+  expect(screen.UNSAFE_getByType(LinearGradient).props.style).toBe(
+    StyleSheet.absoluteFill,
+  );
 });
