@@ -75,7 +75,9 @@ describe('pickMedia', () => {
   ])('maps errorCode %s to %s', async (errorCode, code) => {
     launchCamera.mockResolvedValue({errorCode});
 
-    await expect(mediaPicker.pickMedia(CAMERA_OPTIONS)).rejects.toMatchObject({code});
+    await expect(mediaPicker.pickMedia(CAMERA_OPTIONS)).rejects.toMatchObject({
+      code,
+    });
   });
 });
 
