@@ -13,17 +13,12 @@ const RESIZE_OPTIONS = {fit: 'inside', withoutEnlargement: true};
 // The default failOn, 'warning', rejects valid JPEGs from some phone cameras.
 const INPUT_OPTIONS = {failOn: 'error', limitInputPixels: false};
 
-const STREAMED_PIXEL_LIMITS = {
-  maxPixels: LIMITS.maxPhotoPixels,
-  maxParallelPixels: 16_000_000,
-};
-// A photo that is decoded whole takes 4 to 7 bytes a pixel.
-const BUFFERED_PIXEL_LIMITS = {
-  maxPixels: 25_000_000,
-  maxParallelPixels: 2_000_000,
-};
-// AVIF and 16-bit samples take about twice that.
-const WIDE_PIXEL_LIMITS = {maxPixels: 12_600_000, maxParallelPixels: 1_000_000};
+// A photo that is decoded whole takes up to 7 bytes a pixel, 10 with 16-bit
+// samples and 19 as AVIF. These limits keep each at about 180 MB or less.
+const MAX_BUFFERED_PIXELS = 25_000_000;
+const MAX_BUFFERED_16_BIT_PIXELS = 12_600_000;
+const MAX_AVIF_PIXELS = 8_500_000;
+const MAX_PARALLEL_FRACTION_OF_LIMIT = 1 / 8;
 
 let lastSerialRead = Promise.resolve();
 
@@ -52,13 +47,14 @@ function readPixelsSerially(source) {
 }
 
 // Only baseline JPEG and non-interlaced PNG are decoded a few rows at a time.
-function getPixelLimits({format, isProgressive, depth}) {
+function getMaxPixels({format, isProgressive, depth}) {
   if (['jpeg', 'png'].includes(format) && !isProgressive) {
-    return STREAMED_PIXEL_LIMITS;
+    return LIMITS.maxPhotoPixels;
   }
-  return format === 'heif' || depth === 'ushort'
-    ? WIDE_PIXEL_LIMITS
-    : BUFFERED_PIXEL_LIMITS;
+  if (format === 'heif') {
+    return MAX_AVIF_PIXELS;
+  }
+  return depth === 'ushort' ? MAX_BUFFERED_16_BIT_PIXELS : MAX_BUFFERED_PIXELS;
 }
 
 async function decodePhoto(source) {
@@ -66,7 +62,7 @@ async function decodePhoto(source) {
     .metadata()
     .catch(throwUnsupportedPhoto);
   const {width, height} = metadata;
-  const {maxPixels, maxParallelPixels} = getPixelLimits(metadata);
+  const maxPixels = getMaxPixels(metadata);
   const pixelCount = width * height;
   if (pixelCount > maxPixels) {
     throw new MediaLimitError(
@@ -74,7 +70,7 @@ async function decodePhoto(source) {
       `file (${width}x${height}) exceeds the ${maxPixels} pixels allowed for its encoding`,
     );
   }
-  return pixelCount > maxParallelPixels
+  return pixelCount > maxPixels * MAX_PARALLEL_FRACTION_OF_LIMIT
     ? readPixelsSerially(source)
     : readPixels(source);
 }
