@@ -71,18 +71,26 @@ async function getLatestRefund(stripe, paymentId) {
   return refund;
 }
 
+function retrieveIntentWithTransfer(stripe, paymentId) {
+  return stripe.paymentIntents.retrieve(paymentId, {
+    expand: ['latest_charge.transfer'],
+  });
+}
+
 /**
  * Refunds in full, which Stripe does at most once for a charge. A fixed
  * idempotency key would add nothing, and would replay a failure for 24 hours.
  */
 async function refundPayment(stripe, paymentId) {
-  const intent = await stripe.paymentIntents.retrieve(paymentId);
+  const intent = await retrieveIntentWithTransfer(stripe, paymentId);
+  // After a dispute the operator already has the whole deposit back.
+  const shouldReverseTransfer = !intent.latest_charge.transfer.reversed;
   try {
     return convertRefund(
       await stripe.refunds.create({
         payment_intent: paymentId,
-        reverse_transfer: true,
-        refund_application_fee: intent.application_fee_amount > 0,
+        reverse_transfer: shouldReverseTransfer,
+        refund_application_fee: shouldReverseTransfer && intent.application_fee_amount > 0,
       }),
     );
   } catch (error) {
@@ -97,9 +105,7 @@ async function refundPayment(stripe, paymentId) {
 }
 
 async function reverseTransfer(stripe, paymentId) {
-  const intent = await stripe.paymentIntents.retrieve(paymentId, {
-    expand: ['latest_charge.transfer'],
-  });
+  const intent = await retrieveIntentWithTransfer(stripe, paymentId);
   const {transfer} = intent.latest_charge;
   if (!transfer.reversed) {
     await stripe.transfers.createReversal(transfer.id);

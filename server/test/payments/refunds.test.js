@@ -108,6 +108,18 @@ describe('a refund', () => {
     expect(await fetchDepositStatus()).toBe('refund_failed');
   });
 
+  it('notifies the client and the owner once when it fails', async () => {
+    await cancelWithBehavior({});
+    await updateRefund('failed');
+
+    await deliverWebhooks(booking);
+    await deliverWebhooks(booking);
+
+    expect(await listNotifiedUserIds(booking, 'refund_failed')).toEqual(
+      [booking.client.id, booking.owner.id].sort(),
+    );
+  });
+
   it('can be retried by the owner after a late failure, whose event may repeat', async () => {
     await cancelWithBehavior({});
     await testServer.fakeStripe.deliverEvent(await updateRefund('failed'));
@@ -135,6 +147,12 @@ describe('a dispute', () => {
       isTransferReversed: true,
       refunds: [],
     });
+  });
+
+  it('allows a refund once it is won', async () => {
+    await testServer.fakeStripe.winDispute({paymentId});
+
+    expect(await cancelWithBehavior({})).toBe('refunded');
   });
 
   it('makes a later refund fail', async () => {

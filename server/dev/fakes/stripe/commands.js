@@ -76,6 +76,12 @@ export const COMMANDS = {
     );
   },
 
+  async winDispute({payments}, {paymentId}) {
+    const payment = await payments.getRecord(paymentId);
+    payment.isDisputed = false;
+    return payment;
+  },
+
   async disputePayment({payments}, {paymentId}) {
     const payment = await payments.getRecord(paymentId);
     payment.isDisputed = true;

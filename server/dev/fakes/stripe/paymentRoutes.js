@@ -58,6 +58,17 @@ async function createPayment(store, {form, idempotencyKey}) {
   return store.paymentByIdempotencyKey.get(idempotencyKey);
 }
 
+function reverseTransfer(payment) {
+      if (payment.isTransferReversed) {
+        throw new StripeApiError(
+          400,
+          'transfer_already_reversed',
+          `The transfer of ${payment.id} is already reversed`,
+        );
+      }
+      payment.isTransferReversed = true;
+}
+
 export async function createRefund(store, form) {
   const payment = await store.payments.getRecord(form.payment_intent);
   if (payment.status !== 'succeeded') {
@@ -84,6 +95,9 @@ export async function createRefund(store, form) {
       `PaymentIntent ${payment.id} is disputed`,
     );
   }
+  if (form.reverse_transfer === 'true') {
+    reverseTransfer(payment);
+  }
   const refund = {
     id: createStripeId('re'),
     payment_intent: payment.id,
@@ -92,7 +106,6 @@ export async function createRefund(store, form) {
     parameters: form,
   };
   payment.refunds.unshift(refund);
-  payment.isTransferReversed ||= form.reverse_transfer === 'true';
   return refund;
 }
 
@@ -131,14 +144,7 @@ export function createPaymentRoutes(store) {
       const payment = await payments.getRecord(
         context.req.param('id').slice('tr_'.length),
       );
-      if (payment.isTransferReversed) {
-        throw new StripeApiError(
-          400,
-          'transfer_already_reversed',
-          `The transfer of ${payment.id} is already reversed`,
-        );
-      }
-      payment.isTransferReversed = true;
+      reverseTransfer(payment);
       return context.json({id: createStripeId('trr')});
     });
 }

@@ -34,6 +34,11 @@ function recordRefund(dependencies, condition, refund) {
         type: 'refunded',
         appointmentId: appointment.id,
       });
+    } else if (refund.status === 'failed') {
+      await notifyUsers(tx, [appointment.clientUserId, appointment.ownerId], {
+        type: 'refund_failed',
+        appointmentId: appointment.id,
+      });
     }
   });
 }
