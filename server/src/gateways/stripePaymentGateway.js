@@ -90,7 +90,8 @@ async function refundPayment(stripe, paymentId) {
       await stripe.refunds.create({
         payment_intent: paymentId,
         reverse_transfer: shouldReverseTransfer,
-        refund_application_fee: shouldReverseTransfer && intent.application_fee_amount > 0,
+        refund_application_fee:
+          shouldReverseTransfer && intent.application_fee_amount > 0,
       }),
     );
   } catch (error) {

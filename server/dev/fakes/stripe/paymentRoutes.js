@@ -59,14 +59,14 @@ async function createPayment(store, {form, idempotencyKey}) {
 }
 
 function reverseTransfer(payment) {
-      if (payment.isTransferReversed) {
-        throw new StripeApiError(
-          400,
-          'transfer_already_reversed',
-          `The transfer of ${payment.id} is already reversed`,
-        );
-      }
-      payment.isTransferReversed = true;
+  if (payment.isTransferReversed) {
+    throw new StripeApiError(
+      400,
+      'transfer_already_reversed',
+      `The transfer of ${payment.id} is already reversed`,
+    );
+  }
+  payment.isTransferReversed = true;
 }
 
 export async function createRefund(store, form) {
