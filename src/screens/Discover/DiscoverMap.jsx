@@ -47,9 +47,9 @@ export function DiscoverMap({search}) {
   );
 
   const movePinAboveCard = useEffectEvent(() => {
-    if (selectedBusiness) {
+    if (selectedCluster) {
       const cardY = mapSize.height - MAP_LOGO_CLEARANCE - cardHeight;
-      camera.revealPosition(selectedBusiness, {
+      camera.revealPosition(selectedCluster[0], {
         mapSize,
         maxY: cardY - PIN_CLEARANCE,
       });
