@@ -5,18 +5,20 @@ import {getErrorMessage} from '../../api/errorMessages';
 import {useWiderRadiusAction} from '../../components/discovery/useWiderRadiusAction';
 import {Text} from '../../components/Text';
 import {TextButton} from '../../components/TextButton';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {createThemedStyles, SPACING, useColors} from '../../theme';
 
 function StatusPanel({message, isLoading, actionLabel, onActionPress}) {
   const styles = useStyles();
   const colors = useColors();
+  useAnnouncement(message);
   return (
     <View style={styles.panel}>
       {isLoading && (
         <ActivityIndicator aria-label="Loading" color={colors.brand} />
       )}
-      <Text aria-live="polite" variant="small" style={styles.message}>
+      <Text variant="small" style={styles.message}>
         {message}
       </Text>
       {actionLabel && (

@@ -14,6 +14,7 @@ import {StarRatingInput} from '../../components/StarRatingInput';
 import {Text} from '../../components/Text';
 import {formatDate, getLocalDate} from '../../format/dates';
 import {getFirstName, joinDetails} from '../../format/text';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {usePlatform} from '../../platform/PlatformContext';
 import {createThemedStyles, RADIUS, SPACING} from '../../theme';
 
@@ -58,6 +59,7 @@ function RatingField({control}) {
     name: 'rating',
     rules: {min: {value: 1, message: 'Choose from 1 to 5 stars.'}},
   });
+  useAnnouncement(fieldState.error?.message);
   return (
     <View style={styles.rating}>
       <Text role="heading" variant="display" align="center">
