@@ -8,7 +8,7 @@ const RECENT_WINDOW_MS = 7 * DAY_MS;
 // A category's newest posts are candidates at any age, so a quiet one has some.
 const MIN_CANDIDATE_COUNT = 10;
 const CANDIDATES_PER_TRENDING_POST = 10;
-const MIN_TRENDING_COUNT = 3;
+const MIN_TRENDING_COUNT = 1;
 const MAX_TRENDING_COUNT = 20;
 const COMMENT_WEIGHT = 2;
 
