@@ -57,7 +57,7 @@ header {
   display: flex;
   align-items: center;
   justify-content: center;
-  gap: 6px;
+  gap: 4px;
   padding: 10px;
   border-bottom: 1px solid var(--divider);
   color: var(--brand);

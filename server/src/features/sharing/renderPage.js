@@ -26,17 +26,18 @@ const PAGE_HEADERS = {
 
 function renderFeather(angle, color) {
   return html`<g transform="rotate(${angle} 17 25)">
-    <path d="M17 25C9 15 10 6 17 1c7 5 8 14 0 24" fill="${color}" />
-    <circle cx="17" cy="9" r="2.4" fill="#FACA0C" />
+    <path d="M17 25C8.5 16 10 6 17 1C24 6 25.5 16 17 25Z" fill="${color}" />
+    <circle cx="17" cy="9" r="2.5" fill="#FACA0C" />
   </g>`;
 }
 
+// The same geometry as the app's Wordmark component.
 const LOGO = html`<svg
-  width="38"
+  width="34"
   height="26"
-  viewBox="-2 0 38 26"
+  viewBox="-1 0 36 26"
   aria-hidden="true">
-  ${renderFeather(-44, '#00AEBD')} ${renderFeather(44, '#00AEBD')}
+  ${renderFeather(-42, '#00AEBD')} ${renderFeather(42, '#00AEBD')}
   ${renderFeather(0, '#00726C')}
 </svg>`;
 
