@@ -182,6 +182,8 @@ test('a newer post appears at the top, but does not move a scrolled feed', async
   const videoPost = (await listFeedPosts(server)).find(
     post => post.mediaType === 'video',
   );
+  // Autoplay shows when the list has registered the scroll.
+  await phone.page.emulateMedia({reducedMotion: 'no-preference'});
   await openFeed(phone);
   await phone.expectText(FIRST_CAPTION);
 

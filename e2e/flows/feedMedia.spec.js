@@ -98,6 +98,7 @@ test('a video plays only while its post is visible and the feed is focused', asy
 }) => {
   const card = findPostCard(phone, 'Four sets');
   const video = page.locator('video');
+  await page.emulateMedia({reducedMotion: 'no-preference'});
   await openFeed(phone);
 
   await scrollToCard(phone, card);
@@ -118,6 +119,22 @@ test('a video plays only while its post is visible and the feed is focused', asy
 
   await scrollToCard(phone, card);
   await expect(video).toHaveJSProperty('muted', true);
+});
+
+test('under Reduce Motion a video plays only after a tap', async ({
+  phone,
+  page,
+}) => {
+  const video = page.locator('video');
+  await openFeed(phone);
+  await scrollToCard(phone, findPostCard(phone, 'Four sets'));
+
+  await phone.tapButton('Video by June Park');
+
+  // An autoplaying card would keep a second, paused video behind the viewer.
+  await phone.findButton('Pause video').waitFor();
+  await expect(video).toHaveCount(1);
+  await expect(video).toHaveJSProperty('paused', false);
 });
 
 test('the viewer opens on the tapped photo, pages, and closes on a swipe down', async ({

@@ -35,6 +35,8 @@ test('Feed', async ({phone, page, capturer}) => {
   await phone.setOffline(false);
 
   await scrollToCard(phone, findPostCard(phone, 'Four sets'));
+  await capturer.captureScreen('feed-video-reduced-motion');
+  await page.emulateMedia({reducedMotion: 'no-preference'});
   await expect(page.locator('video')).toHaveJSProperty('paused', false);
   await capturer.captureScreen('feed-video');
 });

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 
+import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {SPACING} from '../../theme';
 import {PhotoCarousel} from '../PhotoCarousel';
 import {Ribbon} from '../Ribbon';
@@ -38,6 +39,9 @@ function buildViewerItem({type, videoUrl, photoUrls, width, height}) {
 /** A press opens the viewer, and a double press calls `onLike`, which returns whether it was accepted. */
 export function PostMedia({post, isVisible, onLike}) {
   const navigation = useNavigation();
+  const isReducedMotion = useReducedMotion();
+  // Under Reduce Motion a video plays only in the viewer, which a press opens.
+  const shouldAutoplay = isVisible && !isReducedMotion;
   const [firstMedia] = post.media;
   const height = usePostMediaHeight(firstMedia.width / firstMedia.height);
   const [isMuted, setIsMuted] = useState(true);
@@ -53,7 +57,7 @@ export function PostMedia({post, isVisible, onLike}) {
   });
 
   // A video that scrolls back into view must not start with sound.
-  if (!isVisible && !isMuted) {
+  if (!shouldAutoplay && !isMuted) {
     setIsMuted(true);
   }
 
@@ -68,12 +72,12 @@ export function PostMedia({post, isVisible, onLike}) {
             <VideoPlayer
               uri={firstMedia.videoUrl}
               posterUri={firstMedia.photoUrls?.feed}
-              isVisible={isVisible}
+              isVisible={shouldAutoplay}
               isMuted={isMuted}
               style={{height}}
             />
           </Pressable>
-          {isVisible && (
+          {shouldAutoplay && (
             <SoundButton
               isOverMedia
               size={20}
