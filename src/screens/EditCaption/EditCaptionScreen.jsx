@@ -23,7 +23,10 @@ export function EditCaptionScreen({navigation, route}) {
   const submitProps = useFormSubmit(form, async values => {
     await updateMutation.mutateAsync(values.caption);
     showToast('Caption updated');
-    navigation.goBack();
+    // The user may have left during the request.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
 
   return (
