@@ -1,41 +1,56 @@
-import {useQueryClient} from '@tanstack/react-query';
+import {onlineManager} from '@tanstack/react-query';
 
 import {QUERY_KEYS} from './queryKeys';
 import {usePaginatedQuery} from './usePaginatedQuery';
 import {MINUTE_MS} from '../format/time';
 
-// A refetch takes a request for each loaded page, so a short absence causes none.
 const FEED_STALE_TIME_MS = 10 * MINUTE_MS;
+const FEED_KEY_PREFIX = [QUERY_KEYS.posts, 'feed'];
 
-export const FEED_KEY_PREFIX = [QUERY_KEYS.posts, 'feed'];
-
-function getFeedKey(category) {
-  return [...FEED_KEY_PREFIX, category];
+// A refetch takes a request for each loaded page, and newer posts can push the
+// visible one off the last page. So only a single page refetches automatically.
+function hasMultiplePages(query) {
+  return query.state.data?.pages.length > 1;
 }
 
 /** `data` is a list of Post. `category` is null for the whole feed, which opens offline. */
 export function useFeedQuery(category) {
   return usePaginatedQuery({
-    queryKey: getFeedKey(category),
+    queryKey: [...FEED_KEY_PREFIX, category],
     path: '/feed',
     params: {category},
-    staleTime: FEED_STALE_TIME_MS,
+    staleTime: query =>
+      hasMultiplePages(query) ? Infinity : FEED_STALE_TIME_MS,
+    refetchOnReconnect: query => !hasMultiplePages(query) && 'always',
     meta: {isPersisted: category === null},
   });
 }
 
-/** Returns a function that keeps only the first page, so that a refetch takes one request. */
-export function useFeedTruncation(category) {
-  const queryClient = useQueryClient();
-  return () =>
-    queryClient.setQueryData(
-      getFeedKey(category),
-      data =>
-        data && {
-          pages: data.pages.slice(0, 1),
-          pageParams: data.pageParams.slice(0, 1),
-        },
-    );
+/** Each feed of a single page refetches when its screen is next focused. */
+export function markFeedsStale(queryClient) {
+  queryClient.invalidateQueries({
+    queryKey: FEED_KEY_PREFIX,
+    predicate: query => !hasMultiplePages(query),
+    refetchType: 'none',
+  });
+}
+
+/** Reduces each longer feed to a stale first page. Offline it keeps the pages, which could not load again. */
+export function truncateFeeds(queryClient) {
+  if (!onlineManager.isOnline()) {
+    return;
+  }
+  const feeds = queryClient.getQueriesData({
+    queryKey: FEED_KEY_PREFIX,
+    predicate: hasMultiplePages,
+  });
+  for (const [queryKey, {pages, pageParams}] of feeds) {
+    queryClient.setQueryData(queryKey, {
+      pages: pages.slice(0, 1),
+      pageParams: pageParams.slice(0, 1),
+    });
+    queryClient.invalidateQueries({queryKey, refetchType: 'none'});
+  }
 }
 
 /** `data` is a list of UserListItem. */

@@ -1,5 +1,5 @@
 import {updateCachedRecords} from './cachedRecords';
-import {FEED_KEY_PREFIX} from './feed';
+import {markFeedsStale} from './feed';
 import {QUERY_KEYS} from './queryKeys';
 import {saveToggle} from './saveToggle';
 import {apiClient} from '../api/client';
@@ -40,9 +40,11 @@ export async function saveFollowState(
       queryKey: [QUERY_KEYS.users, currentUserId],
     });
     // An open list keeps the unfollowed row, so that the user can undo.
-    for (const queryKey of [[QUERY_KEYS.follows], FEED_KEY_PREFIX]) {
-      queryClient.invalidateQueries({queryKey, refetchType: 'none'});
-    }
+    queryClient.invalidateQueries({
+      queryKey: [QUERY_KEYS.follows],
+      refetchType: 'none',
+    });
+    markFeedsStale(queryClient);
   }
 
   await saveToggle(queryClient, {

@@ -1,4 +1,5 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useQueryClient} from '@tanstack/react-query';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 
 import {SuggestedUsers} from './SuggestedUsers';
 import {useListKey} from './useListKey';
@@ -6,11 +7,10 @@ import {PaginatedList} from '../../components/PaginatedList';
 import {PostCard} from '../../components/post/PostCard';
 import {PostCardSkeleton} from '../../components/post/PostCardSkeleton';
 import {useRefreshControl} from '../../components/useRefreshControl';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {useCurrentUser} from '../../queries/currentUser';
 import {
+  truncateFeeds,
   useFeedQuery,
-  useFeedTruncation,
   useSuggestedUsersQuery,
 } from '../../queries/feed';
 
@@ -44,9 +44,8 @@ function useFeedItems(posts) {
 }
 
 export function FeedList({category, emptyState, onMenuPress}) {
-  const isOnline = useIsOnline();
+  const queryClient = useQueryClient();
   const feedQuery = useFeedQuery(category);
-  const truncateFeed = useFeedTruncation(category);
   const items = useFeedItems(feedQuery.data);
   // Indexes and not ids: FlashList reports no change when a refresh replaces a viewable item.
   const [viewableIndexes, setViewableIndexes] = useState([]);
@@ -56,6 +55,12 @@ export function FeedList({category, emptyState, onMenuPress}) {
 
   const [isAtTop, setIsAtTop] = useState(true);
   const listKey = useListKey({firstItemId: items?.[0]?.id, isAtTop});
+
+  // The cleanup runs when a scrolled list returns to its top or unmounts.
+  useEffect(
+    () => (isAtTop ? undefined : () => truncateFeeds(queryClient)),
+    [isAtTop, queryClient],
+  );
 
   function handleViewableItemsChanged({viewableItems}) {
     const indexes = viewableItems.map(({index}) => index);
@@ -68,9 +73,7 @@ export function FeedList({category, emptyState, onMenuPress}) {
 
   const refreshControl = useRefreshControl({
     refetch() {
-      if (isOnline) {
-        truncateFeed();
-      }
+      truncateFeeds(queryClient);
       return feedQuery.refetch();
     },
   });

@@ -1,4 +1,5 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {onlineManager} from '@tanstack/react-query';
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 
 import {FeedScreen} from './FeedScreen';
 import {buildFixture, buildPage} from '../../../test/fixtures';
@@ -29,6 +30,46 @@ it('renders only the liked card again, and does not refetch', async () => {
   ]);
   expect(likeRoute).toHaveBeenCalledTimes(1);
   expect(feedRoute).toHaveBeenCalledTimes(1);
+});
+
+describe('with two loaded pages', () => {
+  async function renderTwoPages() {
+    const firstPage = buildPage([buildPost()], 'second-page');
+    const secondPage = buildPage([buildPost({caption: 'Copper curls'})]);
+    const feedRoute = mockRoute('GET /feed', ({query}) =>
+      query.cursor ? secondPage : firstPage,
+    );
+    renderScreen(FeedScreen);
+    await screen.findByText('Copper curls');
+    feedRoute.mockClear();
+    return feedRoute;
+  }
+
+  function setViewableIndex(index) {
+    fireEvent(screen.getByTestId('feed'), 'viewableItemsChanged', {
+      viewableItems: [{index}],
+    });
+  }
+
+  it('does not refetch on reconnection', async () => {
+    const feedRoute = await renderTwoPages();
+
+    await act(async () => onlineManager.setOnline(false));
+    await act(async () => onlineManager.setOnline(true));
+
+    expect(feedRoute).not.toHaveBeenCalled();
+  });
+
+  it('drops the second page when the list returns to its top', async () => {
+    const feedRoute = await renderTwoPages();
+    feedRoute.mockReturnValue(new Promise(() => {}));
+
+    setViewableIndex(1);
+    setViewableIndex(0);
+    await act(() => jest.runOnlyPendingTimersAsync());
+
+    expect(screen.queryByText('Copper curls')).not.toBeOnTheScreen();
+  });
 });
 
 it('offers the whole feed when a category is empty', async () => {
