@@ -10,42 +10,54 @@ import {
 import {PostEditor} from './PostEditor';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {FormSkeleton} from '../../components/skeleton/FormSkeleton';
 import {useToast} from '../../components/ToastProvider';
 import {usePlatform} from '../../platform/PlatformContext';
+import {isServiceLinkable} from '../../queries/postCreation';
 
-/** Resolves to `{draft, isRestored, hasConflict}`. */
-async function loadInitialState(prefill) {
+/** Omits a `serviceId` that the user cannot link, such as a teammate's or an inactive one. */
+async function resolvePrefill({serviceId, taggedUser} = {}) {
+  // After a failed request the service stays, and ServiceField validates it.
+  const isLinkable =
+    serviceId && (await isServiceLinkable(serviceId).catch(() => true));
+  return {serviceId: isLinkable ? serviceId : null, taggedUser};
+}
+
+/** Resolves to `{prefill, draft, isRestored, hasConflict}`. */
+async function loadInitialState(params) {
+  const prefill = await resolvePrefill(params);
   // An unreadable draft must not prevent a new post.
   const storedDraft = await readDraft().catch(() => null);
   return storedDraft
     ? {
+        prefill,
         draft: storedDraft,
         isRestored: true,
         hasConflict: !includesPrefill(storedDraft, prefill),
       }
-    : {draft: createDraft(prefill)};
+    : {prefill, draft: createDraft(prefill)};
 }
 
 export function NewPostScreen({navigation, route}) {
-  const prefill = route.params;
+  const {params} = route;
   const {haptics} = usePlatform();
   const showToast = useToast();
   const [state, setState] = useState(null);
 
   useEffect(() => {
-    loadInitialState(prefill).then(setState);
-  }, [prefill]);
+    loadInitialState(params).then(setState);
+  }, [params]);
 
   async function discardDraft() {
     await deleteDraft();
-    setState({draft: createDraft(prefill)});
+    setState(({prefill}) => ({prefill, draft: createDraft(prefill)}));
   }
 
   function showPublishedPost(post) {
     haptics.playFeedback('success');
     showToast('Your look is posted');
     // The feed and the profile show the new post. An appointment does not.
-    if (prefill?.serviceId || prefill?.taggedUser) {
+    if (params?.serviceId || params?.taggedUser) {
       navigation.replace('Post', {postId: post.id});
     } else {
       navigation.goBack();
@@ -56,6 +68,7 @@ export function NewPostScreen({navigation, route}) {
     return (
       <Screen>
         <ScreenHeader title="New post" />
+        {Boolean(params?.serviceId) && <FormSkeleton />}
       </Screen>
     );
   }

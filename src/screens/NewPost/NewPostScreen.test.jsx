@@ -7,7 +7,8 @@ import {
 } from '@testing-library/react-native';
 
 import {readDraft} from './postDraft';
-import {buildFixture} from '../../../test/fixtures';
+import {buildFixture, buildPage} from '../../../test/fixtures';
+import {mockRoute} from '../../../test/mockApi';
 import {
   buildPhotoAsset,
   renderNewPost,
@@ -21,8 +22,9 @@ const VIDEO = {
   type: 'video',
   durationSeconds: 60.2,
 };
+const SERVICE = buildFixture('LinkableService');
 const PREFILL = {
-  serviceId: buildFixture('LinkableService').id,
+  serviceId: SERVICE.id,
   taggedUser: buildFixture('UserSummary', {handle: 'nora_lind'}),
 };
 
@@ -136,6 +138,26 @@ it('rejects a 61 s video when it is picked', async () => {
 });
 
 describe('with a prefill', () => {
+  beforeEach(() => {
+    mockRoute('GET /me/linkable-services', buildPage([SERVICE]));
+  });
+
+  it('posts without a service that the user cannot link', async () => {
+    mockRoute('GET /me/linkable-services', buildPage([]));
+    const {createPost} = await renderNewPost({
+      params: PREFILL,
+      mediaPicker: {pickMedia: async () => [buildPhotoAsset('look')]},
+    });
+
+    await chooseFromLibrary('Add photos');
+    await sharePost();
+
+    expect(createPost.mock.lastCall[0].body).toMatchObject({
+      serviceId: null,
+      taggedHandles: ['nora_lind'],
+    });
+  });
+
   it('keeps an existing draft that the user continues', async () => {
     await renderNewPost({draft, params: PREFILL});
 
