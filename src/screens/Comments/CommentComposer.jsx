@@ -10,6 +10,7 @@ import {Notice} from '../../components/Notice';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {Text} from '../../components/Text';
 import {countCodePoints} from '../../format/text';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useCurrentUser} from '../../queries/currentUser';
 import {SPACING} from '../../theme';
@@ -45,6 +46,7 @@ function ComposerNotice({error, hasText, parentComment, onCancelReply}) {
 }
 
 function LengthCounter({length, error}) {
+  useAnnouncement(error?.message);
   return (
     <View style={styles.counter}>
       {error && (
