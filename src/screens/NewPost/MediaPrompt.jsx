@@ -37,7 +37,7 @@ export function MediaPrompt({pendingMediaType, onAddPress}) {
         </Text>
         <Text variant="small" color="textMuted" align="center">
           Up to {LIMITS.maxPostPhotoCount} photos, or one video of up to{' '}
-          {LIMITS.maxVideoSeconds} seconds
+          {LIMITS.maxVideoSeconds}&nbsp;seconds
         </Text>
       </View>
       <View style={styles.buttons}>
