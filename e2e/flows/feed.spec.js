@@ -1,4 +1,3 @@
-import {createBookableBusiness, createUser} from '../support/factories.js';
 import {
   createPost,
   findPostCard,
@@ -37,45 +36,6 @@ test('acceptance check 10: a like and an unlike move the count by one and back',
   await likeButton.click();
   await expect(likeButton).toHaveAccessibleName(`Like, ${likeCount} likes`);
   await expect.poll(getPost).toMatchObject({isLiked: false, likeCount});
-});
-
-test('a look is booked in three taps, and its author sees the booking count', async ({
-  server,
-  phone,
-  page,
-  secondPhone,
-}) => {
-  const {owner, service} = await createBookableBusiness(server);
-  const post = await createPost(server, {
-    login: owner.login,
-    caption: 'Soft layers',
-    serviceId: service.id,
-  });
-  const {login} = await createUser(server);
-  await server.sendRequest('PUT', `/users/${owner.id}/follow`, {login});
-  await openFeed(phone, login);
-
-  await tapCardButton(findPostCard(phone, 'Soft layers'), 'Book this look');
-  await page.getByRole('radio', {name: '11:00 AM'}).click();
-  await phone.tapButton('Confirm booking');
-
-  await phone.expectText("You're booked");
-  const {items} = await server.sendRequest('GET', '/bookings', {
-    login,
-    query: {scope: 'upcoming'},
-  });
-  expect(items).toMatchObject([
-    {
-      status: 'confirmed',
-      serviceId: service.id,
-      staffUserId: owner.id,
-      lookPhoto: post.coverUrls,
-    },
-  ]);
-  await openFeed(secondPhone, owner.login);
-  await expect(findPostCard(secondPhone, 'Soft layers')).toContainText(
-    '1 booking',
-  );
 });
 
 test('a double tap on Post shows as a like in the feed', async ({

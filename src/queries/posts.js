@@ -14,8 +14,8 @@ export function updateCachedPost(queryClient, postId, updatePost) {
   );
 }
 
-export function usePostQuery(postId) {
-  return useQuery({
+function getPostQueryOptions(postId) {
+  return {
     queryKey: [QUERY_KEYS.posts, postId],
     /** @returns {Promise<Post>} */
     async queryFn({client, signal}) {
@@ -26,7 +26,16 @@ export function usePostQuery(postId) {
       );
       return post;
     },
-  });
+  };
+}
+
+export function usePostQuery(postId) {
+  return useQuery(getPostQueryOptions(postId));
+}
+
+/** Updates every cached copy of the post. A failure leaves them unchanged. */
+export function refreshPost(queryClient, postId) {
+  queryClient.prefetchQuery({...getPostQueryOptions(postId), staleTime: 0});
 }
 
 function applyLikeState(post, isLiked) {

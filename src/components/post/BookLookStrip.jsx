@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import {useQueryClient} from '@tanstack/react-query';
 import {useWindowDimensions, View} from 'react-native';
 
 import {formatDate, formatRelativeDate, getLocalDate} from '../../format/dates';
 import {formatPrice} from '../../format/money';
 import {formatDuration, formatZonedTime} from '../../format/time';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {refreshPost} from '../../queries/posts';
 import {
   COMPACT_FONT_SCALE,
   createThemedStyles,
@@ -37,6 +39,7 @@ function formatAvailability(service, {isNarrow}) {
 export function BookLookStrip({post}) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const {width, fontScale} = useWindowDimensions();
   const isNarrow = width <= MAX_NARROW_WIDTH;
@@ -44,6 +47,11 @@ export function BookLookStrip({post}) {
   const {service} = post;
 
   function openBooking() {
+    // The booking may take nextSlot, so the post refreshes when the user returns.
+    const removeListener = navigation.addListener('focus', () => {
+      removeListener();
+      refreshPost(queryClient, post.id);
+    });
     navigation.navigate('Booking', {
       businessId: service.businessId,
       serviceId: service.id,
