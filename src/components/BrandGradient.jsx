@@ -1,3 +1,5 @@
+import {StyleSheet, View} from 'react-native';
+
 import {usePlatform} from '../platform/PlatformContext';
 import {useColors} from '../theme';
 
@@ -5,9 +7,14 @@ import {useColors} from '../theme';
 export function BrandGradient({style, children}) {
   const {Gradient} = usePlatform();
   const {brandSurface, background} = useColors();
+  // Gradient is a legacy native view, whose padding iOS would apply twice.
   return (
-    <Gradient colors={[brandSurface, background]} style={style}>
+    <View style={style}>
+      <Gradient
+        colors={[brandSurface, background]}
+        style={StyleSheet.absoluteFill}
+      />
       {children}
-    </Gradient>
+    </View>
   );
 }
