@@ -18,7 +18,7 @@ export function BottomSheet({isOpen, onClose, ...panelProps}) {
   // The portal host renders its nodes as a list, and adds no keys.
   const panelKey = useId();
   const closeSheet = useEffectEvent(onClose);
-  useModalPresence(isOpen);
+  const isCovered = useModalPresence(isOpen);
 
   if (isOpen && !isMounted) {
     setIsMounted(true);
@@ -54,6 +54,7 @@ export function BottomSheet({isOpen, onClose, ...panelProps}) {
       <SheetPanel
         key={panelKey}
         isOpen={isOpen}
+        isCovered={isCovered}
         onClose={onClose}
         onHidden={() => setIsMounted(false)}
         {...panelProps}

@@ -8,10 +8,14 @@ import {useSheet} from '../hooks/useSheet';
 
 function SheetScreen() {
   const sheet = useSheet();
+  const nestedSheet = useSheet();
   return (
     <>
       <Button label="Open" onPress={sheet.open} />
-      <BottomSheet {...sheet.props} title="Filters" />
+      <BottomSheet {...sheet.props} title="Filters">
+        <Button label="Reset" onPress={nestedSheet.open} />
+      </BottomSheet>
+      <BottomSheet {...nestedSheet.props} title="Reset filters?" />
     </>
   );
 }
@@ -34,6 +38,16 @@ it('closes on its close button', async () => {
   await userEvent.press(screen.getByRole('button', {name: 'Close'}));
 
   expect(screen.queryByRole('heading', {name: 'Filters'})).toBeNull();
+});
+
+it('is hidden from screen readers only while another sheet covers it', async () => {
+  await openSheet();
+
+  await userEvent.press(screen.getByRole('button', {name: 'Reset'}));
+  expect(screen.queryByRole('heading', {name: 'Filters'})).toBeNull();
+
+  await userEvent.press(screen.getByRole('button', {name: 'Close'}));
+  expect(screen.getByRole('heading', {name: 'Filters'})).toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {

@@ -1,35 +1,37 @@
 import {PortalProvider} from '@gorhom/portal';
-import {createContext, useContext, useEffect, useState} from 'react';
+import {createContext, useContext, useEffect, useId, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-const SetOpenSheetCountContext = createContext(null);
+const OpenSheetIdsContext = createContext(null);
 
-/** Hides the screens from screen readers while `isOpen`. */
+/** Hides the screens from screen readers while `isOpen`. Returns true if a later sheet is open above. */
 export function useModalPresence(isOpen) {
-  const setOpenSheetCount = useContext(SetOpenSheetCountContext);
+  const [openSheetIds, setOpenSheetIds] = useContext(OpenSheetIdsContext);
+  const sheetId = useId();
   useEffect(() => {
     if (!isOpen) {
       return undefined;
     }
-    setOpenSheetCount(count => count + 1);
-    return () => setOpenSheetCount(count => count - 1);
-  }, [isOpen, setOpenSheetCount]);
+    setOpenSheetIds(ids => [...ids, sheetId]);
+    return () => setOpenSheetIds(ids => ids.filter(id => id !== sheetId));
+  }, [isOpen, sheetId, setOpenSheetIds]);
+  return openSheetIds.slice(0, -1).includes(sheetId);
 }
 
 /** Renders bottom sheets above `children`. */
 export function SheetHost({children}) {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const [openSheetIds, setOpenSheetIds] = useState([]);
   return (
-    <SetOpenSheetCountContext value={setOpenSheetCount}>
+    <OpenSheetIdsContext value={[openSheetIds, setOpenSheetIds]}>
       <PortalProvider>
         <View
-          aria-hidden={openSheetCount > 0}
+          aria-hidden={openSheetIds.length > 0}
           collapsable={false}
           style={styles.screens}>
           {children}
         </View>
       </PortalProvider>
-    </SetOpenSheetCountContext>
+    </OpenSheetIdsContext>
   );
 }
 

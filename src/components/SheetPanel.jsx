@@ -73,6 +73,7 @@ function useSheetMotion({isOpen, onClose, onHidden}) {
  */
 export function SheetPanel({
   isOpen,
+  isCovered,
   title,
   footer,
   isFullWidth,
@@ -92,7 +93,7 @@ export function SheetPanel({
 
   return (
     <View
-      aria-hidden={!isOpen}
+      aria-hidden={!isOpen || isCovered}
       style={[
         StyleSheet.absoluteFill,
         styles.overlay,
