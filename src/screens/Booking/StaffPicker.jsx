@@ -28,8 +28,7 @@ function StaffChip({user, label, ...chipProps}) {
     <Chip
       label={label}
       aria-label={user?.displayName ?? label}
-      icon={user ? undefined : 'people-outline'}
-      leading={<Avatar user={user} size={CHIP_AVATAR_SIZE} />}
+      leading={user && <Avatar user={user} size={CHIP_AVATAR_SIZE} />}
       {...chipProps}
     />
   );
