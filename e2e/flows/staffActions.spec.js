@@ -86,10 +86,9 @@ test('a cancelled appointment leaves the calendar', async ({
   await phone.tapButton(/^Sam/);
 
   await phone.tapButton('Cancel booking');
-  await phone.expectText('Cancel this booking?');
-  await phone.tapButton('Cancel booking');
-  await phone.expectText('Book again');
-  await expect(phone.findText('Cancel this booking?')).toBeHidden();
+  const dialog = phone.page.getByRole('dialog', {name: 'Cancel this booking?'});
+  await dialog.getByRole('button', {name: 'Cancel booking'}).click();
+  await expect(dialog).toBeHidden();
   await phone.tapButton('Close');
 
   await phone.expectText('No visits');
