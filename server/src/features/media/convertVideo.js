@@ -20,7 +20,7 @@ import {SECOND_MS} from '../../time.js';
 
 // A measured duration differs from the nominal one by a few frames.
 const DURATION_TOLERANCE_SECONDS = 0.5;
-const WRITE_CHUNK_BYTES = 1024 * 1024;
+const READ_CACHE_BYTES = 1024 * 1024;
 // H.264 and HEVC, which both iOS and Android play.
 const SUPPORTED_CODECS = ['avc', 'hevc'];
 
@@ -70,7 +70,8 @@ async function copyTracks(input, output) {
 async function remuxVideo(input, outputPath) {
   const output = new Output({
     format: new Mp4OutputFormat({fastStart: 'reserve'}),
-    target: new FilePathTarget(outputPath, {chunkSize: WRITE_CHUNK_BYTES}),
+    // The muxer already writes half a second at a time, which chunking would copy.
+    target: new FilePathTarget(outputPath, {chunked: false}),
   });
   try {
     await copyTracks(input, output);
@@ -86,7 +87,7 @@ async function remuxVideo(input, outputPath) {
  */
 export async function convertVideo(sourcePath, outputPath) {
   const input = new Input({
-    source: new FilePathSource(sourcePath),
+    source: new FilePathSource(sourcePath, {maxCacheSize: READ_CACHE_BYTES}),
     formats: [MP4, QTFF],
   });
   try {
