@@ -22,7 +22,7 @@ import {describeRoute} from './openApi.js';
  *   `{caller, params, query, body, context}`. Returns the result or a Response.
  */
 
-const limitJsonBody = bodyLimit({
+const limitBodyStream = bodyLimit({
   maxSize: LIMITS.maxJsonBytes,
   onError() {
     throw new ApiError(
@@ -32,6 +32,13 @@ const limitJsonBody = bodyLimit({
     );
   },
 });
+
+// bodyLimit converts the request to a web stream, which a small declared length makes needless.
+function limitJsonBody(context, next) {
+  return Number(context.req.header('Content-Length')) <= LIMITS.maxJsonBytes
+    ? next()
+    : limitBodyStream(context, next);
+}
 
 function createCallerMiddleware({db, rateLimiter}, {access, method}) {
   return async (context, next) => {

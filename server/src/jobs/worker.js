@@ -3,8 +3,19 @@ import {Logger, run} from 'graphile-worker';
 import {enqueueJob} from './enqueueJob.js';
 import {listPeriodicTasks, TASKS} from './tasks.js';
 import {isDatabaseUnavailable, unwrapQueryError} from '../db/errors.js';
+import {SECOND_MS} from '../time.js';
 
 const WORKER_CONCURRENCY = 8;
+// Fetches jobs in batches, at the cost of about 100 ms of latency.
+// `ttl` returns a fetched job before unlockAbandonedJobs would take it.
+// Completions are not batched: a batch that fails stops the worker for good.
+const BATCH_OPTIONS = {
+  localQueue: {
+    size: 100,
+    ttl: 30 * SECOND_MS,
+    refetchDelay: {durationMs: 100, threshold: 99},
+  },
+};
 const PINO_LEVELS = {
   error: 'error',
   warning: 'warn',
@@ -23,7 +34,7 @@ function bindTask(dependencies, task) {
   };
 }
 
-export function buildWorkerOptions(dependencies) {
+export function buildWorkerOptions(dependencies, batchOptions) {
   const {db, logger} = dependencies;
   return {
     pgPool: db.$client,
@@ -32,7 +43,7 @@ export function buildWorkerOptions(dependencies) {
       () => (level, message) => logger[PINO_LEVELS[level]](message),
     ),
     parsedCronItems: [],
-    preset: {worker: {useNodeTime: true}},
+    preset: {worker: {useNodeTime: true, ...batchOptions}},
     taskList: Object.fromEntries(
       Object.entries(TASKS).map(([taskName, task]) => [
         taskName,
@@ -67,14 +78,22 @@ export async function startWorker(dependencies) {
     handleUnhandledRejection(dependencies, error),
   );
   const runner = await run({
-    ...buildWorkerOptions(dependencies),
+    ...buildWorkerOptions(dependencies, BATCH_OPTIONS),
     concurrency: WORKER_CONCURRENCY,
   });
   const timers = listPeriodicTasks().map(([taskName, {intervalMs}]) =>
     schedulePeriodicTask(dependencies, taskName, intervalMs),
   );
+  let isStopping = false;
+  // A process without its worker would take bookings and send no refund or reminder.
+  runner.promise.finally(() => {
+    if (!isStopping) {
+      throw new Error('The job worker stopped unexpectedly');
+    }
+  });
   return {
     async stop() {
+      isStopping = true;
       timers.forEach(clearInterval);
       await runner.stop();
     },

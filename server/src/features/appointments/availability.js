@@ -70,12 +70,17 @@ export function calculateEnd({start, durationMin}) {
  * Loads the Schedule in which `appointment` has its own duration and blocks
  * nothing, or undefined if the business is closed. `range` defaults to its start.
  */
-export async function loadAppointmentSchedule(db, appointment, {range, now}) {
+export async function loadAppointmentSchedule(
+  db,
+  appointment,
+  {range, now, staffUserId},
+) {
   const {id, serviceId, durationMin, start} = appointment;
   const schedule = await loadSchedule(db, {
     serviceId,
     range: range ?? {start: start.getTime(), end: start.getTime() + 1},
     now,
+    staffUserId,
     ignoredAppointmentId: id,
   });
   return schedule && {...schedule, durationMin};

@@ -4,10 +4,16 @@ import {SERVICE_SNAPSHOT_COLUMNS} from './insertAppointment.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {businesses, services} from '../../db/schema/businesses.js';
 import {ApiError, ConflictError, NotFoundError} from '../../http/errors.js';
+import {LIMITS} from '../../limits.js';
 import {hasBlocked} from '../safety/userBlockRules.js';
 
 const clientUserId = sql.placeholder('clientUserId');
 const start = sql`${sql.placeholder('start')}::timestamptz`;
+
+const overlappingHolds = sql`from appointments
+  where business_id = ${businesses.id} and status = 'pending_payment' and staff_user_id is not null
+    and start > ${start} - make_interval(mins => ${LIMITS.maxDurationMin})
+    and "end" > ${start} and start < ${start} + make_interval(mins => ${services.durationMin})`;
 
 const selectBookingTerms = definePreparedQuery('select_booking_terms', db =>
   db
@@ -25,12 +31,8 @@ const selectBookingTerms = definePreparedQuery('select_booking_terms', db =>
           and linked_service.business_id = ${businesses.id}
       )`,
       // The staff with whom the client has a hold that this booking would replace.
-      heldStaffIds: sql`array(
-        select staff_user_id from appointments
-        where client_user_id = ${clientUserId} and status = 'pending_payment'
-          and business_id = ${businesses.id} and staff_user_id is not null
-          and "end" > ${start} and start < ${start} + make_interval(mins => ${services.durationMin})
-      )`,
+      heldStaffIds: sql`array(select staff_user_id ${overlappingHolds} and client_user_id = ${clientUserId})`,
+      hasOverlappingHold: sql`exists (select ${overlappingHolds})`,
     })
     .from(services)
     .innerJoin(businesses, eq(businesses.id, services.businessId))

@@ -23,10 +23,7 @@ import {ConflictError} from '../../http/errors.js';
 import {addMilliseconds, MINUTE_MS} from '../../time.js';
 import {createDepositPayment} from '../payments/createDepositPayment.js';
 import {enqueueHoldSettlement} from '../payments/paymentJobs.js';
-import {
-  filterScheduleByStaff,
-  listFreeStaffIds,
-} from '../slots/generateSlots.js';
+import {listFreeStaffIds} from '../slots/generateSlots.js';
 
 const HOLD_DURATION_MS = 10 * MINUTE_MS;
 const MAX_HOLD_COUNT = 3;
@@ -62,15 +59,20 @@ async function reserveSlot(tx, appointment) {
   await lockStaffCalendar(tx, staffUserId);
 
   const now = new Date();
-  const cancelledHolds = await cancelOverlappingHolds(tx, appointment, {
-    holderId: clientUserId,
+  // A hold that is newer than the booking terms has not expired, so it only blocks.
+  const cancelledHolds = appointment.hasOverlappingHold
+    ? await cancelOverlappingHolds(tx, appointment, {
+        holderId: clientUserId,
+        now,
+      })
+    : [];
+  const schedule = await loadAppointmentSchedule(tx, appointment, {
     now,
+    staffUserId,
   });
-  const schedule = await loadAppointmentSchedule(tx, appointment, {now});
   const isFree =
     schedule?.isServiceActive &&
-    listFreeStaffIds(filterScheduleByStaff(schedule, staffUserId), {start, now})
-      .length > 0;
+    listFreeStaffIds(schedule, {start, now}).length > 0;
   if (!isFree) {
     throw new SlotUnavailableError(start);
   }

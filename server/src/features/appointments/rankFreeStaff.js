@@ -1,24 +1,25 @@
 import {sql} from 'drizzle-orm';
 
 import {loadAppointmentSchedule} from './availability.js';
+import {bindIdList} from '../../db/conditions.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {listFreeStaffIds} from '../slots/generateSlots.js';
 import {convertLocalTime, getLocalDayNumber} from '../slots/localTime.js';
 
+// Ties are broken at random, so that concurrent requests try different staff first.
 const selectStaffByAppointmentCount = definePreparedQuery(
   'select_staff_by_appointment_count',
   db =>
     db
       .select({userId: sql`staff.user_id`})
-      .from(
-        sql`unnest(${sql.placeholder('staffIds')}::uuid[]) as staff (user_id)`,
-      ).orderBy(sql`(
+      .from(sql`unnest(${bindIdList('staffIds')}) as staff (user_id)`)
+      .orderBy(sql`(
       select count(*) from appointments
       where staff_user_id = staff.user_id
         and start >= ${sql.placeholder('dayStart')} and start < ${sql.placeholder('dayEnd')}
         and status <> 'cancelled'
         and (status <> 'pending_payment' or hold_expires_at > ${sql.placeholder('now')})
-    )`),
+    ), random()`),
 );
 
 /** Returns the ids of the staff who are free for `appointment`, fewest appointments that day first. */

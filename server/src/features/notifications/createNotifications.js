@@ -53,5 +53,6 @@ export async function createNotifications(tx, entries) {
   });
   await enqueueJob(tx, 'deliverNotifications', {
     notificationIds: rows.map(row => row.id),
+    userIds: rows.map(row => row.userId),
   });
 }

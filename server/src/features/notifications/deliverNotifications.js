@@ -1,8 +1,9 @@
-import {and, eq, isNull, sql} from 'drizzle-orm';
+import {and, eq, isNull} from 'drizzle-orm';
 
 import {buildUndeliveredQuery} from './notificationQuery.js';
 import {renderNotification, renderPush} from './renderNotification.js';
 import {enqueuePushRetry, sendPush} from './sendPush.js';
+import {isInIdList} from '../../db/conditions.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {notifications} from '../../db/schema/notifications.js';
 import {enqueueJob} from '../../jobs/enqueueJob.js';
@@ -15,35 +16,31 @@ const FALLBACK_DELAY_MS = MINUTE_MS;
 // With the worker's exponential backoff, the attempts span about 16 hours.
 const MAX_FALLBACK_ATTEMPT_COUNT = 12;
 
-const HAS_GIVEN_ID = sql`${notifications.id} = any(${sql.placeholder('notificationIds')}::uuid[])`;
-
-const selectRecipients = definePreparedQuery(
-  'select_notification_recipients',
-  db =>
-    db
-      .select({userId: notifications.userId})
-      .from(notifications)
-      .where(HAS_GIVEN_ID),
-);
-
 const selectUndeliveredByIds = definePreparedQuery(
   'select_undelivered_by_ids',
   db =>
     buildUndeliveredQuery(
       db,
-      and(HAS_GIVEN_ID, isNull(notifications.fallbackSentAt)),
+      and(
+        isInIdList(notifications.id, 'notificationIds'),
+        isNull(notifications.fallbackSentAt),
+      ),
     ),
 );
 
-function enqueueFallback(db, notificationId, waitingSince) {
+function scheduleFallbacks(db, results) {
+  const notificationIds = results.map(({id}) => id).sort();
+  // A device gets the whole delay to acknowledge, even if this job ran late.
+  const waitingSince = results.some(({isSent}) => isSent)
+    ? new Date()
+    : results[0].createdAt;
   return enqueueJob(
     db,
-    'sendNotificationFallback',
-    {notificationId},
+    'enqueueNotificationFallbacks',
+    {notificationIds},
     {
       runAt: addMilliseconds(waitingSince, FALLBACK_DELAY_MS),
-      maxAttempts: MAX_FALLBACK_ATTEMPT_COUNT,
-      jobKey: `sendNotificationFallback:${notificationId}`,
+      jobKey: `enqueueNotificationFallbacks:${notificationIds[0]}`,
     },
   );
 }
@@ -58,7 +55,9 @@ export async function pushNotifications(dependencies, payload) {
   });
   const results = [];
   for (const row of rows) {
-    const isSent = await sendPush(dependencies, row.userId, renderPush(row));
+    const isSent =
+      row.hasPushToken &&
+      (await sendPush(dependencies, row.userId, renderPush(row)));
     results.push({...row, isSent});
   }
   if (results.some(result => result.isSent)) {
@@ -68,22 +67,38 @@ export async function pushNotifications(dependencies, payload) {
 }
 
 /** Updates the recipients' badges, makes the first push and schedules the fallbacks. */
-export async function deliverNotifications(dependencies, {notificationIds}) {
+export async function deliverNotifications(
+  dependencies,
+  {notificationIds, userIds},
+) {
   const {db, io} = dependencies;
-  const recipients = await selectRecipients(db, {notificationIds});
-  emitToUsers(
-    io,
-    recipients.map(row => row.userId),
-    'activity:changed',
-    {},
-  );
+  emitToUsers(io, userIds, 'activity:changed', {});
 
   const results = await pushNotifications(dependencies, {notificationIds});
-  for (const {id, type, createdAt, isSent} of results) {
-    if (FALLBACK_TYPES.includes(type)) {
-      // A device gets the whole delay to acknowledge, even if this job ran late.
-      await enqueueFallback(db, id, isSent ? new Date() : createdAt);
-    }
+  const fallbackResults = results.filter(({type}) =>
+    FALLBACK_TYPES.includes(type),
+  );
+  if (fallbackResults.length > 0) {
+    await scheduleFallbacks(db, fallbackResults);
+  }
+}
+
+/** Gives each unacknowledged notification its own job, so that one failing address delays no other. */
+export async function enqueueNotificationFallbacks({db}, {notificationIds}) {
+  const rows = await selectUndeliveredByIds(db, {
+    notificationIds,
+    now: new Date(),
+  });
+  for (const {id} of rows) {
+    await enqueueJob(
+      db,
+      'sendNotificationFallback',
+      {notificationId: id},
+      {
+        maxAttempts: MAX_FALLBACK_ATTEMPT_COUNT,
+        jobKey: `sendNotificationFallback:${id}`,
+      },
+    );
   }
 }
 

@@ -115,7 +115,10 @@ export function isCurrentIfTypeIn(types) {
  * wants and has not seen, as of the placeholder `now`.
  */
 export function buildUndeliveredQuery(db, condition) {
-  return buildNotificationQuery(db, {identifier: accounts.identifier})
+  return buildNotificationQuery(db, {
+    identifier: accounts.identifier,
+    hasPushToken: sql`exists (select from sessions where account_id = ${accounts.id} and push_token is not null)`,
+  })
     .innerJoin(users, eq(users.id, notifications.userId))
     .innerJoin(accounts, eq(accounts.id, users.authId))
     .where(

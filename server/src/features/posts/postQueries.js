@@ -3,6 +3,7 @@ import {and, eq, isNotNull, not, sql} from 'drizzle-orm';
 import {LINKED_SERVICE_COLUMNS} from './linkedServices.js';
 import {POST_SUMMARY_COLUMNS} from './postSummary.js';
 import {isPostVisibleTo} from './visibility.js';
+import {isInIdList} from '../../db/conditions.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {users} from '../../db/schema/accounts.js';
 import {businesses, services} from '../../db/schema/businesses.js';
@@ -81,5 +82,5 @@ export const selectPost = definePostQuery(
 
 export const selectPosts = definePostQuery(
   'select_posts',
-  sql`${posts.id} = any(${sql.placeholder('postIds')})`,
+  isInIdList(posts.id, 'postIds'),
 );

@@ -1,4 +1,4 @@
-import {filterScheduleByStaff, generateSlots} from './generateSlots.js';
+import {generateSlots} from './generateSlots.js';
 import {loadSchedule} from './loadSchedules.js';
 import {
   convertDateRange,
@@ -7,7 +7,7 @@ import {
   parseDayNumber,
 } from './localTime.js';
 import {NotFoundError} from '../../http/errors.js';
-import {HOUR_MS} from '../../time.js';
+import {formatInstant, HOUR_MS} from '../../time.js';
 
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
@@ -31,7 +31,7 @@ export function buildSlotList(schedule, {startDate, endDate, now}) {
   const range = convertDateRange(timezone, {startDate, endDate});
   for (const start of generateSlots(schedule, {range, now})) {
     days[getLocalDayNumber(timezone, start) - firstDay].slots.push(
-      new Date(start).toISOString(),
+      formatInstant(start),
     );
   }
   return {timezone, days};
@@ -41,13 +41,14 @@ export async function listSlots({db}, {serviceId, staffUserId, ...dateRange}) {
   const now = new Date();
   const schedule = await loadSchedule(db, {
     serviceId,
+    staffUserId,
     range: widenDateRange(dateRange),
     now,
   });
   if (!schedule?.isServiceActive) {
     throw new NotFoundError('service', serviceId);
   }
-  return buildSlotList(filterScheduleByStaff(schedule, staffUserId), {
+  return buildSlotList(schedule, {
     ...dateRange,
     now,
   });

@@ -1,5 +1,6 @@
 import {and, eq, isNull, sql} from 'drizzle-orm';
 
+import {isInIdList} from '../../db/conditions.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {businesses, services} from '../../db/schema/businesses.js';
 import {LIMITS} from '../../limits.js';
@@ -37,6 +38,7 @@ const staffSql = sql`(
   join team_members as member on member.id = team_member_id
   join users on users.id = member.user_id
   where service_id = ${services.id} and member.status = 'active' and users.suspended_at is null
+    and member.user_id = coalesce((select ${sql.placeholder('staffUserId')}::uuid), member.user_id)
 )`;
 
 function defineScheduleQuery(name, serviceCondition) {
@@ -63,15 +65,21 @@ const selectSchedule = defineScheduleQuery(
 );
 const selectSchedules = defineScheduleQuery(
   'select_schedules',
-  sql`${services.id} = any(${sql.placeholder('serviceIds')})`,
+  isInIdList(services.id, 'serviceIds'),
 );
 
 // An appointment that starts up to MAX_DURATION_MS outside range can overlap a slot in it.
-function buildWindowParameters({range, now, ignoredAppointmentId = null}) {
+function buildWindowParameters({
+  range,
+  now,
+  staffUserId = null,
+  ignoredAppointmentId = null,
+}) {
   return {
     windowStart: new Date(range.start - MAX_DURATION_MS),
     windowEnd: new Date(range.end + MAX_DURATION_MS),
     now,
+    staffUserId,
     ignoredAppointmentId,
   };
 }
@@ -79,7 +87,7 @@ function buildWindowParameters({range, now, ignoredAppointmentId = null}) {
 /**
  * Loads in one query the Schedule for slots that start within `range`, or
  * undefined if the service does not exist or its business is closed.
- * Rescheduling passes `ignoredAppointmentId`.
+ * `staffUserId` limits it to one member. Rescheduling passes `ignoredAppointmentId`.
  */
 export async function loadSchedule(db, {serviceId, ...window}) {
   const [schedule] = await selectSchedule(db, {
