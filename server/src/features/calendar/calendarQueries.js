@@ -1,6 +1,7 @@
 import {and, eq, not, or, sql} from 'drizzle-orm';
 
 import {CALENDAR_APPOINTMENT_FIELDS} from './schemas.js';
+import {aggregateJsonRows} from '../../db/jsonRows.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {users} from '../../db/schema/accounts.js';
 import {appointments} from '../../db/schema/appointments.js';
@@ -42,9 +43,14 @@ const selectAppointments = definePreparedQuery(
   db =>
     db
       .select({
-        ...appointmentColumns,
-        client: users.displayName,
-        lookPhoto: posts.coverKey,
+        rows: aggregateJsonRows(
+          {
+            ...appointmentColumns,
+            client: users.displayName,
+            lookPhoto: posts.coverKey,
+          },
+          {orderBy: [appointments.start, appointments.id]},
+        ),
       })
       .from(appointments)
       .leftJoin(users, eq(users.id, appointments.clientUserId))
@@ -62,8 +68,7 @@ const selectAppointments = definePreparedQuery(
             sql`${sql.placeholder('includeCancelled')} and ${wasBooked}`,
           ),
         ),
-      )
-      .orderBy(appointments.start, appointments.id),
+      ),
 );
 
 const selectBlocks = definePreparedQuery('select_calendar_blocks', db =>
@@ -92,7 +97,7 @@ export async function listCalendarAppointments(
   {config, db},
   {includeCancelled = false, ...filter},
 ) {
-  const rows = await selectAppointments(db, {
+  const [{rows}] = await selectAppointments(db, {
     ...buildRangeParameters(filter),
     now: new Date(),
     includeCancelled,

@@ -7,6 +7,7 @@ import {
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {users} from '../../db/schema/accounts.js';
 import {businesses} from '../../db/schema/businesses.js';
+import {formatInstant} from '../../time.js';
 import {getStaffAccess} from '../businesses/businessAccess.js';
 import {intersectIntervals} from '../slots/intervals.js';
 import {convertDateRange} from '../slots/localTime.js';
@@ -37,7 +38,10 @@ function buildActiveColumns(config, staff, {hours, timezone, range}) {
       staffHours,
       timezone,
       range,
-    }).map(({start, end}) => ({start: new Date(start), end: new Date(end)})),
+    }).map(({start, end}) => ({
+      start: formatInstant(start),
+      end: formatInstant(end),
+    })),
   }));
 }
 
