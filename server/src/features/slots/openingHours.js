@@ -31,20 +31,29 @@ function expandFromDay(firstDay, {hours, timezone, range}) {
       });
     }
   }
-  return mergeIntervals(intervals).filter(({start, end}) => end > range.start && start < range.end);
+  return mergeIntervals(intervals).filter(
+    ({start, end}) => end > range.start && start < range.end,
+  );
 }
 
 /** Returns the merged intervals of weekly `hours` that overlap `range`, unclipped. */
 export function expandWeeklyHours(hours, timezone, range) {
   const rangeStartDay = getLocalDayNumber(timezone, range.start);
   const intervals = expandFromDay(rangeStartDay - 2, {hours, timezone, range});
-  if (intervals.length === 0 || getLocalDayNumber(timezone, intervals[0].start) >= rangeStartDay - 1) {
+  if (
+    intervals.length === 0 ||
+    getLocalDayNumber(timezone, intervals[0].start) >= rangeStartDay - 1
+  ) {
     return intervals;
   }
   // Slots step from the start of a merged interval, and this one may have begun
   // days earlier. Expanding from the Sunday of the previous week finds its start,
   // and gives hours that never close the same steps for every range.
-  return expandFromDay(rangeStartDay - getWeekday(rangeStartDay) - 7, {hours, timezone, range});
+  return expandFromDay(rangeStartDay - getWeekday(rangeStartDay) - 7, {
+    hours,
+    timezone,
+    range,
+  });
 }
 
 /** Limits `businessIntervals` to `staffHours`. Null means the business's hours. */
