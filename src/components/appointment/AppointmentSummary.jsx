@@ -8,7 +8,7 @@ import {formatAppointmentDate} from '../../format/appointments';
 import {getFirstName} from '../../format/text';
 import {formatDuration, formatTimeRange} from '../../format/time';
 import {createThemedStyles, GUTTER, RADIUS, SPACING} from '../../theme';
-import {DetailRow} from '../calendar/DetailRow';
+import {DetailRow} from '../DetailRow';
 import {Divider} from '../Divider';
 import {Skeleton, SkeletonBox} from '../skeleton/Skeleton';
 

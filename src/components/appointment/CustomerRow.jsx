@@ -5,8 +5,8 @@ import {formatCount} from '../../format/numbers';
 import {joinDetails} from '../../format/text';
 import {createThemedStyles, RADIUS, SPACING} from '../../theme';
 import {Avatar} from '../Avatar';
-import {DetailRow} from '../calendar/DetailRow';
 import {getCustomerName} from '../calendar/entryLabels';
+import {DetailRow} from '../DetailRow';
 import {IconButton} from '../IconButton';
 import {useExternalLinks} from '../useExternalLinks';
 

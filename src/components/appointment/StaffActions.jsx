@@ -8,7 +8,7 @@ import {getToday} from '../../format/dates';
 import {useSheet} from '../../hooks/useSheet';
 import {SPACING} from '../../theme';
 import {Button} from '../Button';
-import {OfflineReason} from '../calendar/OfflineReason';
+import {OfflineReason} from '../OfflineReason';
 
 const STATUSES_WITH_OUTCOME = ['confirmed', 'completed', 'no_show'];
 

@@ -1,11 +1,11 @@
 import {useController, useWatch} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 
-import {Card} from './Card';
 import LIMITS from '../../api/limits.json';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useAddressQuery} from '../../queries/geocoding';
 import {AddressPinMap} from '../AddressPinMap';
+import {Card} from '../Card';
 import {Field} from '../form/Field';
 import {TextField} from '../form/TextField';
 import {createTextRules} from '../form/validationRules';

@@ -1,6 +1,6 @@
-import {OptionField} from './OptionField';
 import LIMITS from '../../api/limits.json';
 import {getCurrencySymbol} from '../../format/priceInput';
+import {OptionField} from '../form/OptionField';
 
 export function formatCurrencyName(currency) {
   const symbol = getCurrencySymbol(currency);

@@ -1,12 +1,12 @@
 import {useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 
-import {toggleValue} from './toggleValue';
 import {CATEGORIES} from '../../format/categories';
 import {SPACING} from '../../theme';
 import {Chip} from '../Chip';
 import {Field} from '../form/Field';
 import {TextField} from '../form/TextField';
+import {toggleValue} from '../form/toggleValue';
 import {createNameRules} from '../form/validationRules';
 
 function CategoriesField({control}) {

@@ -1,5 +1,5 @@
-import {CheckboxListField} from './CheckboxListField';
 import {formatDuration} from '../../format/time';
+import {CheckboxListField} from '../form/CheckboxListField';
 
 /** The form's `serviceIds` field: which of the active `services` a team member performs. */
 export function MemberServicesField({control, label, services}) {

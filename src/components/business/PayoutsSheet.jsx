@@ -8,9 +8,9 @@ import {
 } from '../../queries/payouts';
 import {BottomSheet} from '../BottomSheet';
 import {Button} from '../Button';
+import {ConsequenceList} from '../ConsequenceList';
 import {SubmitButton} from '../form/SubmitButton';
 import {Notice} from '../Notice';
-import {ConsequenceList} from '../safety/ConsequenceList';
 
 const NOTICE_BY_STATUS = {
   pending: {

@@ -7,7 +7,7 @@ import {
   formatCardPrice,
   getPricePrefix,
 } from './businessText';
-import {CoverPlaceholder} from './CoverPlaceholder';
+import {CoverPlaceholder} from '../CoverPlaceholder';
 import {NextSlots} from './NextSlots';
 import {formatNumber, formatRating} from '../../format/numbers';
 import {joinDetails} from '../../format/text';

@@ -1,5 +1,5 @@
-import {useIsShortWindow} from './useIsShortWindow';
 import {useWiderRadiusAction} from './useWiderRadiusAction';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {EmptyState} from '../EmptyState';
 
 /** Says that no `subject` is within `radiusKm`, and offers a wider radius in one tap. */

@@ -8,7 +8,7 @@ import {PhotoCarousel} from '../PhotoCarousel';
 import {Ribbon} from '../Ribbon';
 import {SoundButton, VideoPlayer} from '../VideoPlayer';
 import {LikeAnimation} from './LikeAnimation';
-import {useDoublePress} from './useDoublePress';
+import {useDoublePress} from '../../hooks/useDoublePress';
 
 const MIN_ASPECT_RATIO = 4 / 5;
 const MAX_ASPECT_RATIO = 16 / 9;

@@ -7,7 +7,7 @@ import {
   useRemoveOwnTagMutation,
 } from '../../queries/posts';
 import {ActionSheet} from '../ActionSheet';
-import {RemovalSheet} from './RemovalSheet';
+import {ConfirmMutationSheet} from '../ConfirmMutationSheet';
 import {BlockUserSheet} from '../safety/BlockUserSheet';
 import {ReportSheet} from '../safety/ReportSheet';
 
@@ -72,7 +72,7 @@ export function PostMenu({post, onPostHidden, ...sheetProps}) {
         actions={actions}
         {...sheetProps}
       />
-      <RemovalSheet
+      <ConfirmMutationSheet
         {...deleteSheet.props}
         title="Delete this post?"
         message="Its likes and comments go with it, and you can't undo this. Bookings made from it stay."
@@ -83,7 +83,7 @@ export function PostMenu({post, onPostHidden, ...sheetProps}) {
         subjectId={post.id}
         onRemoved={onPostHidden}
       />
-      <RemovalSheet
+      <ConfirmMutationSheet
         {...removeTagSheet.props}
         title="Remove your tag?"
         message="This post will leave your profile's Tagged tab. The tag can't be added back."

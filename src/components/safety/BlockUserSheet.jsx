@@ -1,7 +1,7 @@
-import {ConsequenceList} from './ConsequenceList';
 import {useCurrentUser} from '../../queries/currentUser';
 import {useBlockUserMutation} from '../../queries/userBlocks';
 import {ConfirmSheet} from '../ConfirmSheet';
+import {ConsequenceList} from '../ConsequenceList';
 import {useToast} from '../ToastProvider';
 
 function listBlockConsequences(business) {

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 
-import {ConsequenceList} from './ConsequenceList';
 import LIMITS from '../../api/limits.json';
 import {useCreateReportMutation} from '../../queries/reports';
 import {BottomSheet} from '../BottomSheet';
 import {Button} from '../Button';
+import {ConsequenceList} from '../ConsequenceList';
 import {CountedTextField} from '../form/CountedTextField';
 import {SubmitButton} from '../form/SubmitButton';
 import {useFormSubmit} from '../form/useFormSubmit';

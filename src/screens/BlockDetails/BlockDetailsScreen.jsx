@@ -3,14 +3,14 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {CoveredAppointments} from './CoveredAppointments';
 import {Button} from '../../components/Button';
-import {DetailRow} from '../../components/calendar/DetailRow';
 import {
   describeBlockTime,
   getStaffName,
 } from '../../components/calendar/entryLabels';
-import {OfflineReason} from '../../components/calendar/OfflineReason';
 import {StaffScreen} from '../../components/calendar/StaffScreen';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {DetailRow} from '../../components/DetailRow';
+import {OfflineReason} from '../../components/OfflineReason';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {RowListSkeleton} from '../../components/skeleton/RowListSkeleton';

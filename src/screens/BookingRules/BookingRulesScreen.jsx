@@ -6,10 +6,10 @@ import {
   CurrencyField,
   formatCurrencyName,
 } from '../../components/business/CurrencyField';
-import {EditorForm} from '../../components/business/EditorForm';
-import {OptionField} from '../../components/business/OptionField';
 import {OwnerScreen} from '../../components/business/OwnerScreen';
+import {EditorForm} from '../../components/form/EditorForm';
 import {Field} from '../../components/form/Field';
+import {OptionField} from '../../components/form/OptionField';
 import {Notice} from '../../components/Notice';
 import {formatMinNotice} from '../../format/businessSettings';
 import {useUpdateBusinessMutation} from '../../queries/businessSettings';

@@ -2,8 +2,8 @@ import {useForm} from 'react-hook-form';
 
 import {AddressField} from '../../components/business/AddressField';
 import {BusinessPhoneField} from '../../components/business/BusinessPhoneField';
-import {EditorForm} from '../../components/business/EditorForm';
 import {OwnerScreen} from '../../components/business/OwnerScreen';
+import {EditorForm} from '../../components/form/EditorForm';
 import {TextField} from '../../components/form/TextField';
 import {useUpdateBusinessMutation} from '../../queries/businessSettings';
 import {resolvePinCoordinates} from '../../queries/geocoding';

@@ -1,9 +1,9 @@
 import {useForm} from 'react-hook-form';
 
-import {EditorForm} from '../../components/business/EditorForm';
 import {fillWeekdays} from '../../components/business/hours/weeklyHours';
 import {WeeklyHoursField} from '../../components/business/hours/WeeklyHoursField';
 import {OwnerScreen} from '../../components/business/OwnerScreen';
+import {EditorForm} from '../../components/form/EditorForm';
 import {Notice} from '../../components/Notice';
 import {formatTimezoneCity} from '../../format/businessSettings';
 import {useUpdateBusinessMutation} from '../../queries/businessSettings';

@@ -2,10 +2,10 @@ import {useForm} from 'react-hook-form';
 
 import {CoverField} from './CoverField';
 import LIMITS from '../../api/limits.json';
-import {EditorForm} from '../../components/business/EditorForm';
 import {IdentityFields} from '../../components/business/IdentityFields';
 import {OwnerScreen} from '../../components/business/OwnerScreen';
 import {CountedTextField} from '../../components/form/CountedTextField';
+import {EditorForm} from '../../components/form/EditorForm';
 import {useUpdateBusinessMutation} from '../../queries/businessSettings';
 import {useProfilePhotoUpload} from '../../queries/media';
 

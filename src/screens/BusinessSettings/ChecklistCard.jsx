@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
 import {BrandGradient} from '../../components/BrandGradient';
-import {Card} from '../../components/business/Card';
 import {CHECKLIST_STEPS} from '../../components/business/checklistSteps';
-import {StepProgress} from '../../components/business/StepProgress';
+import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
+import {StepProgress} from '../../components/StepProgress';
 import {Text} from '../../components/Text';
 import {SPACING} from '../../theme';
 

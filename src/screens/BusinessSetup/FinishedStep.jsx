@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {Card} from '../../components/business/Card';
 import {ProfileActions} from '../../components/business/ProfileActions';
 import {BusinessPhoto} from '../../components/BusinessPhoto';
 import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
 import {FormIntro} from '../../components/form/FormIntro';
 import {FormScrollView} from '../../components/form/FormScrollView';
 import {ListRow} from '../../components/ListRow';

@@ -1,9 +1,9 @@
 import {useForm} from 'react-hook-form';
 
 import {StepIntro} from './StepIntro';
-import {EditorForm} from '../../components/business/EditorForm';
 import {DEFAULT_HOURS} from '../../components/business/hours/weeklyHours';
 import {WeeklyHoursField} from '../../components/business/hours/WeeklyHoursField';
+import {EditorForm} from '../../components/form/EditorForm';
 import {
   formatTimezoneCity,
   listOpenWeekdays,

@@ -1,7 +1,7 @@
 import {StepIntro} from './StepIntro';
-import {EditorForm} from '../../components/business/EditorForm';
 import {ServiceFields} from '../../components/business/service/ServiceFields';
 import {useServiceForm} from '../../components/business/service/useServiceForm';
+import {EditorForm} from '../../components/form/EditorForm';
 
 export function ServiceStep({business}) {
   const {form, saveService} = useServiceForm(business);

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import {StepProgress} from '../../components/business/StepProgress';
 import {FormIntro} from '../../components/form/FormIntro';
+import {StepProgress} from '../../components/StepProgress';
 import {Text} from '../../components/Text';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {SPACING} from '../../theme';

@@ -1,7 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
 import {EVERYONE} from './useStaffFilter';
-import {PeriodStepper} from '../../components/calendar/PeriodStepper';
 import {
   findStaffUser,
   listActiveUsers,
@@ -10,6 +9,7 @@ import {buildStaffOptions} from '../../components/calendar/StaffField';
 import {Chip} from '../../components/Chip';
 import {Icon} from '../../components/Icon';
 import {OptionSheet} from '../../components/OptionSheet';
+import {Stepper} from '../../components/Stepper';
 import {addDays, formatDate, getWeekStart} from '../../format/dates';
 import {getFirstName} from '../../format/text';
 import {useSheet} from '../../hooks/useSheet';
@@ -60,8 +60,8 @@ export function WeekToolbar({
   const weekStart = getWeekStart(date);
   return (
     <View style={styles.toolbar}>
-      <PeriodStepper
-        periodName="week"
+      <Stepper
+        itemName="week"
         label={`${formatDate(weekStart, 'monthDay')} – ${formatDate(addDays(weekStart, 6), 'monthDay')}`}
         style={styles.stepper}
         onStep={step => onDateChange(addDays(date, 7 * step))}

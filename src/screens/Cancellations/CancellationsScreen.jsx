@@ -3,10 +3,10 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppointmentStatusTag} from '../../components/appointment/AppointmentStatusTag';
 import {AppointmentList} from '../../components/calendar/AppointmentList';
-import {PeriodStepper} from '../../components/calendar/PeriodStepper';
 import {StaffScreen} from '../../components/calendar/StaffScreen';
 import {Divider} from '../../components/Divider';
 import {EmptyState} from '../../components/EmptyState';
+import {Stepper} from '../../components/Stepper';
 import {Text} from '../../components/Text';
 import {formatDate, getLocalDate, moment} from '../../format/dates';
 import {formatPrice} from '../../format/money';
@@ -49,8 +49,8 @@ function MonthlyCancellations({business: {id, timezone}}) {
   const cancellationsQuery = useCancellationsQuery(id, dateRange);
   return (
     <>
-      <PeriodStepper
-        periodName="month"
+      <Stepper
+        itemName="month"
         label={formatDate(dateRange.startDate, 'monthYear')}
         style={styles.stepper}
         onStep={step => setMonthOffset(monthOffset + step)}

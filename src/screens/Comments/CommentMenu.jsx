@@ -1,5 +1,5 @@
 import {ActionSheet} from '../../components/ActionSheet';
-import {RemovalSheet} from '../../components/post/RemovalSheet';
+import {ConfirmMutationSheet} from '../../components/ConfirmMutationSheet';
 import {BlockUserSheet} from '../../components/safety/BlockUserSheet';
 import {ReportSheet} from '../../components/safety/ReportSheet';
 import {useSheet} from '../../hooks/useSheet';
@@ -41,7 +41,7 @@ export function CommentMenu({comment, ...sheetProps}) {
         actions={actions}
         {...sheetProps}
       />
-      <RemovalSheet
+      <ConfirmMutationSheet
         {...deleteSheet.props}
         title="Delete this comment?"
         message="It will be removed for everyone, and you can't undo this."

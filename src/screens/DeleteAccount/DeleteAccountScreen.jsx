@@ -2,12 +2,12 @@ import {StyleSheet, View} from 'react-native';
 
 import {listConsequenceGroups} from './listConsequenceGroups';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {ConsequenceList} from '../../components/ConsequenceList';
 import {FormIntro} from '../../components/form/FormIntro';
 import {FormScrollView} from '../../components/form/FormScrollView';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {Notice} from '../../components/Notice';
 import {QueryBoundary} from '../../components/QueryBoundary';
-import {ConsequenceList} from '../../components/safety/ConsequenceList';
 import {Screen} from '../../components/Screen';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {ScreenHeader} from '../../components/ScreenHeader';

@@ -7,11 +7,11 @@ import {SearchButton} from './SearchButton';
 import {ActivityButton} from '../../components/ActivityButton';
 import {CategoryChips} from '../../components/CategoryChips';
 import {LocationBoundary} from '../../components/discovery/LocationBoundary';
-import {useIsShortWindow} from '../../components/discovery/useIsShortWindow';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {Wordmark} from '../../components/Wordmark';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useDiscoveryFilters} from '../../queries/discoveryPreferences';
 
 export function DiscoverScreen() {

@@ -2,7 +2,6 @@ import {View} from 'react-native';
 
 import {buildFloatingStyle} from './floatingStyle';
 import {BusinessPhoto} from '../../components/BusinessPhoto';
-import {PeriodStepper} from '../../components/calendar/PeriodStepper';
 import {BusinessLink} from '../../components/discovery/BusinessLink';
 import {
   formatBusinessDetails,
@@ -11,6 +10,7 @@ import {
 import {NextSlots} from '../../components/discovery/NextSlots';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
+import {Stepper} from '../../components/Stepper';
 import {Text} from '../../components/Text';
 import {formatNumber, formatRating} from '../../format/numbers';
 import {joinDetails} from '../../format/text';
@@ -20,8 +20,8 @@ function ClusterStepper({business, cluster, onSelect}) {
   const styles = useStyles();
   const index = cluster.indexOf(business);
   return (
-    <PeriodStepper
-      periodName="provider"
+    <Stepper
+      itemName="provider"
       label={`${index + 1} of ${cluster.length} here`}
       style={styles.stepper}
       onStep={step => onSelect(cluster.at((index + step) % cluster.length).id)}

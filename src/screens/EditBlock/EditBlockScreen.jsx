@@ -1,12 +1,12 @@
 import {useForm} from 'react-hook-form';
 
-import {EditorForm} from '../../components/business/EditorForm';
 import {BlockFields} from '../../components/calendar/BlockFields';
 import {
   convertBlockToValues,
   convertValuesToBlock,
 } from '../../components/calendar/blockForm';
 import {StaffScreen} from '../../components/calendar/StaffScreen';
+import {EditorForm} from '../../components/form/EditorForm';
 import {useUpdateBlockMutation} from '../../queries/calendar';
 
 function EditBlockForm({block, timezone}) {

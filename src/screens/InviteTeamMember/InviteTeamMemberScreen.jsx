@@ -1,9 +1,9 @@
 import {useForm} from 'react-hook-form';
 
 import {InviteeField} from './InviteeField';
-import {EditorForm} from '../../components/business/EditorForm';
 import {MemberServicesField} from '../../components/business/MemberServicesField';
 import {OwnerScreen} from '../../components/business/OwnerScreen';
+import {EditorForm} from '../../components/form/EditorForm';
 import {Notice} from '../../components/Notice';
 import {useInviteTeamMemberMutation} from '../../queries/team';
 

@@ -3,7 +3,7 @@ import {Keyboard} from 'react-native';
 
 import LIMITS from '../../api/limits.json';
 import {Avatar} from '../../components/Avatar';
-import {Card} from '../../components/business/Card';
+import {Card} from '../../components/Card';
 import {
   isValidHandle,
   normalizeHandle,

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {useHeaderMetrics} from './useHeaderMetrics';
-import {CoverPlaceholder} from '../../components/discovery/CoverPlaceholder';
+import {CoverPlaceholder} from '../../components/CoverPlaceholder';
 import {Photo} from '../../components/Photo';
 import {PhotoCarousel} from '../../components/PhotoCarousel';
 

@@ -2,9 +2,9 @@ import {useWatch} from 'react-hook-form';
 
 import LIMITS from '../../api/limits.json';
 import {PayoutsSheet} from '../../components/business/PayoutsSheet';
-import {AmountField} from '../../components/business/service/AmountField';
-import {PresetChips} from '../../components/business/service/PresetChips';
-import {SwitchField} from '../../components/business/SwitchField';
+import {AmountField} from '../../components/form/AmountField';
+import {PresetChips} from '../../components/form/PresetChips';
+import {SwitchField} from '../../components/form/SwitchField';
 import {Notice} from '../../components/Notice';
 import {formatPrice} from '../../format/money';
 import {formatPriceInput, parsePriceInput} from '../../format/priceInput';

@@ -2,12 +2,12 @@ import {useWatch} from 'react-hook-form';
 
 import {DepositFields} from './DepositFields';
 import {Avatar} from '../../components/Avatar';
-import {CheckboxListField} from '../../components/business/CheckboxListField';
-import {EditorForm} from '../../components/business/EditorForm';
 import {OwnerScreen} from '../../components/business/OwnerScreen';
 import {ServiceFields} from '../../components/business/service/ServiceFields';
 import {useServiceForm} from '../../components/business/service/useServiceForm';
-import {SwitchField} from '../../components/business/SwitchField';
+import {CheckboxListField} from '../../components/form/CheckboxListField';
+import {EditorForm} from '../../components/form/EditorForm';
+import {SwitchField} from '../../components/form/SwitchField';
 import {Notice} from '../../components/Notice';
 
 function VisibilityField({control, business, service}) {

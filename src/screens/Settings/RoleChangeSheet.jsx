@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {BottomSheet} from '../../components/BottomSheet';
+import {ConsequenceList} from '../../components/ConsequenceList';
 import {SubmitButton} from '../../components/form/SubmitButton';
-import {ConsequenceList} from '../../components/safety/ConsequenceList';
 import {useToast} from '../../components/ToastProvider';
 import {useUpdateProfileMutation} from '../../queries/currentUser';
 

@@ -1,14 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import {Card} from '../../components/business/Card';
 import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {ConsequenceList} from '../../components/ConsequenceList';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {Illustration} from '../../components/Illustration';
 import {Notice} from '../../components/Notice';
 import {Photo} from '../../components/Photo';
 import {Ribbon} from '../../components/Ribbon';
-import {ConsequenceList} from '../../components/safety/ConsequenceList';
 import {Text} from '../../components/Text';
 import {useCurrentUser} from '../../queries/currentUser';
 import {GUTTER, SPACING} from '../../theme';

@@ -1,6 +1,6 @@
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {ConsequenceList} from '../../components/safety/ConsequenceList';
+import {ConsequenceList} from '../../components/ConsequenceList';
 import {useSheet} from '../../hooks/useSheet';
 import {
   useOwnMembershipMutation,

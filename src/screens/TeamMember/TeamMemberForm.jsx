@@ -3,12 +3,12 @@ import {StyleSheet} from 'react-native';
 
 import {EndMembershipButton} from './EndMembershipButton';
 import {Avatar} from '../../components/Avatar';
-import {EditorForm} from '../../components/business/EditorForm';
 import {fillWeekdays} from '../../components/business/hours/weeklyHours';
 import {WeeklyHoursField} from '../../components/business/hours/WeeklyHoursField';
 import {MemberServicesField} from '../../components/business/MemberServicesField';
-import {SwitchField} from '../../components/business/SwitchField';
+import {EditorForm} from '../../components/form/EditorForm';
 import {Field} from '../../components/form/Field';
+import {SwitchField} from '../../components/form/SwitchField';
 import {ListRow} from '../../components/ListRow';
 import {StatusTag} from '../../components/StatusTag';
 import {formatOpenWeekdays} from '../../format/businessSettings';

@@ -4,8 +4,8 @@ import {formatWeekday, WEEKDAYS} from '../../../format/dates';
 import {formatCount} from '../../../format/numbers';
 import {BottomSheet} from '../../BottomSheet';
 import {Button} from '../../Button';
+import {toggleValue} from '../../form/toggleValue';
 import {OptionRow} from '../../OptionRow';
-import {toggleValue} from '../toggleValue';
 
 /** Calls `onCopy(weekdays)` with the weekdays that take the hours of `sourceWeekday`. */
 export function CopyHoursSheet({sourceWeekday, isOpen, onClose, onCopy}) {

@@ -1,12 +1,12 @@
 import {useWatch} from 'react-hook-form';
 
-import {AmountField} from './AmountField';
-import {PresetChips} from './PresetChips';
 import {parseDurationInput} from './useServiceForm';
 import LIMITS from '../../../api/limits.json';
 import {formatPrice} from '../../../format/money';
 import {parsePriceInput} from '../../../format/priceInput';
 import {formatDuration} from '../../../format/time';
+import {AmountField} from '../../form/AmountField';
+import {PresetChips} from '../../form/PresetChips';
 import {TextField} from '../../form/TextField';
 import {createNameRules} from '../../form/validationRules';
 import {CurrencyField} from '../CurrencyField';

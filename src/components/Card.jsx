@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {createThemedStyles, RADIUS} from '../../theme';
+import {createThemedStyles, RADIUS} from '../theme';
 
 /** An outlined group of rows. */
 export function Card({style, ...viewProps}) {

@@ -1,8 +1,8 @@
 import {useWatch} from 'react-hook-form';
 import {ScrollView, StyleSheet} from 'react-native';
 
-import {GUTTER, SPACING} from '../../../theme';
-import {Chip} from '../../Chip';
+import {GUTTER, SPACING} from '../../theme';
+import {Chip} from '../Chip';
 
 /** Fills the text field `name` of `form` from one of `presets`, each `{label, text}`. */
 export function PresetChips({form, name, label, presets}) {

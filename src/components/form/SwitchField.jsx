@@ -1,6 +1,6 @@
 import {useController} from 'react-hook-form';
 
-import {Card} from './Card';
+import {Card} from '../Card';
 import {SwitchRow} from '../SwitchRow';
 
 /** The boolean field `name` of `control`. Other props go to SwitchRow. */

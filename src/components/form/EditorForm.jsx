@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useFormState} from 'react-hook-form';
 
+import {DiscardChangesSheet} from './DiscardChangesSheet';
+import {FormScrollView} from './FormScrollView';
+import {SubmitButton} from './SubmitButton';
+import {useFormSubmit} from './useFormSubmit';
 import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
-import {DiscardChangesSheet} from '../form/DiscardChangesSheet';
-import {FormScrollView} from '../form/FormScrollView';
-import {SubmitButton} from '../form/SubmitButton';
-import {useFormSubmit} from '../form/useFormSubmit';
 import {ScreenFooter} from '../ScreenFooter';
 import {Text} from '../Text';
 import {useToast} from '../ToastProvider';

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {SPACING} from '../../theme';
-import {Icon} from '../Icon';
-import {Text} from '../Text';
+import {SPACING} from '../theme';
+import {Icon} from './Icon';
+import {Text} from './Text';
 
 /** Lists the effects of an action, each `{icon, text, color?}`. Falsy `consequences` are skipped. */
 export function ConsequenceList({consequences}) {

@@ -1,11 +1,11 @@
 import {Fragment} from 'react';
 import {useController} from 'react-hook-form';
 
-import {Card} from './Card';
+import {Card} from '../Card';
 import {toggleValue} from './toggleValue';
 import {createThemedStyles} from '../../theme';
 import {Divider} from '../Divider';
-import {Field} from '../form/Field';
+import {Field} from './Field';
 import {OptionRow} from '../OptionRow';
 
 /**

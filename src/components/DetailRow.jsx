@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 
-import {Icon} from '../Icon';
-import {ListRow} from '../ListRow';
+import {Icon} from './Icon';
+import {ListRow} from './ListRow';
 
 /** One fact about an appointment or a block, inside a padded container. */
 export function DetailRow({icon, ...rowProps}) {

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {CATEGORIES} from '../../format/categories';
-import {createThemedStyles, RADIUS, SPACING} from '../../theme';
-import {Illustration} from '../Illustration';
+import {CATEGORIES} from '../format/categories';
+import {createThemedStyles, RADIUS, SPACING} from '../theme';
+import {Illustration} from './Illustration';
 
 /** The `fallback` of a wide Photo. It shows the portrait illustration whole, where BusinessPhoto would crop it. */
 export function CoverPlaceholder({categories}) {

@@ -1,8 +1,8 @@
-import {ConfirmSheet} from '../ConfirmSheet';
-import {useToast} from '../ToastProvider';
+import {ConfirmSheet} from './ConfirmSheet';
+import {useToast} from './ToastProvider';
 
 /** A ConfirmSheet that runs `mutation` with `subjectId`, then closes and shows `successMessage`. */
-export function RemovalSheet({
+export function ConfirmMutationSheet({
   mutation,
   subjectId,
   successMessage,

@@ -1,18 +1,18 @@
 import {StyleSheet, View} from 'react-native';
 
-import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {IconButton} from '../IconButton';
-import {Text} from '../Text';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 
-/** Calls `onStep(-1)` or `onStep(1)`. `periodName`, such as "week", completes the buttons' labels. */
-export function PeriodStepper({periodName, label, style, onStep}) {
+/** Calls `onStep(-1)` or `onStep(1)`. `itemName`, such as "week", completes the buttons' labels. */
+export function Stepper({itemName, label, style, onStep}) {
   useAnnouncement(label);
   return (
     <View style={[styles.stepper, style]}>
       <IconButton
         icon="chevron-back"
         size={20}
-        label={`Previous ${periodName}`}
+        label={`Previous ${itemName}`}
         onPress={() => onStep(-1)}
       />
       <Text weight="semibold" align="center" style={styles.label}>
@@ -21,7 +21,7 @@ export function PeriodStepper({periodName, label, style, onStep}) {
       <IconButton
         icon="chevron-forward"
         size={20}
-        label={`Next ${periodName}`}
+        label={`Next ${itemName}`}
         onPress={() => onStep(1)}
       />
     </View>

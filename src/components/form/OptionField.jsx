@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
 
+import {SelectField} from './SelectField';
 import {useSheet} from '../../hooks/useSheet';
-import {SelectField} from '../form/SelectField';
 import {OptionSheet} from '../OptionSheet';
 
 /** The field `name` of `control`, picked in an OptionSheet. `options` must include its value. */

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {createThemedStyles, RADIUS, SPACING} from '../../theme';
+import {createThemedStyles, RADIUS, SPACING} from '../theme';
 
 /** A decorative bar of `stepCount` segments. The caller states the progress in text. */
 export function StepProgress({completedCount, stepCount, style}) {

@@ -1,6 +1,6 @@
-import {getFractionDigits} from '../../../format/money';
-import {getCurrencySymbol, parsePriceInput} from '../../../format/priceInput';
-import {TextField} from '../../form/TextField';
+import {TextField} from './TextField';
+import {getFractionDigits} from '../../format/money';
+import {getCurrencySymbol, parsePriceInput} from '../../format/priceInput';
 
 /** A TextField for money. `validateAmount(amountCents)` returns true or a message. */
 export function AmountField({

@@ -1,5 +1,5 @@
-import {useIsOnline} from '../../hooks/useIsOnline';
-import {Text} from '../Text';
+import {Text} from './Text';
+import {useIsOnline} from '../hooks/useIsOnline';
 
 /** Says, while offline, why the buttons above it are disabled. */
 export function OfflineReason() {
