@@ -6,7 +6,7 @@ import {getLocale} from '../format/locale';
 
 /** @typedef {import('../api/schema').components['schemas']['Locality']} Locality */
 
-export function buildLocalitySearchOptions(searchText) {
+export function getLocalitySearchQueryOptions(searchText) {
   const params = {q: searchText.trim(), countryCode: getLocale().countryCode};
   return {
     queryKey: [QUERY_KEYS.localities, 'search', params],
@@ -20,7 +20,7 @@ export function buildLocalitySearchOptions(searchText) {
 export function useLocalitySearchQuery(searchText) {
   const hasText = searchText.trim() !== '';
   return useQuery({
-    ...buildLocalitySearchOptions(searchText),
+    ...getLocalitySearchQueryOptions(searchText),
     enabled: hasText,
     placeholderData: hasText ? keepPreviousData : undefined,
   });

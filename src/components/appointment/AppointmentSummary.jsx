@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {AppointmentStatusTag} from './AppointmentStatusTag';
 import {DepositSummary} from './DepositSummary';
 import {RefundTerms} from './RefundTerms';
-import {ServiceRow, ServiceRowSkeleton} from './ServiceRow';
+import {ServiceSummary, ServiceSummarySkeleton} from './ServiceSummary';
 import {formatAppointmentDate} from '../../format/appointments';
 import {getFirstName} from '../../format/text';
 import {formatDuration, formatTimeRange} from '../../format/time';
@@ -22,7 +22,7 @@ export function AppointmentSummary({appointment, onBusinessPress}) {
     (appointment.depositStatus === 'paid' && allowedActions.includes('cancel'));
   return (
     <View style={styles.card}>
-      <ServiceRow
+      <ServiceSummary
         business={business}
         lookUrl={appointment.lookPhoto?.thumbnail}
         title={appointment.serviceName}
@@ -61,7 +61,7 @@ export function AppointmentSummarySkeleton() {
   const styles = useStyles();
   return (
     <Skeleton style={[styles.card, styles.skeleton]}>
-      <ServiceRowSkeleton />
+      <ServiceSummarySkeleton />
       <Divider />
       <SkeletonBox width="60%" height={40} />
       <SkeletonBox width="80%" height={40} />

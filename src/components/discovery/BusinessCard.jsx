@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {BusinessLink} from './BusinessLink';
+import {BusinessCardLink} from './BusinessCardLink';
 import {
   formatBusinessDetails,
   formatCardPrice,
@@ -22,7 +22,7 @@ export const BusinessCard = memo(function BusinessCard({business}) {
   const {ratingAverage, ratingCount} = business;
   return (
     <View style={styles.card}>
-      <BusinessLink business={business}>
+      <BusinessCardLink business={business}>
         <Photo
           uri={business.cover?.feed}
           fallback={<CoverPlaceholder categories={business.categories} />}
@@ -50,7 +50,7 @@ export const BusinessCard = memo(function BusinessCard({business}) {
         <Text variant="small" color="textMuted">
           {joinDetails(formatBusinessDetails(business), business.localityName)}
         </Text>
-      </BusinessLink>
+      </BusinessCardLink>
       <NextSlots business={business} />
     </View>
   );

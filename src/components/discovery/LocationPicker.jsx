@@ -6,7 +6,7 @@ import {LocalitySuggestions} from './LocalitySuggestions';
 import {LocationErrorNotice} from './LocationErrorNotice';
 import {useDeviceLocationMutation} from './useDeviceLocationMutation';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import {buildLocalitySearchOptions} from '../../queries/localities';
+import {getLocalitySearchQueryOptions} from '../../queries/localities';
 import {GUTTER, SPACING, useColors} from '../../theme';
 import {ListRow} from '../ListRow';
 import {SearchField} from '../SearchField';
@@ -39,7 +39,8 @@ export function LocationPicker({autoFocus, style, onSelect}) {
   const searchText = useDebouncedValue(text.trim());
   // LocalitySuggestions observes the same query, and shows a failure or an empty result.
   const bestMatchMutation = useMutation({
-    mutationFn: () => queryClient.fetchQuery(buildLocalitySearchOptions(text)),
+    mutationFn: () =>
+      queryClient.fetchQuery(getLocalitySearchQueryOptions(text)),
   });
 
   function selectLocation(location) {

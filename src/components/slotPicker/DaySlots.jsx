@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {TimeGrid, TimeGridSkeleton} from './TimeGrid';
+import {SlotGrid, SlotGridSkeleton} from './SlotGrid';
 import {formatDate} from '../../format/dates';
 import {createThemedStyles, RADIUS, SPACING} from '../../theme';
 import {Button} from '../Button';
@@ -41,13 +41,13 @@ function NoOpenings({selection}) {
 export function DaySlots({selection}) {
   const {slotsQuery, slots, nextFreeDate} = selection;
   if (slots?.length > 0) {
-    return <TimeGrid selection={selection} />;
+    return <SlotGrid selection={selection} />;
   }
   if (nextFreeDate || (slotsQuery.data && !slotsQuery.hasNextPage)) {
     return <NoOpenings selection={selection} />;
   }
   return (
-    <QueryPlaceholder query={slotsQuery} skeleton={<TimeGridSkeleton />} />
+    <QueryPlaceholder query={slotsQuery} skeleton={<SlotGridSkeleton />} />
   );
 }
 

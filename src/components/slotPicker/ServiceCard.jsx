@@ -1,9 +1,9 @@
 import {createThemedStyles, GUTTER, RADIUS, SPACING} from '../../theme';
-import {ServiceRow} from '../appointment/ServiceRow';
+import {ServiceSummary} from '../appointment/ServiceSummary';
 
-/** The tinted ServiceRow that says what a SlotPicker's times are for. */
+/** The tinted ServiceSummary that says what a SlotPicker's times are for. */
 export function ServiceCard(rowProps) {
-  return <ServiceRow style={useStyles().card} {...rowProps} />;
+  return <ServiceSummary style={useStyles().card} {...rowProps} />;
 }
 
 const useStyles = createThemedStyles(colors => ({

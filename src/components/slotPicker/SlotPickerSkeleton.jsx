@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {TimeGridSkeleton} from './TimeGrid';
+import {SlotGridSkeleton} from './SlotGrid';
 import {WEEKDAYS} from '../../format/dates';
 import {GUTTER, SPACING} from '../../theme';
 import {Skeleton, SkeletonBox} from '../skeleton/Skeleton';
@@ -18,7 +18,7 @@ export function SlotPickerSkeleton() {
           ))}
         </View>
       </Skeleton>
-      <TimeGridSkeleton />
+      <SlotGridSkeleton />
     </View>
   );
 }

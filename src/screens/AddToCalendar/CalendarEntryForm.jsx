@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {v4 as createUuid} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 
 import {GuestBookingFields} from './GuestBookingFields';
 import {suggestBooking} from './suggestBooking';
@@ -61,7 +61,7 @@ export function CalendarEntryForm({business, calendar, services, target}) {
   const currentUserId = useCurrentUser().id;
   const bookingMutation = useCreateManualBookingMutation();
   const blockMutation = useCreateBlockMutation();
-  const [id] = useState(() => createUuid());
+  const [id] = useState(() => generateUuid());
   const [entryType, setEntryType] = useState('booking');
   const targetService = services.find(
     service => service.id === target.serviceId,

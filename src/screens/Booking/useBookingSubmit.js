@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {v4 as createUuid} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 
 import {useFormSubmit} from '../../components/form/useFormSubmit';
 import {useToast} from '../../components/ToastProvider';
@@ -18,7 +18,7 @@ export function useBookingSubmit(form, booking) {
   const bookingMutation = useCreateBookingMutation();
   const profileMutation = useUpdateProfileMutation();
   // One id for every attempt, at any time: one that timed out may have succeeded.
-  const [id] = useState(() => createUuid());
+  const [id] = useState(() => generateUuid());
   const shouldAskForPhone = !user.phone && !user.hasAnsweredPhonePrompt;
 
   const submit = useFormSubmit(form, async ({note, phone}) => {

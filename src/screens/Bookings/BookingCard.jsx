@@ -4,9 +4,9 @@ import {View} from 'react-native';
 import {AppointmentStatusTag} from '../../components/appointment/AppointmentStatusTag';
 import {ReviewPrompt} from '../../components/appointment/ReviewPrompt';
 import {
-  ServiceRow,
-  ServiceRowSkeleton,
-} from '../../components/appointment/ServiceRow';
+  ServiceSummary,
+  ServiceSummarySkeleton,
+} from '../../components/appointment/ServiceSummary';
 import {useNextStep} from '../../components/appointment/useNextStep';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/Icon';
@@ -38,7 +38,7 @@ export function BookingCard({appointment, style}) {
           </Text>
           <AppointmentStatusTag appointment={appointment} />
         </View>
-        <ServiceRow
+        <ServiceSummary
           business={business}
           lookUrl={appointment.lookPhoto?.thumbnail}
           title={appointment.serviceName}
@@ -47,7 +47,7 @@ export function BookingCard({appointment, style}) {
             staff && getFirstName(staff.displayName),
           )}>
           <Icon name="chevron-forward" size={18} color="textMuted" />
-        </ServiceRow>
+        </ServiceSummary>
       </Touchable>
       {allowedActions.includes('review') && (
         <ReviewPrompt appointmentId={appointmentId} />
@@ -70,7 +70,7 @@ export function BookingListSkeleton({cardStyle}) {
       {Array.from({length: 4}, (_, index) => (
         <View key={index} style={[styles.card, cardStyle]}>
           <SkeletonBox width="55%" height={22} />
-          <ServiceRowSkeleton />
+          <ServiceSummarySkeleton />
         </View>
       ))}
     </Skeleton>

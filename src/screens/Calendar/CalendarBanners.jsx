@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 
-import {ListingChecklist} from '../../components/business/ListingChecklist';
+import {ListingBanner} from '../../components/business/ListingBanner';
 import {TeamInviteBanner} from '../../components/business/TeamInviteBanner';
 import {ReassignmentBanner} from '../../components/calendar/ReassignmentBanner';
 import {ReminderBanner} from '../../components/ReminderBanner';
@@ -9,7 +9,7 @@ import {GUTTER, SPACING} from '../../theme';
 export function CalendarBanners({business}) {
   return (
     <>
-      <ListingChecklist style={styles.banner} />
+      <ListingBanner style={styles.banner} />
       {business.isOwner ? (
         <ReassignmentBanner businessId={business.id} style={styles.banner} />
       ) : (

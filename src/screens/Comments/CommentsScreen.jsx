@@ -24,7 +24,7 @@ export function CommentsScreen({route}) {
   const {postId} = route.params;
   const postQuery = usePostQuery(postId);
   const commentsQuery = useCommentsQuery(postId);
-  const menu = useSheet();
+  const menuSheet = useSheet();
   const listRef = useRef(null);
   const inputRef = useRef(null);
   const {control, submitProps, setParentComment} = useCommentForm({
@@ -51,7 +51,7 @@ export function CommentsScreen({route}) {
             comment={item}
             knownUsers={knownUsers}
             onReplyPress={startReply}
-            onMenuPress={menu.openWith}
+            onMenuPress={menuSheet.openWith}
           />
         )}
         skeleton={<RowListSkeleton avatarSize={36} />}
@@ -71,11 +71,11 @@ export function CommentsScreen({route}) {
           onCancelReply={() => setParentComment(null)}
         />
       )}
-      {menu.subject && (
+      {menuSheet.subject && (
         <CommentMenu
-          key={menu.subject.id}
-          comment={menu.subject}
-          {...menu.props}
+          key={menuSheet.subject.id}
+          comment={menuSheet.subject}
+          {...menuSheet.props}
         />
       )}
       <DiscardChangesSheet control={control} />

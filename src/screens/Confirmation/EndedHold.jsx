@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {v4 as createUuid} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 
 import {hasSameTerms} from './holdTerms';
 import {OutcomeLayout} from './OutcomeLayout';
@@ -19,7 +19,7 @@ export function EndedHold({appointment: hold}) {
   const navigation = useNavigation();
   const returnToBooking = useReturnToBooking(hold);
   const bookingMutation = useCreateBookingMutation();
-  const [id] = useState(() => createUuid());
+  const [id] = useState(() => generateUuid());
   const retry = RETRY_BY_REASON[hold.cancellationReason];
   const canRetry = retry && bookingMutation.error?.code !== 'slot_unavailable';
 

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 
 import {buildFloatingStyle} from './floatingStyle';
 import {BusinessPhoto} from '../../components/BusinessPhoto';
-import {BusinessLink} from '../../components/discovery/BusinessLink';
+import {BusinessCardLink} from '../../components/discovery/BusinessCardLink';
 import {
   formatBusinessDetails,
   formatCardPrice,
@@ -36,7 +36,7 @@ export function MapCard({business, cluster, onSelect, onClose}) {
   const isRated = ratingCount > 0;
   return (
     <View style={styles.card}>
-      <BusinessLink business={business} style={styles.summary}>
+      <BusinessCardLink business={business} style={styles.summary}>
         <BusinessPhoto
           uri={business.cover?.thumbnail}
           categories={business.categories}
@@ -65,7 +65,7 @@ export function MapCard({business, cluster, onSelect, onClose}) {
             </Text>
           </View>
         </View>
-      </BusinessLink>
+      </BusinessCardLink>
       <NextSlots business={business} />
       {cluster.length > 1 && (
         <ClusterStepper

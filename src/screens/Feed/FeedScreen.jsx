@@ -15,7 +15,7 @@ import {usePostCreatedListener} from '../../queries/postCreation';
 export function FeedScreen({navigation}) {
   const [category, setCategory] = useState(null);
   const [createdPostCount, setCreatedPostCount] = useState(0);
-  const menu = useSheet();
+  const menuSheet = useSheet();
 
   usePostCreatedListener(() => {
     setCategory(null);
@@ -51,10 +51,14 @@ export function FeedScreen({navigation}) {
             onClearCategory={() => setCategory(null)}
           />
         }
-        onMenuPress={menu.openWith}
+        onMenuPress={menuSheet.openWith}
       />
-      {menu.subject && (
-        <PostMenu key={menu.subject.id} post={menu.subject} {...menu.props} />
+      {menuSheet.subject && (
+        <PostMenu
+          key={menuSheet.subject.id}
+          post={menuSheet.subject}
+          {...menuSheet.props}
+        />
       )}
     </Screen>
   );

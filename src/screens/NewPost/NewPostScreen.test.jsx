@@ -14,7 +14,7 @@ import {
   renderNewPost,
   sharePost,
   VERSION_1_DRAFT as draft,
-} from '../../../test/newPost';
+} from '../../../test/renderNewPost';
 import {deviceStorage} from '../../api/deviceStorage';
 
 const VIDEO = {

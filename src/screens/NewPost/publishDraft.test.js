@@ -11,7 +11,7 @@ import {
   renderNewPost,
   sharePost,
   VERSION_1_DRAFT as draft,
-} from '../../../test/newPost';
+} from '../../../test/renderNewPost';
 import {PlatformError} from '../../platform/PlatformError';
 
 function buildFieldError(fields) {

@@ -13,7 +13,7 @@ import {usePostQuery} from '../../queries/posts';
 export function PostScreen({navigation, route}) {
   const postQuery = usePostQuery(route.params.postId);
   const refreshControl = useRefreshControl(postQuery);
-  const menu = useSheet();
+  const menuSheet = useSheet();
 
   return (
     <Screen>
@@ -25,16 +25,16 @@ export function PostScreen({navigation, route}) {
               isVisible
               isCaptionExpanded
               post={post}
-              onMenuPress={menu.openWith}
+              onMenuPress={menuSheet.openWith}
             />
           </ScrollView>
         )}
       </QueryBoundary>
-      {menu.subject && (
+      {menuSheet.subject && (
         <PostMenu
-          post={menu.subject}
+          post={menuSheet.subject}
           onPostHidden={() => navigation.goBack()}
-          {...menu.props}
+          {...menuSheet.props}
         />
       )}
     </Screen>

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {canBookBusiness} from './bookableServices';
 import {formatOpenStateDetail} from './openingHours';
-import {ListingChecklist} from '../../components/business/ListingChecklist';
+import {ListingBanner} from '../../components/business/ListingBanner';
 import {FollowButton} from '../../components/FollowButton';
 import {Icon} from '../../components/Icon';
 import {Notice} from '../../components/Notice';
@@ -63,7 +63,7 @@ function OpenState({business: {openState, timezone}}) {
 
 function AvailabilityNotice({business}) {
   if (business.isOwner) {
-    return <ListingChecklist style={styles.notice} />;
+    return <ListingBanner style={styles.notice} />;
   }
   return canBookBusiness(business) ? null : (
     <Notice

@@ -27,7 +27,7 @@ const RATING_LABELS = [
   'Loved it',
 ];
 
-function AppointmentSummary({
+function ReviewedAppointment({
   appointment: {business, serviceName, staff, start},
 }) {
   const styles = useStyles();
@@ -93,7 +93,7 @@ export function ReviewForm({appointment, initialRating = 0, onSubmit}) {
   return (
     <>
       <FormScrollView>
-        <AppointmentSummary appointment={appointment} />
+        <ReviewedAppointment appointment={appointment} />
         <RatingField control={form.control} />
         <CountedTextField
           control={form.control}

@@ -32,7 +32,7 @@ function MissingStepsNotice({businessId, style}) {
 }
 
 /** Tells an owner what keeps their business unlisted. Renders nothing otherwise. */
-export function ListingChecklist({style}) {
+export function ListingBanner({style}) {
   const {business} = useCurrentUser();
   return business?.isOwner ? (
     <MissingStepsNotice businessId={business.id} style={style} />

@@ -41,7 +41,7 @@ function useChipWidth(minChipWidth = MIN_CHIP_WIDTH) {
   return Math.floor(rowWidth / columnCount) - CHIP_GAP;
 }
 
-export function TimeGridSkeleton() {
+export function SlotGridSkeleton() {
   const width = useChipWidth();
   return (
     <Skeleton style={styles.group}>
@@ -90,7 +90,7 @@ function DayPart({title, starts, selection}) {
   );
 }
 
-export function TimeGrid({selection}) {
+export function SlotGrid({selection}) {
   const {slots, timezone} = selection;
   const zoneLabel = formatZoneLabel(slots.at(-1), timezone);
   return (

@@ -8,7 +8,7 @@ import {Text} from '../Text';
 const PHOTO_SIZE = 56;
 
 /** A service beside its look's photo, or else the business's cover. `tag` wraps below a long title, and `children` end the row. */
-export function ServiceRow({
+export function ServiceSummary({
   business,
   lookUrl,
   title,
@@ -40,7 +40,7 @@ export function ServiceRow({
   );
 }
 
-export function ServiceRowSkeleton() {
+export function ServiceSummarySkeleton() {
   return (
     <View style={styles.row}>
       <SkeletonBox width={PHOTO_SIZE} height={PHOTO_SIZE} />

@@ -4,7 +4,7 @@ import {describeBusiness} from './businessText';
 import {Touchable} from '../Touchable';
 
 /** The part of a card that opens the business's profile. */
-export function BusinessLink({business, style, children}) {
+export function BusinessCardLink({business, style, children}) {
   const navigation = useNavigation();
   const params = {businessId: business.id, distanceKm: business.distanceKm};
   return (
