@@ -20,3 +20,11 @@ export function formatAppointmentDate({start, business: {timezone}}, style) {
   const isCurrentYear = date.slice(0, 4) === getToday(timezone).slice(0, 4);
   return formatDate(date, isCurrentYear ? style : 'monthDayYear');
 }
+
+export function getCustomerName({client, guestName}) {
+  return client?.displayName ?? guestName ?? 'Former client';
+}
+
+export function getStaffName(user) {
+  return user?.displayName ?? 'Unassigned';
+}

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 
+import {getCustomerName} from '../../format/appointments';
 import {formatCount} from '../../format/numbers';
 import {joinDetails} from '../../format/text';
 import {createThemedStyles, RADIUS, SPACING} from '../../theme';
 import {Avatar} from '../Avatar';
-import {getCustomerName} from '../calendar/entryLabels';
 import {DetailRow} from '../DetailRow';
 import {IconButton} from '../IconButton';
 import {useExternalLinks} from '../useExternalLinks';

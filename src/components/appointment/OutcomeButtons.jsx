@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {getErrorMessage} from '../../api/errorMessages';
+import {getCustomerName} from '../../format/appointments';
 import {formatPrice} from '../../format/money';
 import {SECOND_MS} from '../../format/time';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
@@ -10,7 +11,6 @@ import {useAppointmentQuery} from '../../queries/appointments';
 import {useStaffActionMutation} from '../../queries/calendar';
 import {SPACING} from '../../theme';
 import {Button} from '../Button';
-import {getCustomerName} from '../calendar/entryLabels';
 import {ConfirmSheet} from '../ConfirmSheet';
 import {Notice} from '../Notice';
 import {Text} from '../Text';

@@ -1,6 +1,6 @@
+import {getCustomerName} from '../../format/appointments';
 import {formatPrice} from '../../format/money';
 import {useStaffActionMutation} from '../../queries/calendar';
-import {getCustomerName} from '../calendar/entryLabels';
 import {ConfirmSheet} from '../ConfirmSheet';
 
 export function RefundDepositSheet({appointment, ...sheetProps}) {

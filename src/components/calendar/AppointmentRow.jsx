@@ -1,4 +1,4 @@
-import {getCustomerName} from './entryLabels';
+import {getCustomerName} from '../../format/appointments';
 import {formatDateTime} from '../../format/time';
 import {Avatar} from '../Avatar';
 import {ListRow} from '../ListRow';

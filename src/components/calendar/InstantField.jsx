@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
 
-import {convertLocalTime} from './schedule';
 import {
   formatRelativeDate,
   getLocalDate,
@@ -14,6 +13,7 @@ import {Field} from '../form/Field';
 import {SelectField} from '../form/SelectField';
 import {MonthPickerSheet} from '../MonthPickerSheet';
 import {TimePickerSheet} from '../TimePickerSheet';
+import {convertLocalTime} from './intervals';
 
 /** Edits `value`, in epoch milliseconds, as a date and a time in `timezone`. */
 export function InstantField({

@@ -1,13 +1,13 @@
 import {useController, useWatch} from 'react-hook-form';
 import {ScrollView, StyleSheet} from 'react-native';
 
-import {getCustomerName} from './entryLabels';
 import {InstantField} from './InstantField';
 import {
   isOutsideWorkingHours,
   listFreeStarts,
   selectScheduleAt,
 } from './schedule';
+import {getCustomerName} from '../../format/appointments';
 import {getLocalDate} from '../../format/dates';
 import {
   formatTime,

@@ -1,5 +1,5 @@
-import {isAllDayBlock} from './entryLabels';
-import {convertLocalTime, getDayInterval, parseInterval} from './schedule';
+import {isAllDayBlock} from './blockTimes';
+import {convertLocalTime, getDayInterval, parseInterval} from './intervals';
 import {getLocalDate} from '../../format/dates';
 
 /** An all-day block gets daytime hours, which show if the user switches All day off. */

@@ -7,21 +7,10 @@ import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useHandleAvailabilityQuery} from '../../queries/currentUser';
 import {Icon} from '../Icon';
 import {TextField} from './TextField';
+import {isValidHandle, normalizeHandle} from '../../format/handles';
 
-const {minHandleLength, maxHandleLength, handlePattern} = LIMITS;
+const {minHandleLength, maxHandleLength} = LIMITS;
 const FORMAT_MESSAGE = `Use ${minHandleLength} to ${maxHandleLength} letters, numbers or underscores.`;
-
-export function normalizeHandle(text) {
-  return text.trim().replace(/^@/, '').toLowerCase();
-}
-
-export function isValidHandle(handle) {
-  return (
-    handle.length >= minHandleLength &&
-    handle.length <= maxHandleLength &&
-    new RegExp(handlePattern).test(handle)
-  );
-}
 
 function describeAvailability({handle, isAvailable}) {
   return isAvailable

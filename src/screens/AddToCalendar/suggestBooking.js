@@ -1,5 +1,5 @@
+import {convertLocalTime} from '../../components/calendar/intervals';
 import {
-  convertLocalTime,
   listActiveUsers,
   listFreeStarts,
   roundDownToStaffStep,

@@ -3,10 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {CoveredAppointments} from './CoveredAppointments';
 import {Button} from '../../components/Button';
-import {
-  describeBlockTime,
-  getStaffName,
-} from '../../components/calendar/entryLabels';
+import {describeBlockTime} from '../../components/calendar/blockTimes';
 import {StaffScreen} from '../../components/calendar/StaffScreen';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {DetailRow} from '../../components/DetailRow';
@@ -17,6 +14,7 @@ import {RowListSkeleton} from '../../components/skeleton/RowListSkeleton';
 import {Text} from '../../components/Text';
 import {useToast} from '../../components/ToastProvider';
 import {useRefreshControl} from '../../components/useRefreshControl';
+import {getStaffName} from '../../format/appointments';
 import {useSheet} from '../../hooks/useSheet';
 import {useBlockQuery, useDeleteBlockMutation} from '../../queries/calendar';
 import {GUTTER, SPACING} from '../../theme';

@@ -5,7 +5,7 @@ import {layOutColumn} from './grid/layout';
 import {createElapsedAxis, listHourLabels} from './grid/timeAxis';
 import {TimeGrid} from './grid/TimeGrid';
 import {Avatar} from '../../components/Avatar';
-import {getStaffName} from '../../components/calendar/entryLabels';
+import {getStaffName} from '../../format/appointments';
 import {formatCount} from '../../format/numbers';
 import {getFirstName} from '../../format/text';
 import {SPACING} from '../../theme';

@@ -5,10 +5,10 @@ import {FLOATING_BUTTONS_HEIGHT} from './FloatingButtons';
 import {GridText} from './grid/GridText';
 import {summarizeDay} from './summarizeDay';
 import {Avatar} from '../../components/Avatar';
-import {getStaffName} from '../../components/calendar/entryLabels';
-import {getDayInterval} from '../../components/calendar/schedule';
+import {getDayInterval} from '../../components/calendar/intervals';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {getStaffName} from '../../format/appointments';
 import {
   formatDate,
   getToday,

@@ -1,5 +1,5 @@
+import {clipInterval} from '../../components/calendar/intervals';
 import {
-  clipInterval,
   listFreeIntervals,
   selectSchedule,
 } from '../../components/calendar/schedule';

@@ -4,12 +4,9 @@ import {Keyboard} from 'react-native';
 import LIMITS from '../../api/limits.json';
 import {Avatar} from '../../components/Avatar';
 import {Card} from '../../components/Card';
-import {
-  isValidHandle,
-  normalizeHandle,
-} from '../../components/form/HandleField';
 import {TextField} from '../../components/form/TextField';
 import {OptionRow} from '../../components/OptionRow';
+import {isValidHandle, normalizeHandle} from '../../format/handles';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useUserSearchQuery} from '../../queries/users';
 

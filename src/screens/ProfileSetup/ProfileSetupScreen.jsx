@@ -1,6 +1,5 @@
 import {useForm} from 'react-hook-form';
 
-import {suggestHandle} from './suggestHandle';
 import {AvatarField} from '../../components/form/AvatarField';
 import {FormIntro} from '../../components/form/FormIntro';
 import {FormScrollView} from '../../components/form/FormScrollView';
@@ -12,6 +11,7 @@ import {createNameRules} from '../../components/form/validationRules';
 import {Screen} from '../../components/Screen';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {ScreenHeader} from '../../components/ScreenHeader';
+import {suggestHandle} from '../../format/handles';
 import {useCreateProfileMutation} from '../../queries/currentUser';
 import {useProfilePhotoUpload} from '../../queries/media';
 import {useSession} from '../../session/SessionProvider';

@@ -1,7 +1,7 @@
 import {GridText} from './GridText';
 import {MIN_DETAILED_BOX_WIDTH} from './layout';
 import {useLineCount} from './useLineCount';
-import {describeBlockTime} from '../../../components/calendar/entryLabels';
+import {describeBlockTime} from '../../../components/calendar/blockTimes';
 import {Touchable} from '../../../components/Touchable';
 import {createThemedStyles, RADIUS, SPACING} from '../../../theme';
 

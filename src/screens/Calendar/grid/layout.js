@@ -1,9 +1,9 @@
 import {
   clipInterval,
   hasOverlap,
-  selectSchedule,
   subtractIntervals,
-} from '../../../components/calendar/schedule';
+} from '../../../components/calendar/intervals';
+import {selectSchedule} from '../../../components/calendar/schedule';
 import {MINUTE_MS} from '../../../format/time';
 import {TOUCH_TARGET} from '../../../theme';
 

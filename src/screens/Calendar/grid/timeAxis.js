@@ -1,7 +1,7 @@
 import {
   convertLocalTime,
   getDayInterval,
-} from '../../../components/calendar/schedule';
+} from '../../../components/calendar/intervals';
 import {moment} from '../../../format/dates';
 import {getLocale} from '../../../format/locale';
 import {HOUR_MS, MINUTE_MS} from '../../../format/time';

@@ -1,14 +1,6 @@
-import {isMidnight, parseInterval} from './schedule';
+import {isMidnight, parseInterval} from './intervals';
 import {formatDate, getLocalDate} from '../../format/dates';
 import {formatDateTime, formatTimeRange} from '../../format/time';
-
-export function getCustomerName({client, guestName}) {
-  return client?.displayName ?? guestName ?? 'Former client';
-}
-
-export function getStaffName(user) {
-  return user?.displayName ?? 'Unassigned';
-}
 
 export function isAllDayBlock(block, timezone) {
   const {start, end} = parseInterval(block);
