@@ -1,21 +1,14 @@
 import {useWindowDimensions, View} from 'react-native';
 
 import {createThemedStyles, RADIUS, SPACING} from '../theme';
+import {ArchedIllustration} from './ArchedIllustration';
 import {Button} from './Button';
 import {Icon} from './Icon';
-import {Illustration} from './Illustration';
 import {Text} from './Text';
 
-function ArchedIllustration({name}) {
+function ScaledIllustration({name}) {
   const width = Math.min(168, useWindowDimensions().height / 5.5);
-  const archStyle = {
-    width,
-    height: width * 1.18,
-    borderRadius: RADIUS.control,
-    borderTopLeftRadius: width / 2,
-    borderTopRightRadius: width / 2,
-  };
-  return <Illustration name={name} style={archStyle} />;
+  return <ArchedIllustration name={name} width={width} height={width * 1.18} />;
 }
 
 /** Says why there is nothing to show and what to do next, under an `illustration` or an `icon`. */
@@ -31,7 +24,7 @@ export function EmptyState({
   const styles = useStyles();
   return (
     <View style={styles.container}>
-      {illustration && <ArchedIllustration name={illustration} />}
+      {illustration && <ScaledIllustration name={illustration} />}
       {icon && (
         <View style={styles.iconDisc}>
           <Icon name={icon} size={32} color="brand" />

@@ -1,11 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 
 import {GUTTER, SPACING} from '../theme';
+import {Chevron} from './Chevron';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-
-const CHEVRON = <Icon name="chevron-forward" size={18} color="textMuted" />;
 
 /** A full-width row after an `icon` or a `leading` element. With `onPress` it ends in a chevron. */
 export function ListRow({
@@ -15,7 +14,7 @@ export function ListRow({
   subtitle,
   color = 'text',
   onPress,
-  trailing = onPress && CHEVRON,
+  trailing = onPress && <Chevron />,
   style,
   ...containerProps
 }) {

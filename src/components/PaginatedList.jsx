@@ -3,10 +3,9 @@ import {FlashList} from '@shopify/flash-list';
 import {useRef} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
-import {getErrorMessage} from '../api/errorMessages';
 import {useRefetchOnFocus} from '../hooks/useRefetchOnFocus';
 import {GUTTER, useColors} from '../theme';
-import {Notice} from './Notice';
+import {ErrorNotice} from './ErrorNotice';
 import {hasDisplayableData} from './QueryBoundary';
 import {QueryPlaceholder} from './QueryPlaceholder';
 import {useRefreshControl} from './useRefreshControl';
@@ -24,12 +23,10 @@ export function NextPageStatus({query}) {
   }
   if (query.isFetchNextPageError) {
     return (
-      <Notice
-        tone="danger"
-        message={getErrorMessage(query.error)}
-        actionLabel="Retry"
+      <ErrorNotice
+        error={query.error}
         style={styles.footer}
-        onActionPress={() => query.fetchNextPage()}
+        onRetry={query.fetchNextPage}
       />
     );
   }

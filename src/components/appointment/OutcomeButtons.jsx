@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
 
-import {getErrorMessage} from '../../api/errorMessages';
 import {getCustomerName} from '../../format/appointments';
 import {formatPrice} from '../../format/money';
 import {SECOND_MS} from '../../format/time';
@@ -12,7 +11,7 @@ import {useStaffActionMutation} from '../../queries/calendar';
 import {SPACING} from '../../theme';
 import {Button} from '../Button';
 import {ConfirmSheet} from '../ConfirmSheet';
-import {Notice} from '../Notice';
+import {ErrorNotice} from '../ErrorNotice';
 import {Text} from '../Text';
 
 const START_CHECK_INTERVAL_MS = 5 * SECOND_MS;
@@ -53,10 +52,7 @@ export function OutcomeButtons({appointment}) {
   return (
     <>
       {completeMutation.isError && (
-        <Notice
-          tone="danger"
-          message={getErrorMessage(completeMutation.error)}
-        />
+        <ErrorNotice error={completeMutation.error} />
       )}
       <View style={styles.row}>
         {status !== 'no_show' && (

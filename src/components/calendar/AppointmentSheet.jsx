@@ -1,9 +1,9 @@
-import {getErrorMessage} from '../../api/errorMessages';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useAppointmentQuery} from '../../queries/appointments';
 import {CONTROL_HEIGHT, SPACING} from '../../theme';
 import {StaffAppointmentPanel} from '../appointment/StaffAppointmentPanel';
 import {BottomSheet} from '../BottomSheet';
+import {ErrorNotice} from '../ErrorNotice';
 import {Notice} from '../Notice';
 import {hasDisplayableData} from '../QueryBoundary';
 import {Skeleton, SkeletonBox} from '../skeleton/Skeleton';
@@ -19,14 +19,7 @@ function ActionsPlaceholder({query}) {
     );
   }
   if (query.isError && !query.isFetching) {
-    return (
-      <Notice
-        tone="danger"
-        message={getErrorMessage(query.error)}
-        actionLabel="Retry"
-        onActionPress={() => query.refetch()}
-      />
-    );
+    return <ErrorNotice error={query.error} onRetry={query.refetch} />;
   }
   return (
     <Skeleton style={{gap: SPACING.sm}}>

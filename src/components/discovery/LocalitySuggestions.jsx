@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
 
-import {getErrorMessage} from '../../api/errorMessages';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLocalitySearchQuery} from '../../queries/localities';
 import {GUTTER, SPACING} from '../../theme';
+import {ErrorNotice} from '../ErrorNotice';
 import {Icon} from '../Icon';
 import {ListRow} from '../ListRow';
 import {Notice} from '../Notice';
@@ -25,13 +25,7 @@ export function LocalitySuggestions({searchText, onSelect}) {
   }
   if (error) {
     return (
-      <Notice
-        tone="danger"
-        message={getErrorMessage(error)}
-        actionLabel="Retry"
-        style={styles.notice}
-        onActionPress={() => refetch()}
-      />
+      <ErrorNotice error={error} style={styles.notice} onRetry={refetch} />
     );
   }
   if (!data) {

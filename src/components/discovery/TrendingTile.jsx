@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {formatPrice} from '../../format/money';
-import {createThemedStyles, RADIUS, SPACING} from '../../theme';
-import {Icon} from '../Icon';
+import {RADIUS} from '../../theme';
 import {Photo} from '../Photo';
+import {PhotoBadge} from '../PhotoBadge';
 import {PhotoPill} from '../PhotoPill';
 import {Touchable} from '../Touchable';
 
@@ -12,7 +12,6 @@ export const TILE_ASPECT_RATIO = 4 / 5;
 
 /** A bookable post's photo and price, above `children`. It opens the post. */
 export function TrendingTile({post, style, children}) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const {name, businessName, priceCents, currency} = post.service;
   const priceText = formatPrice(priceCents, currency);
@@ -22,11 +21,7 @@ export function TrendingTile({post, style, children}) {
       style={style}
       onPress={() => navigation.navigate('Post', {postId: post.id})}>
       <Photo uri={post.coverUrls.thumbnail} style={styles.photo}>
-        {post.mediaType === 'video' && (
-          <View style={styles.videoBadge}>
-            <Icon name="play" size={12} color="onMedia" />
-          </View>
-        )}
+        {post.mediaType === 'video' && <PhotoBadge icon="play" />}
         <PhotoPill label={priceText} side="left" />
       </Photo>
       {children}
@@ -34,16 +29,6 @@ export function TrendingTile({post, style, children}) {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   photo: {aspectRatio: TILE_ASPECT_RATIO, borderRadius: RADIUS.control},
-  videoBadge: {
-    alignSelf: 'flex-end',
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 24,
-    height: 24,
-    margin: SPACING.sm,
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.scrim,
-  },
-}));
+});

@@ -1,11 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 
-import {getErrorMessage} from '../../api/errorMessages';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {SPACING} from '../../theme';
 import {Button} from '../Button';
-import {Notice} from '../Notice';
-import {Text} from '../Text';
+import {ErrorNotice} from '../ErrorNotice';
+import {OfflineReason} from '../OfflineReason';
 
 /** A Button that writes to the server. It shows the request's `error`, and says why it is disabled offline. */
 export function SubmitButton({
@@ -17,15 +16,9 @@ export function SubmitButton({
   const isOnline = useIsOnline();
   return (
     <View style={[styles.container, style]}>
-      {error && isOnline && (
-        <Notice tone="danger" message={getErrorMessage(error)} />
-      )}
+      {error && isOnline && <ErrorNotice error={error} />}
       <Button requiresConnection {...buttonProps} />
-      {!isOnline && (
-        <Text variant="small" color="textMuted" align="center">
-          {offlineMessage}
-        </Text>
-      )}
+      <OfflineReason message={offlineMessage} />
     </View>
   );
 }

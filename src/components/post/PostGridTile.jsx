@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {createThemedStyles, RADIUS, SPACING} from '../../theme';
-import {Icon} from '../Icon';
 import {Photo} from '../Photo';
+import {PhotoBadge} from '../PhotoBadge';
 import {Touchable} from '../Touchable';
 
 export const POST_GRID_COLUMN_COUNT = 3;
@@ -22,7 +21,6 @@ function describeMedia({mediaType, mediaKeys}) {
 
 /** The thumbnail of a PostSummary, which opens the post. It is as wide as its list column, or as `style` sets. */
 export function PostGridTile({post, style}) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const {label, icon} = describeMedia(post);
   const caption = [...post.caption].slice(0, MAX_LABEL_CAPTION_LENGTH).join('');
@@ -33,27 +31,12 @@ export function PostGridTile({post, style}) {
       style={[POST_GRID_CELL_STYLE, style]}
       onPress={() => navigation.navigate('Post', {postId: post.id})}>
       <Photo uri={post.coverUrls?.thumbnail} style={styles.photo}>
-        {icon && (
-          <View style={styles.badge}>
-            <Icon name={icon} size={12} color="onMedia" />
-          </View>
-        )}
+        {icon && <PhotoBadge icon={icon} />}
       </Photo>
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   photo: {flex: 1},
-  badge: {
-    position: 'absolute',
-    top: SPACING.sm,
-    right: SPACING.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 24,
-    height: 24,
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.scrim,
-  },
-}));
+});

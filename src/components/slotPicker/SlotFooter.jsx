@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {getErrorMessage} from '../../api/errorMessages';
 import LIMITS from '../../api/limits.json';
 import {formatDate, getLocalDate} from '../../format/dates';
 import {joinDetails} from '../../format/text';
@@ -10,8 +9,8 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {SPACING} from '../../theme';
 import {RefundTerms} from '../appointment/RefundTerms';
 import {Button} from '../Button';
+import {ErrorNotice} from '../ErrorNotice';
 import {IconCaption} from '../IconCaption';
-import {Notice} from '../Notice';
 import {ScreenFooter} from '../ScreenFooter';
 
 const SLOT_UNAVAILABLE_ERROR = {code: 'slot_unavailable'};
@@ -75,9 +74,7 @@ export function SlotFooter({
 
   return (
     <ScreenFooter style={style}>
-      {visibleError && isOnline && (
-        <Notice tone="danger" message={getErrorMessage(visibleError)} />
-      )}
+      {visibleError && isOnline && <ErrorNotice error={visibleError} />}
       {canSubmit && (
         <>
           {children}

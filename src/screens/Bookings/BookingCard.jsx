@@ -9,7 +9,7 @@ import {
 } from '../../components/appointment/ServiceSummary';
 import {useNextStep} from '../../components/appointment/useNextStep';
 import {Button} from '../../components/Button';
-import {Icon} from '../../components/Icon';
+import {Chevron} from '../../components/Chevron';
 import {Skeleton, SkeletonBox} from '../../components/skeleton/Skeleton';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -46,7 +46,7 @@ export function BookingCard({appointment, style}) {
             business.name,
             staff && getFirstName(staff.displayName),
           )}>
-          <Icon name="chevron-forward" size={18} color="textMuted" />
+          <Chevron />
         </ServiceSummary>
       </Touchable>
       {allowedActions.includes('review') && (

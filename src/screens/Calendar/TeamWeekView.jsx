@@ -6,6 +6,7 @@ import {GridText} from './grid/GridText';
 import {summarizeDay} from './summarizeDay';
 import {Avatar} from '../../components/Avatar';
 import {getDayInterval} from '../../components/calendar/intervals';
+import {ProgressBar} from '../../components/ProgressBar';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {getStaffName} from '../../format/appointments';
@@ -46,9 +47,7 @@ function WorkloadCell({calendar, member, date, onPress}) {
       ) : (
         <>
           <GridText variant="heading">{appointmentCount}</GridText>
-          <View style={styles.track}>
-            <View style={[styles.bar, {width: percentage}]} />
-          </View>
+          <ProgressBar fraction={bookedRatio} style={styles.bar} />
         </>
       )}
     </Touchable>
@@ -132,12 +131,10 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.brandSurface,
   },
   offCell: {backgroundColor: colors.surface},
-  track: {
+  bar: {
     alignSelf: 'stretch',
+    height: 4,
     marginHorizontal: SPACING.sm,
-    borderRadius: RADIUS.full,
     backgroundColor: colors.background,
-    overflow: 'hidden',
   },
-  bar: {height: 4, backgroundColor: colors.brand},
 }));

@@ -1,10 +1,9 @@
 import {View} from 'react-native';
 
-import {getErrorMessage} from '../../api/errorMessages';
 import {BottomSheet} from '../../components/BottomSheet';
 import {Button} from '../../components/Button';
+import {ErrorNotice} from '../../components/ErrorNotice';
 import {SubmitButton} from '../../components/form/SubmitButton';
-import {Notice} from '../../components/Notice';
 import {ReportSheet} from '../../components/safety/ReportSheet';
 import {Text} from '../../components/Text';
 import {formatMessageDay, formatMessageTime} from '../../format/messageTimes';
@@ -57,7 +56,7 @@ export function MessageSheet({message, isOwn, ...sheetProps}) {
             : `${formatMessageDay(sentAt)} at ${formatMessageTime(sentAt)}`
         }
         footer={error ? failureActions : reportAction}>
-        {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+        {error && <ErrorNotice error={error} />}
         {text !== null && (
           <View style={styles.quote}>
             <Text selectable>{text}</Text>

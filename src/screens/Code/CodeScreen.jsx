@@ -3,8 +3,8 @@ import {ActivityIndicator} from 'react-native';
 
 import {CodeInput} from './CodeInput';
 import {ResendCodeButton} from './ResendCodeButton';
-import {getErrorMessage} from '../../api/errorMessages';
 import LIMITS from '../../api/limits.json';
+import {ErrorNotice} from '../../components/ErrorNotice';
 import {FormIntro} from '../../components/form/FormIntro';
 import {FormScrollView} from '../../components/form/FormScrollView';
 import {Notice} from '../../components/Notice';
@@ -33,12 +33,7 @@ function VerificationError({error, lockRemainingMs, onRetry}) {
   }
   const isRetryable = !error.status || error.status >= 500;
   return (
-    <Notice
-      tone="danger"
-      message={getErrorMessage(error)}
-      actionLabel={isRetryable && 'Retry'}
-      onActionPress={onRetry}
-    />
+    <ErrorNotice error={error} onRetry={isRetryable ? onRetry : undefined} />
   );
 }
 

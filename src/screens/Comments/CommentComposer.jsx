@@ -1,10 +1,10 @@
 import {useController, useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 
-import {getErrorMessage} from '../../api/errorMessages';
 import LIMITS from '../../api/limits.json';
 import {Avatar} from '../../components/Avatar';
 import {ComposerInput} from '../../components/ComposerInput';
+import {ErrorNotice} from '../../components/ErrorNotice';
 import {createTextRules} from '../../components/form/validationRules';
 import {Notice} from '../../components/Notice';
 import {ScreenFooter} from '../../components/ScreenFooter';
@@ -31,7 +31,7 @@ function ComposerNotice({error, hasText, parentComment, onCancelReply}) {
     );
   }
   if (hasText && error) {
-    return <Notice tone="danger" message={getErrorMessage(error)} />;
+    return <ErrorNotice error={error} />;
   }
   return (
     parentComment && (

@@ -1,6 +1,7 @@
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
 import {FormIntro} from '../../components/form/FormIntro';
 import {FormScrollView} from '../../components/form/FormScrollView';
 import {ListRow} from '../../components/ListRow';
@@ -10,11 +11,10 @@ import {ScreenFooter} from '../../components/ScreenFooter';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {formatCount} from '../../format/numbers';
 import {joinDetails} from '../../format/text';
-import {createThemedStyles, RADIUS, SPACING} from '../../theme';
+import {RADIUS, SPACING} from '../../theme';
 
 /** Asks what to do with the stored `draft` when the screen opens for another post. */
 export function DraftConflict({draft, onContinue, onDiscard}) {
-  const styles = useStyles();
   const {assets, poster, caption, taggedUsers} = draft;
   return (
     <Screen>
@@ -24,7 +24,7 @@ export function DraftConflict({draft, onContinue, onDiscard}) {
           title="You have an unfinished post"
           message="Preen keeps one draft at a time. Finish this one first, or discard it to post the look from your appointment."
         />
-        <View style={styles.card}>
+        <Card>
           <ListRow
             leading={
               <Photo uri={(poster ?? assets[0])?.uri} style={styles.cover} />
@@ -36,7 +36,7 @@ export function DraftConflict({draft, onContinue, onDiscard}) {
             )}
             style={styles.row}
           />
-        </View>
+        </Card>
       </FormScrollView>
       <ScreenFooter>
         <Button label="Continue draft" onPress={onContinue} />
@@ -50,12 +50,7 @@ export function DraftConflict({draft, onContinue, onDiscard}) {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  card: {
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.control,
-  },
+const styles = StyleSheet.create({
   row: {paddingHorizontal: SPACING.md},
   cover: {width: 80, height: 100, borderRadius: RADIUS.tag},
-}));
+});

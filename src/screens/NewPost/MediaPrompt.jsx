@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 
 import LIMITS from '../../api/limits.json';
+import {ArchedIllustration} from '../../components/ArchedIllustration';
 import {Button} from '../../components/Button';
-import {Illustration} from '../../components/Illustration';
 import {Text} from '../../components/Text';
 import {createThemedStyles, RADIUS, SPACING} from '../../theme';
 
@@ -27,9 +27,9 @@ export function MediaPrompt({pendingMediaType, onAddPress}) {
   return (
     <View style={styles.panel}>
       <View style={styles.arches}>
-        <Illustration name="nails" style={styles.sideArch} />
-        <Illustration name="hair" style={styles.centerArch} />
-        <Illustration name="barber" style={styles.sideArch} />
+        <ArchedIllustration name="nails" width={52} height={65} />
+        <ArchedIllustration name="hair" width={68} height={85} />
+        <ArchedIllustration name="barber" width={52} height={65} />
       </View>
       <View>
         <Text variant="heading" align="center">
@@ -58,16 +58,6 @@ export function MediaPrompt({pendingMediaType, onAddPress}) {
   );
 }
 
-function buildArchStyle(width) {
-  return {
-    width,
-    height: width * 1.25,
-    borderRadius: RADIUS.control,
-    borderTopLeftRadius: width / 2,
-    borderTopRightRadius: width / 2,
-  };
-}
-
 const useStyles = createThemedStyles(colors => ({
   panel: {
     gap: SPACING.md,
@@ -81,8 +71,6 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     gap: SPACING.sm,
   },
-  sideArch: buildArchStyle(52),
-  centerArch: buildArchStyle(68),
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   button: {flexGrow: 1},
 }));

@@ -1,8 +1,9 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Button} from '../../components/Button';
+import {ProgressBar} from '../../components/ProgressBar';
 import {Text} from '../../components/Text';
-import {createThemedStyles, RADIUS, SPACING} from '../../theme';
+import {SPACING} from '../../theme';
 
 // The part of a video's progress bar that its compression fills.
 const COMPRESSION_WEIGHT = 0.3;
@@ -28,7 +29,6 @@ function describeProgress({phase, assetUri, fraction}, assets) {
 }
 
 export function UploadProgress({progress, assets, onCancel}) {
-  const styles = useStyles();
   const {label, totalFraction} = describeProgress(progress, assets);
   const percentage = Math.round(totalFraction * 100);
   return (
@@ -49,9 +49,7 @@ export function UploadProgress({progress, assets, onCancel}) {
             {percentage}%
           </Text>
         </View>
-        <View style={styles.track}>
-          <View style={[styles.fill, {width: `${percentage}%`}]} />
-        </View>
+        <ProgressBar fraction={totalFraction} />
       </View>
       <Button
         isCompact
@@ -65,16 +63,9 @@ export function UploadProgress({progress, assets, onCancel}) {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   progress: {flex: 1, gap: SPACING.sm},
   labels: {flexDirection: 'row', gap: SPACING.sm},
   label: {flex: 1},
-  track: {
-    height: 6,
-    overflow: 'hidden',
-    borderRadius: RADIUS.full,
-    backgroundColor: colors.divider,
-  },
-  fill: {flex: 1, backgroundColor: colors.brand},
-}));
+});

@@ -3,9 +3,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {canBookBusiness} from './bookableServices';
 import {Button} from '../../components/Button';
+import {OfflineReason} from '../../components/OfflineReason';
 import {ScreenFooter} from '../../components/ScreenFooter';
-import {Text} from '../../components/Text';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {SPACING} from '../../theme';
 
 function FooterActions({business}) {
@@ -58,14 +57,11 @@ function FooterActions({business}) {
 }
 
 export function ProviderFooter({business}) {
-  const isOnline = useIsOnline();
   return (
     <ScreenFooter>
       <FooterActions business={business} />
-      {!isOnline && canBookBusiness(business) && (
-        <Text variant="small" color="textMuted" align="center">
-          Connect to the internet to book.
-        </Text>
+      {canBookBusiness(business) && (
+        <OfflineReason message="Connect to the internet to book." />
       )}
     </ScreenFooter>
   );

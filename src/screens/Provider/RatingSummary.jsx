@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 
-import {Icon} from '../../components/Icon';
+import {IconCaption} from '../../components/IconCaption';
+import {ProgressBar} from '../../components/ProgressBar';
 import {StarRating} from '../../components/StarRating';
 import {Text} from '../../components/Text';
 import {formatCount, formatNumber, formatRating} from '../../format/numbers';
@@ -8,7 +9,6 @@ import {
   COMPACT_FONT_SCALE,
   createThemedStyles,
   GUTTER,
-  RADIUS,
   SPACING,
 } from '../../theme';
 
@@ -31,11 +31,7 @@ function RatingBar({rating, reviewCount, totalCount}) {
         style={styles.barLabel}>
         {rating}
       </Text>
-      <View style={styles.track}>
-        <View
-          style={[styles.fill, {width: `${(100 * reviewCount) / totalCount}%`}]}
-        />
-      </View>
+      <ProgressBar fraction={reviewCount / totalCount} style={styles.bar} />
       <Text
         {...textProps}
         color="textMuted"
@@ -75,12 +71,9 @@ export function RatingSummary({
           ))}
         </View>
       </View>
-      <View style={styles.row}>
-        <Icon name="shield-checkmark-outline" size={16} color="brand" />
-        <Text variant="small" color="textMuted" style={styles.note}>
-          Every review follows a real appointment.
-        </Text>
-      </View>
+      <IconCaption icon="shield-checkmark-outline">
+        Every review follows a real appointment.
+      </IconCaption>
     </View>
   );
 }
@@ -101,7 +94,5 @@ const useStyles = createThemedStyles(colors => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   barLabel: {width: SPACING.md},
   barCount: {minWidth: SPACING.xl},
-  track: {flex: 1, borderRadius: RADIUS.full, backgroundColor: colors.divider},
-  fill: {height: 6, borderRadius: RADIUS.full, backgroundColor: colors.brand},
-  note: {flex: 1},
+  bar: {flex: 1},
 }));

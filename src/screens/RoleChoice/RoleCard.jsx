@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 
-import {Icon} from '../../components/Icon';
-import {Illustration} from '../../components/Illustration';
+import {ArchedIllustration} from '../../components/ArchedIllustration';
+import {Chevron} from '../../components/Chevron';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {createThemedStyles, RADIUS, SPACING} from '../../theme';
@@ -10,14 +10,14 @@ export function RoleCard({illustration, title, description, onPress}) {
   const styles = useStyles();
   return (
     <Touchable style={styles.card} onPress={onPress}>
-      <Illustration name={illustration} style={styles.illustration} />
+      <ArchedIllustration name={illustration} width={80} height={96} />
       <View style={styles.text}>
         <Text variant="heading">{title}</Text>
         <Text variant="small" color="textMuted">
           {description}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={18} color="textMuted" />
+      <Chevron />
     </Touchable>
   );
 }
@@ -31,13 +31,6 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.control,
-  },
-  illustration: {
-    width: 80,
-    height: 96,
-    borderRadius: RADIUS.control,
-    borderTopLeftRadius: 40,
-    borderTopRightRadius: 40,
   },
   text: {flex: 1, gap: SPACING.xs},
 }));

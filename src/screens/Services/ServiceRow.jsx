@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {Icon} from '../../components/Icon';
+import {Chevron} from '../../components/Chevron';
 import {StatusTag} from '../../components/StatusTag';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -46,7 +46,7 @@ export function ServiceRow({service, staff, onPress}) {
       <Text variant="heading" color={color}>
         {formatPrice(service.priceCents, service.currency)}
       </Text>
-      <Icon name="chevron-forward" size={18} color="textMuted" />
+      <Chevron />
     </Touchable>
   );
 }

@@ -5,8 +5,8 @@ import {Avatar} from '../../components/Avatar';
 import {OwnerScreen} from '../../components/business/OwnerScreen';
 import {Button} from '../../components/Button';
 import {ReassignmentBanner} from '../../components/calendar/ReassignmentBanner';
+import {Chevron} from '../../components/Chevron';
 import {EmptyState} from '../../components/EmptyState';
-import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {NextPageStatus, PaginatedList} from '../../components/PaginatedList';
 import {ScreenFooter} from '../../components/ScreenFooter';
@@ -38,7 +38,7 @@ function TeamMemberRow({teamMember}) {
         <>
           {isOwner && <StatusTag label="Owner" />}
           {status === 'invited' && <StatusTag label="Invited" tone="warning" />}
-          <Icon name="chevron-forward" size={18} color="textMuted" />
+          <Chevron />
         </>
       }
       onPress={() => navigation.navigate('TeamMember', {teamMemberId: id})}
