@@ -1,26 +1,28 @@
 import {ConfirmSheet} from './ConfirmSheet';
 import {useToast} from './ToastProvider';
 
-/** A ConfirmSheet that runs `mutation` with `subjectId`, then closes and shows `successMessage`. */
+/** A ConfirmSheet that runs `mutation` with `variables`, then closes and shows any `successMessage`. */
 export function ConfirmMutationSheet({
   mutation,
-  subjectId,
+  variables,
   successMessage,
-  onRemoved,
+  onSuccess,
   ...sheetProps
 }) {
   const showToast = useToast();
 
   function handleSuccess() {
     sheetProps.onClose();
-    showToast(successMessage);
-    onRemoved?.();
+    if (successMessage) {
+      showToast(successMessage);
+    }
+    onSuccess?.();
   }
 
   return (
     <ConfirmSheet
       mutation={mutation}
-      onConfirm={() => mutation.mutate(subjectId, {onSuccess: handleSuccess})}
+      onConfirm={() => mutation.mutate(variables, {onSuccess: handleSuccess})}
       {...sheetProps}
     />
   );

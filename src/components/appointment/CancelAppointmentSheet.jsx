@@ -4,7 +4,7 @@ import {getFirstName} from '../../format/text';
 import {formatDateTime} from '../../format/time';
 import {useCancelAppointmentMutation} from '../../queries/appointments';
 import {useCurrentUser} from '../../queries/currentUser';
-import {ConfirmSheet} from '../ConfirmSheet';
+import {ConfirmMutationSheet} from '../ConfirmMutationSheet';
 import {Notice} from '../Notice';
 
 function describeAppointment(appointment, isClient) {
@@ -54,42 +54,26 @@ function describeConsequence(appointment, isClient) {
  * Asks before cancelling, and states what happens to the deposit. If the refund
  * has changed since `appointment` loaded, it stays open with the new consequence.
  */
-export function CancelAppointmentSheet({
-  appointment,
-  onCancelled,
-  ...sheetProps
-}) {
+export function CancelAppointmentSheet({appointment, ...sheetProps}) {
   const isClient = useCurrentUser().id === appointment.clientUserId;
   const cancelMutation = useCancelAppointmentMutation(appointment.id);
   const refundCents = appointment.cancellationRefundCents;
   const consequence =
     refundCents !== null && describeConsequence(appointment, isClient);
 
-  function cancelAppointment() {
-    cancelMutation.mutate(
-      {
-        expectedStatus: appointment.status,
-        expectedRefundCents: refundCents ?? 0,
-      },
-      {
-        onSuccess(cancelledAppointment) {
-          sheetProps.onClose();
-          onCancelled?.(cancelledAppointment);
-        },
-      },
-    );
-  }
-
   return (
-    <ConfirmSheet
+    <ConfirmMutationSheet
       title="Cancel this booking?"
       message={describeAppointment(appointment, isClient)}
       dismissLabel={isClient ? 'Keep my booking' : 'Keep booking'}
       confirmLabel="Cancel booking"
       mutation={cancelMutation}
-      onConfirm={cancelAppointment}
+      variables={{
+        expectedStatus: appointment.status,
+        expectedRefundCents: refundCents ?? 0,
+      }}
       {...sheetProps}>
       {consequence && <Notice {...consequence} />}
-    </ConfirmSheet>
+    </ConfirmMutationSheet>
   );
 }

@@ -10,7 +10,7 @@ import {useAppointmentQuery} from '../../queries/appointments';
 import {useStaffActionMutation} from '../../queries/calendar';
 import {SPACING} from '../../theme';
 import {Button} from '../Button';
-import {ConfirmSheet} from '../ConfirmSheet';
+import {ConfirmMutationSheet} from '../ConfirmMutationSheet';
 import {ErrorNotice} from '../ErrorNotice';
 import {Text} from '../Text';
 
@@ -84,15 +84,12 @@ export function OutcomeButtons({appointment}) {
       {!isCorrection && !canComplete && (
         <NotStartedReason appointment={appointment} />
       )}
-      <ConfirmSheet
+      <ConfirmMutationSheet
         {...noShowSheet.props}
         title={`${getCustomerName(appointment)} didn't come?`}
         message={describeNoShow(appointment)}
         confirmLabel="Mark as no-show"
         mutation={noShowMutation}
-        onConfirm={() =>
-          noShowMutation.mutate(undefined, {onSuccess: noShowSheet.close})
-        }
       />
     </>
   );

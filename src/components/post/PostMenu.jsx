@@ -80,8 +80,8 @@ export function PostMenu({post, onPostHidden, ...sheetProps}) {
         confirmLabel="Delete"
         successMessage="Post deleted"
         mutation={deleteMutation}
-        subjectId={post.id}
-        onRemoved={onPostHidden}
+        variables={post.id}
+        onSuccess={onPostHidden}
       />
       <ConfirmMutationSheet
         {...removeTagSheet.props}
@@ -91,7 +91,7 @@ export function PostMenu({post, onPostHidden, ...sheetProps}) {
         confirmLabel="Remove tag"
         successMessage="Tag removed"
         mutation={removeTagMutation}
-        subjectId={post.id}
+        variables={post.id}
       />
       <ReportSheet
         {...reportSheet.props}

@@ -1,8 +1,7 @@
 import {useCurrentUser} from '../../queries/currentUser';
 import {useBlockUserMutation} from '../../queries/userBlocks';
-import {ConfirmSheet} from '../ConfirmSheet';
+import {ConfirmMutationSheet} from '../ConfirmMutationSheet';
 import {ConsequenceList} from '../ConsequenceList';
-import {useToast} from '../ToastProvider';
 
 function listBlockConsequences(business) {
   return [
@@ -29,27 +28,20 @@ function listBlockConsequences(business) {
 export function BlockUserSheet({user, onBlocked, ...sheetProps}) {
   const {business} = useCurrentUser();
   const blockMutation = useBlockUserMutation();
-  const showToast = useToast();
-
-  function handleSuccess() {
-    sheetProps.onClose();
-    showToast(`${user.displayName} is blocked`);
-    onBlocked?.();
-  }
 
   if (!user) {
     return null;
   }
   return (
-    <ConfirmSheet
+    <ConfirmMutationSheet
       {...sheetProps}
       title={`Block ${user.displayName}?`}
       confirmLabel="Block"
       mutation={blockMutation}
-      onConfirm={() =>
-        blockMutation.mutate(user.id, {onSuccess: handleSuccess})
-      }>
+      variables={user.id}
+      successMessage={`${user.displayName} is blocked`}
+      onSuccess={onBlocked}>
       <ConsequenceList consequences={listBlockConsequences(business)} />
-    </ConfirmSheet>
+    </ConfirmMutationSheet>
   );
 }

@@ -5,7 +5,6 @@ import {StyleSheet, View} from 'react-native';
 import {CancelAppointmentSheet} from '../../components/appointment/CancelAppointmentSheet';
 import {Divider} from '../../components/Divider';
 import {ListRow} from '../../components/ListRow';
-import {useToast} from '../../components/ToastProvider';
 import {formatCount} from '../../format/numbers';
 import {useSheet} from '../../hooks/useSheet';
 
@@ -65,7 +64,6 @@ function listRows(appointment, {navigate, openCancelSheet}) {
 
 export function ClientActionList({appointment}) {
   const {navigate} = useNavigation();
-  const showToast = useToast();
   const cancelSheet = useSheet();
   const rows = listRows(appointment, {
     navigate,
@@ -82,7 +80,7 @@ export function ClientActionList({appointment}) {
       <CancelAppointmentSheet
         {...cancelSheet.props}
         appointment={appointment}
-        onCancelled={() => showToast('Booking cancelled')}
+        successMessage="Booking cancelled"
       />
     </View>
   );

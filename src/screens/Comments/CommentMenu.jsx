@@ -49,7 +49,7 @@ export function CommentMenu({comment, ...sheetProps}) {
         confirmLabel="Delete"
         successMessage="Comment deleted"
         mutation={deleteMutation}
-        subjectId={comment.id}
+        variables={comment.id}
       />
       <ReportSheet
         {...reportSheet.props}

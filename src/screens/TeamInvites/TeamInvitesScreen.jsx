@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 
 import {InviteCard} from './InviteCard';
 import {NoInvitesState} from './NoInvitesState';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {ConfirmMutationSheet} from '../../components/ConfirmMutationSheet';
 import {PaginatedList} from '../../components/PaginatedList';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
@@ -46,11 +46,6 @@ export function TeamInvitesScreen({navigation}) {
     requestPermission();
   }
 
-  function handleDeclined() {
-    declineSheet.close();
-    showToast('Invite declined');
-  }
-
   return (
     <Screen>
       <ScreenHeader title="Team invites" />
@@ -72,18 +67,15 @@ export function TeamInvitesScreen({navigation}) {
         )}
       />
       {declineSheet.subject && (
-        <ConfirmSheet
+        <ConfirmMutationSheet
           {...declineSheet.props}
           title="Decline this invite?"
           message={`To join ${declineSheet.subject.business.name} later, you'll need a new one.`}
           dismissLabel="Keep the invite"
           confirmLabel="Decline invite"
           mutation={declineMutation}
-          onConfirm={() =>
-            declineMutation.mutate(declineSheet.subject.id, {
-              onSuccess: handleDeclined,
-            })
-          }
+          variables={declineSheet.subject.id}
+          successMessage="Invite declined"
         />
       )}
     </Screen>

@@ -1,5 +1,5 @@
 import {Button} from '../../components/Button';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {ConfirmMutationSheet} from '../../components/ConfirmMutationSheet';
 import {ConsequenceList} from '../../components/ConsequenceList';
 import {useSheet} from '../../hooks/useSheet';
 import {
@@ -69,16 +69,14 @@ export function EndMembershipButton({teamMember, isOwnMembership}) {
   return (
     <>
       <Button variant="danger" label={label} onPress={sheet.open} />
-      <ConfirmSheet
+      <ConfirmMutationSheet
         {...sheet.props}
         {...sheetText}
         confirmLabel={label}
         mutation={mutation}
-        onConfirm={() =>
-          mutation.mutate(teamMember.id, {onSuccess: sheet.close})
-        }>
+        variables={teamMember.id}>
         <ConsequenceList consequences={consequences} />
-      </ConfirmSheet>
+      </ConfirmMutationSheet>
     </>
   );
 }
