@@ -1,4 +1,5 @@
 import {ActionSheet} from './ActionSheet';
+import {listMediaSourceActions} from './listMediaSourceActions';
 import {useToast} from './ToastProvider';
 import {getErrorMessage} from '../api/errorMessages';
 import {usePlatform} from '../platform/PlatformContext';
@@ -24,16 +25,7 @@ export function PhotoSourceSheet({onPick, onRemove, ...sheetProps}) {
   }
 
   const actions = [
-    {
-      label: 'Choose from library',
-      icon: 'images-outline',
-      onPress: () => pickPhoto('library'),
-    },
-    {
-      label: 'Take a photo',
-      icon: 'camera-outline',
-      onPress: () => pickPhoto('camera'),
-    },
+    ...listMediaSourceActions('photo', pickPhoto),
     onRemove && {
       label: 'Remove photo',
       icon: 'trash-outline',

@@ -1,18 +1,8 @@
 import {useController, useWatch} from 'react-hook-form';
 
-import {useSheet} from '../../hooks/useSheet';
-import {Avatar} from '../Avatar';
-import {SelectField} from '../form/SelectField';
-import {OptionSheet} from '../OptionSheet';
 import {isOutsideWorkingHours, selectScheduleAt} from './schedule';
-
-export function buildStaffOptions(users) {
-  return users.map(user => ({
-    value: user.id,
-    title: user.displayName,
-    leading: <Avatar user={user} size={32} />,
-  }));
-}
+import {buildStaffOptions} from '../business/buildStaffOptions';
+import {OptionSelect} from '../form/OptionSelect';
 
 function describeSchedule(schedule) {
   if (schedule.entries.length > 0) {
@@ -29,7 +19,6 @@ function describeSchedule(schedule) {
  */
 export function StaffField({control, users, calendar, durationMin}) {
   const start = useWatch({control, name: 'start'});
-  const sheet = useSheet();
   const findUser = userId => users.find(({id}) => id === userId);
   const {field, fieldState} = useController({
     control,
@@ -56,21 +45,13 @@ export function StaffField({control, users, calendar, durationMin}) {
       ),
   }));
   return (
-    <>
-      <SelectField
-        label="Team member"
-        valueText={selectedUser?.displayName}
-        placeholder="Choose someone"
-        errorMessage={fieldState.error?.message}
-        onPress={sheet.open}
-      />
-      <OptionSheet
-        {...sheet.props}
-        title="Team member"
-        options={options}
-        selectedValue={field.value}
-        onSelect={field.onChange}
-      />
-    </>
+    <OptionSelect
+      label="Team member"
+      placeholder="Choose someone"
+      options={options}
+      value={field.value}
+      errorMessage={fieldState.error?.message}
+      onChange={field.onChange}
+    />
   );
 }

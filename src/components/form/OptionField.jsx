@@ -1,28 +1,16 @@
 import {useController} from 'react-hook-form';
 
-import {SelectField} from './SelectField';
-import {useSheet} from '../../hooks/useSheet';
-import {OptionSheet} from '../OptionSheet';
+import {OptionSelect} from './OptionSelect';
 
-/** The field `name` of `control`, picked in an OptionSheet. `options` must include its value. */
-export function OptionField({control, name, options, ...fieldProps}) {
-  const sheet = useSheet();
+/** The field `name` of `control`. Other props go to OptionSelect. */
+export function OptionField({control, name, ...selectProps}) {
   const {field, fieldState} = useController({control, name});
   return (
-    <>
-      <SelectField
-        valueText={options.find(({value}) => value === field.value).title}
-        errorMessage={fieldState.error?.message}
-        onPress={sheet.open}
-        {...fieldProps}
-      />
-      <OptionSheet
-        {...sheet.props}
-        title={fieldProps.label}
-        options={options}
-        selectedValue={field.value}
-        onSelect={field.onChange}
-      />
-    </>
+    <OptionSelect
+      value={field.value}
+      errorMessage={fieldState.error?.message}
+      onChange={field.onChange}
+      {...selectProps}
+    />
   );
 }

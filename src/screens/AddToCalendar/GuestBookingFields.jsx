@@ -4,17 +4,15 @@ import LIMITS from '../../api/limits.json';
 import {StaffField} from '../../components/calendar/StaffField';
 import {StartField} from '../../components/calendar/StartField';
 import {useFormCalendar} from '../../components/calendar/useFormCalendar';
-import {SelectField} from '../../components/form/SelectField';
+import {OptionSelect} from '../../components/form/OptionSelect';
 import {TextField} from '../../components/form/TextField';
 import {
   createNameRules,
   createTextRules,
 } from '../../components/form/validationRules';
-import {OptionSheet} from '../../components/OptionSheet';
 import {formatPrice} from '../../format/money';
 import {joinDetails} from '../../format/text';
 import {formatDuration} from '../../format/time';
-import {useSheet} from '../../hooks/useSheet';
 
 function buildServiceOption({id, name, durationMin, priceCents, currency}) {
   return {
@@ -36,7 +34,6 @@ export function GuestBookingFields({
   isNamePrefilled,
 }) {
   const calendar = useFormCalendar({control, business, appointmentId});
-  const serviceSheet = useSheet();
   const findService = serviceId => services.find(({id}) => id === serviceId);
   const {field, fieldState} = useController({
     control,
@@ -62,15 +59,17 @@ export function GuestBookingFields({
         autoCorrect={false}
         returnKeyType="done"
       />
-      <SelectField
+      <OptionSelect
         label="Service"
+        options={services.map(buildServiceOption)}
+        value={field.value}
         valueText={
           service &&
           joinDetails(service.name, formatDuration(service.durationMin))
         }
         placeholder="Choose a service"
         errorMessage={fieldState.error?.message}
-        onPress={serviceSheet.open}
+        onChange={field.onChange}
       />
       <StaffField
         control={control}
@@ -100,13 +99,6 @@ export function GuestBookingFields({
         label="Note (optional)"
         rules={createTextRules({maxLength: LIMITS.maxNoteLength})}
         returnKeyType="done"
-      />
-      <OptionSheet
-        {...serviceSheet.props}
-        title="Service"
-        options={services.map(buildServiceOption)}
-        selectedValue={field.value}
-        onSelect={field.onChange}
       />
     </>
   );

@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 
 import {EVERYONE} from './useStaffFilter';
+import {buildStaffOptions} from '../../components/business/buildStaffOptions';
 import {
   findStaffUser,
   listActiveUsers,
 } from '../../components/calendar/schedule';
-import {buildStaffOptions} from '../../components/calendar/StaffField';
 import {Chip} from '../../components/Chip';
 import {Icon} from '../../components/Icon';
 import {OptionSheet} from '../../components/OptionSheet';

@@ -1,11 +1,9 @@
 import {StyleSheet} from 'react-native';
 
-import {SelectField} from '../../components/form/SelectField';
+import {OptionSelect} from '../../components/form/OptionSelect';
 import {Icon} from '../../components/Icon';
 import {Illustration} from '../../components/Illustration';
-import {OptionSheet} from '../../components/OptionSheet';
 import {CATEGORIES} from '../../format/categories';
-import {useSheet} from '../../hooks/useSheet';
 import {RADIUS} from '../../theme';
 
 const THUMBNAIL_SIZE = 32;
@@ -32,23 +30,15 @@ function listOptions() {
 }
 
 export function CategoryField({category, onChange}) {
-  const sheet = useSheet();
   return (
-    <>
-      <SelectField
-        label="Category"
-        valueText={CATEGORIES[category]?.label}
-        placeholder="Choose a category"
-        onPress={sheet.open}
-      />
-      <OptionSheet
-        {...sheet.props}
-        title="Category"
-        options={listOptions()}
-        selectedValue={category}
-        onSelect={onChange}
-      />
-    </>
+    <OptionSelect
+      label="Category"
+      placeholder="Choose a category"
+      options={listOptions()}
+      value={category}
+      valueText={CATEGORIES[category]?.label}
+      onChange={onChange}
+    />
   );
 }
 

@@ -4,6 +4,7 @@ import {getErrorMessage} from '../../api/errorMessages';
 import LIMITS from '../../api/limits.json';
 import {ActionSheet} from '../../components/ActionSheet';
 import {Field} from '../../components/form/Field';
+import {listMediaSourceActions} from '../../components/listMediaSourceActions';
 import {useSheet} from '../../hooks/useSheet';
 
 /** Picks, orders and removes the draft's files. `pickMutation` is the result of usePickAssetsMutation. */
@@ -30,19 +31,6 @@ export function MediaField({
     pickMutation.mutate({source, mediaType, limit}, {onSuccess: addAssets});
   }
 
-  const sourceActions = [
-    {
-      label: 'Choose from library',
-      icon: 'images-outline',
-      onPress: () => pickAssets('library'),
-    },
-    {
-      label: isVideo ? 'Record a video' : 'Take a photo',
-      icon: isVideo ? 'videocam-outline' : 'camera-outline',
-      onPress: () => pickAssets('camera'),
-    },
-  ];
-
   return (
     <Field
       errorMessage={pickMutation.error && getErrorMessage(pickMutation.error)}>
@@ -64,7 +52,7 @@ export function MediaField({
       <ActionSheet
         {...sourceSheet.props}
         title={isVideo ? 'Add a video' : 'Add photos'}
-        actions={sourceActions}
+        actions={listMediaSourceActions(mediaType, pickAssets)}
       />
     </Field>
   );

@@ -1,7 +1,7 @@
 import {useWatch} from 'react-hook-form';
 
 import {DepositFields} from './DepositFields';
-import {Avatar} from '../../components/Avatar';
+import {buildStaffOptions} from '../../components/business/buildStaffOptions';
 import {OwnerScreen} from '../../components/business/OwnerScreen';
 import {ServiceFields} from '../../components/business/service/ServiceFields';
 import {useServiceForm} from '../../components/business/service/useServiceForm';
@@ -70,11 +70,7 @@ function ServiceForm({business, service}) {
           allLabel="Everyone"
           emptyHint="Clients can't book it until someone performs it."
           rules={{required: isStaffRequired && 'Choose at least one person.'}}
-          options={business.staff.map(user => ({
-            value: user.id,
-            title: user.displayName,
-            leading: <Avatar user={user} size={32} />,
-          }))}
+          options={buildStaffOptions(business.staff)}
         />
       )}
     </EditorForm>
