@@ -1,3 +1,5 @@
+import {addWindowListener} from './addWindowListener';
+
 /** Records `url` in `window.externalUrls` for tests, and opens the dev server's and Stripe's pages. */
 async function openUrl(url) {
   (window.externalUrls ??= []).push(url);
@@ -23,11 +25,7 @@ export const fakeLinks = {
     return url;
   },
 
-  addUrlListener(listener) {
-    const handleEvent = event => listener(event.detail);
-    window.addEventListener('deeplink', handleEvent);
-    return () => window.removeEventListener('deeplink', handleEvent);
-  },
+  addUrlListener: listener => addWindowListener('deeplink', listener),
 };
 
 export const fakeShare = {shareLink: ({url}) => openUrl(url)};

@@ -1,9 +1,10 @@
 import {useToast} from './ToastProvider';
+import {getErrorMessage} from '../api/errorMessages';
 import {usePlatform} from '../platform/PlatformContext';
 
 /** Returns functions that open another app, and show a toast if the phone has none that fits. */
 export function useExternalLinks() {
-  const {links} = usePlatform();
+  const {links, share} = usePlatform();
   const showToast = useToast();
 
   function openUrl(url, failureMessage) {
@@ -23,5 +24,7 @@ export function useExternalLinks() {
     composeEmail: email =>
       openUrl(`mailto:${email}`, 'Set up a mail app to send an e-mail.'),
     openWebPage: url => openUrl(url, 'Install a browser to open this page.'),
+    shareLink: link =>
+      share.shareLink(link).catch(error => showToast(getErrorMessage(error))),
   };
 }

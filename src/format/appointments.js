@@ -1,10 +1,14 @@
-import {formatDate, getLocalDate, getToday} from './dates';
+import {formatDate, getLocalDate, getToday, isSameYear} from './dates';
 import {formatPrice} from './money';
 import {getFirstName} from './text';
 
-/** Takes a service or an appointment. */
-export function formatPayDepositLabel({depositCents, currency}) {
-  return `Pay ${formatPrice(depositCents, currency)} deposit`;
+/** "$40 deposit", for a service or an appointment. */
+export function formatDeposit({depositCents, currency}) {
+  return `${formatPrice(depositCents, currency)} deposit`;
+}
+
+export function formatPayDepositLabel(serviceOrAppointment) {
+  return `Pay ${formatDeposit(serviceOrAppointment)}`;
 }
 
 /** "Balayage with Nora", or "Balayage" if the staff member's account is deleted. */
@@ -17,7 +21,7 @@ export function formatServiceWithStaff({serviceName, staff}) {
 /** The date of the start in formatDate's `style`, or with its year if that is not the current one. */
 export function formatAppointmentDate({start, business: {timezone}}, style) {
   const date = getLocalDate(start, timezone);
-  const isCurrentYear = date.slice(0, 4) === getToday(timezone).slice(0, 4);
+  const isCurrentYear = isSameYear(date, getToday(timezone));
   return formatDate(date, isCurrentYear ? style : 'monthDayYear');
 }
 

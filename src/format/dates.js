@@ -43,6 +43,10 @@ export function countDaysBetween(startDate, endDate) {
   return moment.utc(endDate).diff(moment.utc(startDate), 'days');
 }
 
+export function isSameYear(firstDate, secondDate) {
+  return moment.utc(firstDate).isSame(moment.utc(secondDate), 'year');
+}
+
 export function getWeekStart(date) {
   return moment.utc(date).startOf('isoWeek').format(DATE_FORMAT);
 }
@@ -59,6 +63,12 @@ export function formatDate(date, style = 'short') {
   return getFormatter(Intl.DateTimeFormat, options).format(
     moment.utc(date).toDate(),
   );
+}
+
+/** "Jan 4", with the year if that is not the current one. */
+export function formatMonthDay(date, timezone) {
+  const isCurrentYear = isSameYear(date, getToday(timezone));
+  return formatDate(date, isCurrentYear ? 'monthDay' : 'monthDayYear');
 }
 
 export function formatWeekday(weekday, style = 'weekday') {

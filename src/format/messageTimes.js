@@ -1,6 +1,7 @@
 import {
   countDaysBetween,
   formatDate,
+  formatMonthDay,
   formatRelativeDate,
   getLocalDate,
   getToday,
@@ -27,10 +28,7 @@ export function formatMessageDay(instant) {
   if (ageDays < 7) {
     return formatDate(date, 'weekday');
   }
-  return formatDate(
-    date,
-    moment(date).isSame(today, 'year') ? 'monthDay' : 'monthDayYear',
-  );
+  return formatMonthDay(date, timezone);
 }
 
 export function isSameLocalDay(firstInstant, secondInstant) {

@@ -1,4 +1,4 @@
-import {formatDate, getLocalDate, moment} from './dates';
+import {formatDate, formatMonthDay, getLocalDate, moment} from './dates';
 import {getLocale} from './locale';
 
 export const SECOND_MS = 1000;
@@ -103,9 +103,6 @@ export function formatTimeAgo(instant) {
   if (elapsedMs < 7 * DAY_MS) {
     return `${Math.floor(elapsedMs / DAY_MS)} d ago`;
   }
-  const date = getLocalDate(instant, getLocale().timezone);
-  return formatDate(
-    date,
-    moment().isSame(instant, 'year') ? 'monthDay' : 'monthDayYear',
-  );
+  const {timezone} = getLocale();
+  return formatMonthDay(getLocalDate(instant, timezone), timezone);
 }

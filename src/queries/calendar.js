@@ -1,14 +1,12 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 
 import {useAppointmentMutation} from './appointments';
-import {QUERY_KEYS} from './queryKeys';
+import {BLOCK_DEPENDENT_KEYS, QUERY_KEYS} from './queryKeys';
 import {usePaginatedQuery} from './usePaginatedQuery';
 import {apiClient} from '../api/client';
 import {addDays, getWeekStart} from '../format/dates';
 
 /** @typedef {import('../api/schema').components['schemas']} Schemas */
-
-const BLOCK_DEPENDENT_KEYS = [QUERY_KEYS.calendar, QUERY_KEYS.slots];
 
 function useCalendarRangeQuery(businessId, params, queryOptions) {
   return useQuery({

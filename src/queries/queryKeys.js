@@ -31,6 +31,9 @@ export const APPOINTMENT_DEPENDENT_KEYS = [
   QUERY_KEYS.threads,
 ];
 
+/** Everything that depends on a calendar's blocks. */
+export const BLOCK_DEPENDENT_KEYS = [QUERY_KEYS.calendar, QUERY_KEYS.slots];
+
 /** Everything that depends on a business's settings or its team. */
 export const BUSINESS_DEPENDENT_KEYS = [
   QUERY_KEYS.currentUser,

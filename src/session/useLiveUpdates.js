@@ -3,6 +3,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useSocketEvent} from './SocketProvider';
 import {
   APPOINTMENT_DEPENDENT_KEYS,
+  BLOCK_DEPENDENT_KEYS,
   BUSINESS_DEPENDENT_KEYS,
   invalidateResources,
   QUERY_KEYS,
@@ -25,10 +26,7 @@ function useInvalidationOnEvent(eventName, resourceKeys) {
 /** Refreshes what the server reports as changed, and what may have changed while disconnected. */
 export function useLiveUpdates() {
   useInvalidationOnEvent('appointment:changed', APPOINTMENT_DEPENDENT_KEYS);
-  useInvalidationOnEvent('block:changed', [
-    QUERY_KEYS.calendar,
-    QUERY_KEYS.slots,
-  ]);
+  useInvalidationOnEvent('block:changed', BLOCK_DEPENDENT_KEYS);
   useInvalidationOnEvent('business:changed', BUSINESS_DEPENDENT_KEYS);
   useInvalidationOnEvent('membership:changed', BUSINESS_DEPENDENT_KEYS);
   useInvalidationOnEvent('connect', EVENT_DRIVEN_KEYS);

@@ -2,6 +2,7 @@ import {
   addDeviceSettingsListener,
   readDeviceSettings,
 } from '../../preview/deviceSettings';
+import {addWindowListener} from '../addWindowListener';
 
 // The system's notification state. It survives a reload, and the end-to-end tests read it.
 const STORAGE_KEY = 'notificationCenter';
@@ -20,12 +21,6 @@ function updateState(changes) {
     STORAGE_KEY,
     JSON.stringify({...readState(), ...changes}),
   );
-}
-
-function addWindowListener(eventName, listener) {
-  const handleEvent = event => listener(event.detail);
-  window.addEventListener(eventName, handleEvent);
-  return () => window.removeEventListener(eventName, handleEvent);
 }
 
 export function addDisplayListener(listener) {

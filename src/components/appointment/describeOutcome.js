@@ -1,4 +1,4 @@
-import {formatPrice} from '../../format/money';
+import {formatDeposit} from '../../format/appointments';
 
 const TITLE_BY_CANCELLATION_REASON = {
   client: 'You cancelled this booking',
@@ -7,8 +7,9 @@ const TITLE_BY_CANCELLATION_REASON = {
   hold_expired: 'Your hold has expired',
 };
 
-function describeDeposit({status, depositStatus, depositCents, currency}) {
-  const deposit = `${formatPrice(depositCents, currency)} deposit`;
+function describeDeposit(appointment) {
+  const {status, depositStatus} = appointment;
+  const deposit = formatDeposit(appointment);
   return {
     none: "You haven't been charged.",
     kept:

@@ -1,14 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import {usePlatform} from '../../platform/PlatformContext';
 import {SPACING} from '../../theme';
 import {Button} from '../Button';
+import {useExternalLinks} from '../useExternalLinks';
 
 /** Opens or shares the public profile of `business`. */
 export function ProfileActions({business}) {
   const navigation = useNavigation();
-  const {share} = usePlatform();
+  const {shareLink} = useExternalLinks();
   const buttonProps = {
     isCompact: true,
     variant: 'secondary',
@@ -29,7 +29,7 @@ export function ProfileActions({business}) {
         icon="share-outline"
         label="Share link"
         onPress={() =>
-          share.shareLink({title: business.name, url: business.shareUrl})
+          shareLink({title: business.name, url: business.shareUrl})
         }
       />
     </View>

@@ -1,15 +1,13 @@
 import {Platform, StyleSheet, View} from 'react-native';
 
-import {getErrorMessage} from '../../api/errorMessages';
 import {formatCount, formatNumber} from '../../format/numbers';
-import {usePlatform} from '../../platform/PlatformContext';
 import {SPACING, TOUCH_TARGET} from '../../theme';
 import {Icon} from '../Icon';
 import {IconButton} from '../IconButton';
 import {StatusTag} from '../StatusTag';
 import {Text} from '../Text';
-import {useToast} from '../ToastProvider';
 import {Touchable} from '../Touchable';
+import {useExternalLinks} from '../useExternalLinks';
 
 const SHARE_ICON =
   Platform.OS === 'android' ? 'share-social-outline' : 'share-outline';
@@ -24,19 +22,16 @@ function CountButton({icon, iconSize, color, count, label, onPress}) {
 }
 
 export function PostActions({post, onLikePress, onCommentsPress}) {
-  const {share} = usePlatform();
-  const showToast = useToast();
+  const {shareLink} = useExternalLinks();
   const {isLiked, likeCount, commentCount, bookingCount} = post;
   const hasBookingCount =
     bookingCount > 0 || (bookingCount === 0 && post.serviceId !== null);
 
   function sharePost() {
-    share
-      .shareLink({
-        title: `${post.author.displayName} on Preen`,
-        url: post.shareUrl,
-      })
-      .catch(error => showToast(getErrorMessage(error)));
+    shareLink({
+      title: `${post.author.displayName} on Preen`,
+      url: post.shareUrl,
+    });
   }
 
   return (

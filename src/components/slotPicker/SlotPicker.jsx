@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {DaySlots} from './DaySlots';
-import {addDays, formatDate, getToday} from '../../format/dates';
+import {addDays, formatDate, getToday, isSameYear} from '../../format/dates';
 import {useSheet} from '../../hooks/useSheet';
 import {getLastBookableDate} from '../../queries/slots';
 import {GUTTER, SPACING} from '../../theme';
@@ -38,7 +38,7 @@ export function SlotPicker({selection}) {
   const isSelectionInView =
     !pageDate || (date >= pageDate && date <= addDays(pageDate, 6));
   const visibleDate = isSelectionInView ? (date ?? today) : pageDate;
-  const isCurrentYear = visibleDate.slice(0, 4) === today.slice(0, 4);
+  const isCurrentYear = isSameYear(visibleDate, today);
   useSlotPaging(
     selection,
     monthSheet.props.isOpen

@@ -1,4 +1,5 @@
 import {CalendarEntryForm} from './CalendarEntryForm';
+import {listActiveServices} from '../../components/business/service/serviceFilters';
 import {StaffScreen} from '../../components/calendar/StaffScreen';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {FormSkeleton} from '../../components/skeleton/FormSkeleton';
@@ -11,13 +12,13 @@ function FormLoader({business, target}) {
   const skeleton = <FormSkeleton />;
   return (
     <QueryBoundary query={businessQuery} skeleton={skeleton}>
-      {({services}) => (
+      {businessProfile => (
         <QueryBoundary query={calendarQuery} skeleton={skeleton}>
           {calendar => (
             <CalendarEntryForm
               business={business}
               calendar={calendar}
-              services={services.filter(({active}) => active)}
+              services={listActiveServices(businessProfile)}
               target={target}
             />
           )}

@@ -2,6 +2,7 @@ import {useState} from 'react';
 
 import {BookingForm} from './BookingForm';
 import {ServiceChoice} from './ServiceChoice';
+import {isServiceBookable} from '../../components/business/service/serviceFilters';
 import {EmptyState} from '../../components/EmptyState';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
@@ -9,10 +10,6 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {SlotPickerSkeleton} from '../../components/slotPicker/SlotPickerSkeleton';
 import {useBusinessQuery} from '../../queries/businesses';
 import {useServiceSlotsQuery} from '../../queries/slots';
-
-function isServiceBookable({active, staffUserIds}) {
-  return active && staffUserIds.length > 0;
-}
 
 export function BookingScreen({navigation, route: {params}}) {
   const [serviceId, setServiceId] = useState(params.serviceId);

@@ -3,6 +3,7 @@ import {FinishedStep} from './FinishedStep';
 import {HoursStep} from './HoursStep';
 import {ServiceStep} from './ServiceStep';
 import {OwnerScreen} from '../../components/business/OwnerScreen';
+import {listActiveServices} from '../../components/business/service/serviceFilters';
 import {Screen} from '../../components/Screen';
 import {BackButton, ScreenHeader} from '../../components/ScreenHeader';
 import {listOpenWeekdays} from '../../format/businessSettings';
@@ -18,7 +19,7 @@ function renderStep(business) {
   if (listOpenWeekdays(business.hours).length === 0) {
     return <HoursStep business={business} />;
   }
-  const service = business.services.find(({active}) => active);
+  const [service] = listActiveServices(business);
   return service ? (
     <FinishedStep business={business} service={service} />
   ) : (

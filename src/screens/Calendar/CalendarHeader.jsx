@@ -8,7 +8,13 @@ import {DateStrip} from '../../components/DateStrip';
 import {Icon} from '../../components/Icon';
 import {MonthPickerSheet} from '../../components/MonthPickerSheet';
 import {Touchable} from '../../components/Touchable';
-import {addDays, formatDate, getWeekStart, moment} from '../../format/dates';
+import {
+  addDays,
+  formatDate,
+  getWeekStart,
+  isSameYear,
+  moment,
+} from '../../format/dates';
 import {useSheet} from '../../hooks/useSheet';
 import {GUTTER, SPACING, TOUCH_TARGET} from '../../theme';
 
@@ -83,7 +89,7 @@ export function CalendarHeader({
             <GridText variant="title">
               {formatDate(titleDate, 'month')}
             </GridText>
-            {!moment.utc(titleDate).isSame(moment.utc(today), 'year') && (
+            {!isSameYear(titleDate, today) && (
               <GridText color="textMuted">
                 {moment.utc(titleDate).year()}
               </GridText>

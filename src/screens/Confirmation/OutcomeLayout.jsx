@@ -1,16 +1,11 @@
 import {useEffect, useState} from 'react';
-import {
-  AccessibilityInfo,
-  Animated,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {Animated, ScrollView, StyleSheet, View} from 'react-native';
 
 import {AppointmentSummary} from '../../components/appointment/AppointmentSummary';
 import {Icon} from '../../components/Icon';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {Text} from '../../components/Text';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {GUTTER, RADIUS, SPACING, useColors} from '../../theme';
 
@@ -53,9 +48,7 @@ export function OutcomeLayout({
   footer,
   children,
 }) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <>

@@ -3,13 +3,14 @@ import {useForm} from 'react-hook-form';
 import {InviteeField} from './InviteeField';
 import {MemberServicesField} from '../../components/business/MemberServicesField';
 import {OwnerScreen} from '../../components/business/OwnerScreen';
+import {listActiveServices} from '../../components/business/service/serviceFilters';
 import {EditorForm} from '../../components/form/EditorForm';
 import {Notice} from '../../components/Notice';
 import {useInviteTeamMemberMutation} from '../../queries/team';
 
 function InviteForm({business}) {
   const inviteMutation = useInviteTeamMemberMutation(business.id);
-  const services = business.services.filter(({active}) => active);
+  const services = listActiveServices(business);
   const form = useForm({
     defaultValues: {handle: '', serviceIds: services.map(({id}) => id)},
   });

@@ -8,6 +8,7 @@ import {ReportSheet} from '../../components/safety/ReportSheet';
 import {SectionHeader} from '../../components/SectionHeader';
 import {Text} from '../../components/Text';
 import {useExternalLinks} from '../../components/useExternalLinks';
+import {listOpenWeekdays} from '../../format/businessSettings';
 import {useSheet} from '../../hooks/useSheet';
 import {GUTTER, SPACING} from '../../theme';
 
@@ -16,7 +17,7 @@ export function AboutSection({business}) {
     business;
   const {openDirections, callPhoneNumber, composeEmail} = useExternalLinks();
   const reportSheet = useSheet();
-  const hasHours = Object.values(hours).flat().length > 0;
+  const hasHours = listOpenWeekdays(hours).length > 0;
 
   return (
     <View style={styles.section}>

@@ -6,6 +6,7 @@ import {useHeaderMetrics} from './useHeaderMetrics';
 import {IconButton} from '../../components/IconButton';
 import {BackButton} from '../../components/ScreenHeader';
 import {Text} from '../../components/Text';
+import {useExternalLinks} from '../../components/useExternalLinks';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {usePlatform} from '../../platform/PlatformContext';
 import {
@@ -51,7 +52,7 @@ function StatusBarScrim() {
 /** Floats over the gallery, and becomes an opaque, titled bar when `isCollapsed`. `children` go below it. */
 export function ProviderTopBar({business, isCollapsed = false, children}) {
   const styles = useStyles();
-  const {share} = usePlatform();
+  const {shareLink} = useExternalLinks();
   const {topInset, topBarHeight} = useHeaderMetrics();
   const opacity = useFadeOpacity(isCollapsed);
   // topInset is 0 below the Offline bar, where no photo is under the status bar.
@@ -85,7 +86,7 @@ export function ProviderTopBar({business, isCollapsed = false, children}) {
             icon="share-outline"
             label="Share"
             onPress={() =>
-              share.shareLink({title: business.name, url: business.shareUrl})
+              shareLink({title: business.name, url: business.shareUrl})
             }
           />
         )}

@@ -3,6 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {BookableRow} from './BookableRow';
 import {canBookService} from './bookableServices';
 import {Text} from '../../components/Text';
+import {formatDeposit} from '../../format/appointments';
 import {formatPrice} from '../../format/money';
 import {joinDetails} from '../../format/text';
 import {formatDuration} from '../../format/time';
@@ -26,8 +27,7 @@ export function ServiceRow({business, service}) {
         <Text variant="small" color="textMuted">
           {joinDetails(
             formatDuration(durationMin),
-            depositCents > 0 &&
-              `${formatPrice(depositCents, currency)} deposit`,
+            depositCents > 0 && formatDeposit(service),
             service.staffUserIds.length === 0 && 'Not bookable online',
           )}
         </Text>

@@ -2,8 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 
 import {BookableRow} from './BookableRow';
-import {canBookService, listActiveServices} from './bookableServices';
+import {canBookService} from './bookableServices';
 import {Avatar} from '../../components/Avatar';
+import {listActiveServices} from '../../components/business/service/serviceFilters';
 import {ListRow} from '../../components/ListRow';
 import {joinDetails} from '../../format/text';
 

@@ -1,10 +1,10 @@
 import {AboutSection} from './AboutSection';
-import {listActiveServices} from './bookableServices';
 import {groupPostsIntoRows, PostGridRow} from './PostGridRow';
 import {RatingSummary} from './RatingSummary';
 import {ReviewCard} from './ReviewCard';
 import {ServiceRow} from './ServiceRow';
 import {StaffRow} from './StaffRow';
+import {listActiveServices} from '../../components/business/service/serviceFilters';
 import {EmptyState} from '../../components/EmptyState';
 import {PostGridSkeleton} from '../../components/post/PostGridSkeleton';
 import {RowListSkeleton} from '../../components/skeleton/RowListSkeleton';

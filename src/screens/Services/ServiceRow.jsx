@@ -4,21 +4,21 @@ import {Chevron} from '../../components/Chevron';
 import {StatusTag} from '../../components/StatusTag';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
+import {formatDeposit} from '../../format/appointments';
 import {formatPrice} from '../../format/money';
 import {getFirstName, joinDetails} from '../../format/text';
 import {formatDuration} from '../../format/time';
 import {createThemedStyles, GUTTER, SPACING} from '../../theme';
 
-function getServiceTag({active, staffUserIds, depositCents, currency}) {
+function getServiceTag(service) {
+  const {active, staffUserIds, depositCents} = service;
   if (!active) {
     return {tone: 'neutral', label: 'Hidden'};
   }
   if (staffUserIds.length === 0) {
     return {tone: 'warning', label: 'Nobody performs it'};
   }
-  return depositCents > 0
-    ? {label: `${formatPrice(depositCents, currency)} deposit`}
-    : null;
+  return depositCents > 0 ? {label: formatDeposit(service)} : null;
 }
 
 export function ServiceRow({service, staff, onPress}) {

@@ -3,6 +3,7 @@ import {FlashList} from '@shopify/flash-list';
 
 import {ServiceRow} from './ServiceRow';
 import {OwnerScreen} from '../../components/business/OwnerScreen';
+import {listActiveServices} from '../../components/business/service/serviceFilters';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {ScreenFooter} from '../../components/ScreenFooter';
@@ -27,7 +28,7 @@ function ServiceList({business, businessQuery}) {
   return (
     <FlashList
       data={[
-        ...services.filter(({active}) => active),
+        ...listActiveServices(business),
         ...services.filter(({active}) => !active),
       ]}
       keyExtractor={service => service.id}
