@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-export function FakeGradient({colors, style, children}) {
+export function FakeGradient({colors, style}) {
   const backgroundImage = `linear-gradient(${colors.join(', ')})`;
-  return <View style={[{backgroundImage}, style]}>{children}</View>;
+  return <View style={[{backgroundImage}, style]} />;
 }

@@ -7,7 +7,6 @@ import {useColors} from '../theme';
 export function BrandGradient({style, children}) {
   const {Gradient} = usePlatform();
   const {brandSurface, background} = useColors();
-  // Gradient is a legacy native view, whose padding iOS would apply twice.
   return (
     <View style={style}>
       <Gradient

@@ -1,5 +1,3 @@
-import {useQuery} from '@tanstack/react-query';
-
 import {QUERY_KEYS} from './queryKeys';
 import {apiClient} from '../api/client';
 import {HOUR_MS} from '../format/time';
@@ -13,7 +11,3 @@ export const publicConfigQueryOptions = {
   networkMode: 'always',
   meta: {isPersisted: true},
 };
-
-export function usePublicConfigQuery() {
-  return useQuery(publicConfigQueryOptions);
-}

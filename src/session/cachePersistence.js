@@ -39,7 +39,7 @@ function compareByPriority(first, second) {
 }
 
 /** Keeps the queries that fit: those with `meta.isEssential` first, then the most recent. */
-export function serializeCache(persistedClient) {
+function serializeCache(persistedClient) {
   const queries = [];
   let remainingLength = MAX_CACHE_LENGTH;
   for (const query of persistedClient.clientState.queries

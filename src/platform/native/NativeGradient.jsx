@@ -1,13 +1,9 @@
-import {StyleSheet, View} from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 
-/** A view whose background runs through `colors` from top to bottom. */
-export function NativeGradient({colors, style, children}) {
-  // On iOS, Fabric's interop layer would inset a LinearGradient by its padding, and its children twice.
-  return (
-    <View style={style}>
-      <LinearGradient colors={colors} style={StyleSheet.absoluteFill} />
-      {children}
-    </View>
-  );
+/**
+ * Runs through `colors` from top to bottom. It takes no children: on iOS,
+ * Fabric's interop layer would apply a LinearGradient's padding to them twice.
+ */
+export function NativeGradient({colors, style}) {
+  return <LinearGradient colors={colors} style={style} />;
 }
