@@ -14,7 +14,7 @@ export function useOperatorLinks() {
   async function openLink(selectUrl) {
     try {
       await links.openUrl(
-        selectUrl(await queryClient.fetchQuery(publicConfigQueryOptions)),
+        selectUrl(await queryClient.query(publicConfigQueryOptions)),
       );
     } catch (error) {
       showToast(getErrorMessage(error));

@@ -17,7 +17,7 @@ export function usePayDepositMutation(appointmentId) {
     async mutationFn() {
       const [hold, config] = await Promise.all([
         fetchAppointment(appointmentId),
-        queryClient.fetchQuery(publicConfigQueryOptions),
+        queryClient.query(publicConfigQueryOptions),
       ]);
       if (!hold.paymentClientSecret) {
         return {isSubmitted: false};

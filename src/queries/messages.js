@@ -1,4 +1,9 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  noop,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import {
   applyReadReceipt,
@@ -99,7 +104,7 @@ export function useMessagesQuery(threadId) {
 export function prefetchMessages(queryClient, {id, lastMessage}) {
   const messages = listMessages(queryClient.getQueryData(getHistoryKey(id)));
   if (!messages.some(message => message.id === lastMessage.id)) {
-    queryClient.prefetchQuery(getHistoryQueryOptions(id));
+    queryClient.query(getHistoryQueryOptions(id)).catch(noop);
   }
 }
 

@@ -1,4 +1,9 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  noop,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import {updateCachedRecords} from './cachedRecords';
 import {QUERY_KEYS} from './queryKeys';
@@ -35,7 +40,7 @@ export function usePostQuery(postId) {
 
 /** Updates every cached copy of the post. A failure leaves them unchanged. */
 export function refreshPost(queryClient, postId) {
-  queryClient.prefetchQuery({...getPostQueryOptions(postId), staleTime: 0});
+  queryClient.query({...getPostQueryOptions(postId), staleTime: 0}).catch(noop);
 }
 
 function applyLikeState(post, isLiked) {

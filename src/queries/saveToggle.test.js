@@ -69,7 +69,7 @@ describe('saveLikeState', () => {
   it('keeps a like that a slower, earlier fetch lacks', async () => {
     mockRoute('PUT /posts/{id}/like', {likeCount: 6});
     let resolveFetch;
-    const feedFetch = queryClient.fetchQuery({
+    const feedFetch = queryClient.query({
       queryKey: FEED_KEY,
       queryFn: () => new Promise(resolve => (resolveFetch = resolve)),
     });
@@ -85,7 +85,7 @@ describe('saveLikeState', () => {
     mockRoute('PUT /posts/{id}/like', {likeCount: 6});
     await toggleLike(true);
 
-    await queryClient.fetchQuery({queryKey: POST_KEY, queryFn: () => post});
+    await queryClient.query({queryKey: POST_KEY, queryFn: () => post});
 
     expect(queryClient.getQueryData(POST_KEY).isLiked).toBe(false);
   });

@@ -39,8 +39,7 @@ export function LocationPicker({autoFocus, style, onSelect}) {
   const searchText = useDebouncedValue(text.trim());
   // LocalitySuggestions observes the same query, and shows a failure or an empty result.
   const bestMatchMutation = useMutation({
-    mutationFn: () =>
-      queryClient.fetchQuery(getLocalitySearchQueryOptions(text)),
+    mutationFn: () => queryClient.query(getLocalitySearchQueryOptions(text)),
   });
 
   function selectLocation(location) {
