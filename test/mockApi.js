@@ -18,6 +18,10 @@ export function buildErrorResponse(status, code, details) {
   });
 }
 
+export function buildFieldErrorResponse(fields) {
+  return buildErrorResponse(422, 'invalid_input', {fields});
+}
+
 export const NETWORK_FAILURE = new MockFailure({code: AxiosError.ERR_NETWORK});
 export const TIMEOUT_FAILURE = new MockFailure({code: AxiosError.ECONNABORTED});
 

@@ -1,9 +1,10 @@
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {buildFixture, buildPage} from './fixtures';
 import {mockRoute} from './mockApi';
 import {renderScreen} from './renderScreen';
 import {startSocketServer} from './socketServer';
+import {pressButton} from './userActions';
 import {ChatThreadScreen} from '../src/screens/ChatThread/ChatThreadScreen';
 import {ChatProvider} from '../src/session/chat/ChatProvider';
 
@@ -75,5 +76,5 @@ export async function renderChatThread({
 
 export async function submitMessage(text) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await userEvent.press(screen.getByRole('button', {name: 'Send'}));
+  await pressButton('Send');
 }

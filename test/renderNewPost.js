@@ -1,8 +1,9 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {buildFixture} from './fixtures';
 import {mockRoute} from './mockApi';
 import {renderScreen} from './renderScreen';
+import {pressButton} from './userActions';
 import {writeStoredValue} from '../src/api/deviceStorage';
 import {NewPostScreen} from '../src/screens/NewPost/NewPostScreen';
 
@@ -41,8 +42,6 @@ export async function renderNewPost({draft, params, mediaPicker} = {}) {
 }
 
 export async function sharePost(expectedText = 'Your look is posted') {
-  await userEvent.press(
-    await screen.findByRole('button', {name: 'Share', disabled: false}),
-  );
+  await pressButton('Share');
   return screen.findByText(expectedText);
 }

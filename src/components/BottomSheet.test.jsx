@@ -1,9 +1,10 @@
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 
 import {BottomSheet} from './BottomSheet';
 import {Button} from './Button';
 import {renderScreen} from '../../test/renderScreen';
+import {pressButton} from '../../test/userActions';
 import {useSheet} from '../hooks/useSheet';
 
 function SheetScreen() {
@@ -22,7 +23,7 @@ function SheetScreen() {
 
 async function openSheet() {
   renderScreen(SheetScreen);
-  await userEvent.press(screen.getByRole('button', {name: 'Open'}));
+  await pressButton('Open');
   await screen.findByRole('heading', {name: 'Filters'});
 }
 
@@ -35,7 +36,7 @@ it('hides the screen from screen readers while open', async () => {
 it('closes on its close button', async () => {
   await openSheet();
 
-  await userEvent.press(screen.getByRole('button', {name: 'Close'}));
+  await pressButton('Close');
 
   expect(screen.queryByRole('heading', {name: 'Filters'})).toBeNull();
 });
@@ -43,10 +44,10 @@ it('closes on its close button', async () => {
 it('is hidden from screen readers only while another sheet covers it', async () => {
   await openSheet();
 
-  await userEvent.press(screen.getByRole('button', {name: 'Reset'}));
+  await pressButton('Reset');
   expect(screen.queryByRole('heading', {name: 'Filters'})).toBeNull();
 
-  await userEvent.press(screen.getByRole('button', {name: 'Close'}));
+  await pressButton('Close');
   expect(screen.getByRole('heading', {name: 'Filters'})).toBeOnTheScreen();
 });
 

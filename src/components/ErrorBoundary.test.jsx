@@ -1,8 +1,9 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {ErrorBoundary} from './ErrorBoundary';
 import {Text} from './Text';
 import {renderScreen} from '../../test/renderScreen';
+import {pressButton} from '../../test/userActions';
 
 it('recovers from a render error on Restart', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
@@ -16,7 +17,7 @@ it('recovers from a render error on Restart', async () => {
   ));
   Content.mockReturnValue(<Text>Recovered</Text>);
 
-  await userEvent.press(screen.getByRole('button', {name: 'Restart Preen'}));
+  await pressButton('Restart Preen');
 
   expect(screen.getByText('Recovered')).toBeVisible();
 });

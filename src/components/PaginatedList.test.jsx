@@ -1,5 +1,5 @@
 import {onlineManager} from '@tanstack/react-query';
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {PaginatedList} from './PaginatedList';
 import {buildFixture, buildPage} from '../../test/fixtures';
@@ -8,6 +8,7 @@ import {renderScreen} from '../../test/renderScreen';
 import {usePaginatedQuery} from '../queries/usePaginatedQuery';
 import {RowListSkeleton} from './skeleton/RowListSkeleton';
 import {Text} from './Text';
+import {pressButton} from '../../test/userActions';
 
 function ListScreen() {
   const query = usePaginatedQuery({
@@ -59,7 +60,7 @@ it('loads on Retry after a timeout', async () => {
   ).mockReturnValueOnce(TIMEOUT_FAILURE);
   renderScreen(ListScreen);
 
-  await userEvent.press(await screen.findByRole('button', {name: 'Retry'}));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Balayage')).toBeOnTheScreen();
 });

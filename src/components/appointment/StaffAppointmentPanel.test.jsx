@@ -1,9 +1,10 @@
-import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {StaffAppointmentPanel} from './StaffAppointmentPanel';
 import {buildFixture} from '../../../test/fixtures';
 import {mockRoute} from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
+import {pressButton} from '../../../test/userActions';
 
 const CLIENT = buildFixture('UserSummary', {displayName: 'Maya Reed'});
 
@@ -18,10 +19,6 @@ function renderPanel(fields) {
     appointment,
     ...renderScreen(() => <StaffAppointmentPanel appointment={appointment} />),
   };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 it("shows the client's visit and no-show counts", async () => {

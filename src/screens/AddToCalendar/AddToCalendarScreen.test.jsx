@@ -1,4 +1,4 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {AddToCalendarScreen} from './AddToCalendarScreen';
 import {suggestBooking} from './suggestBooking';
@@ -18,6 +18,7 @@ import {
   NETWORK_FAILURE,
 } from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
+import {pressButton} from '../../../test/userActions';
 import {
   convertBlockToValues,
   convertValuesToBlock,
@@ -127,9 +128,7 @@ describe('a guest booking', () => {
   }
 
   async function submitForm() {
-    await userEvent.press(
-      await screen.findByRole('button', {name: 'Add booking', disabled: false}),
-    );
+    await pressButton('Add booking');
     return screen.findByRole('alert');
   }
 
@@ -165,7 +164,7 @@ describe('a guest booking', () => {
   it('shows which staff are free at the chosen time', async () => {
     await fillForm('10:00');
 
-    await userEvent.press(screen.getByRole('button', {name: /^Team member/}));
+    await pressButton(/^Team member/);
 
     expect(
       await screen.findByRole('radio', {name: /Nora Lind/}),

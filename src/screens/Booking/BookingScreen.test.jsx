@@ -4,7 +4,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {BookingScreen} from './BookingScreen';
 import {buildFixture} from '../../../test/fixtures';
 import {
-  buildErrorResponse,
+  buildFieldErrorResponse,
   mockRoute,
   TIMEOUT_FAILURE,
 } from '../../../test/mockApi';
@@ -150,12 +150,7 @@ it('records a blank phone number as answered', async () => {
 
 it('does not book if the phone number is rejected', async () => {
   const createBooking = mockRoute('POST /bookings', TIMEOUT_FAILURE);
-  mockRoute(
-    'PATCH /me',
-    buildErrorResponse(400, 'invalid_input', {
-      fields: {phone: 'invalid_phone'},
-    }),
-  );
+  mockRoute('PATCH /me', buildFieldErrorResponse({phone: 'invalid_phone'}));
   renderBooking({start: MONDAY_SLOTS[0]});
   fireEvent.changeText(await screen.findByLabelText(PHONE_LABEL), '12');
 

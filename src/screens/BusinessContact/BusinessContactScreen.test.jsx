@@ -1,9 +1,10 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {BusinessContactScreen} from './BusinessContactScreen';
 import {buildFixture} from '../../../test/fixtures';
 import {mockRoute} from '../../../test/mockApi';
 import {renderOwnerScreen} from '../../../test/renderOwnerScreen';
+import {pressButton} from '../../../test/userActions';
 
 jest.useFakeTimers();
 
@@ -36,7 +37,7 @@ async function renderWithAddress(address) {
 }
 
 async function saveContact(updateBusiness) {
-  await userEvent.press(screen.getByRole('button', {name: 'Save'}));
+  await pressButton('Save');
   await screen.findByText('Contact details saved');
   return updateBusiness.mock.lastCall[0].body;
 }
@@ -62,9 +63,7 @@ it('omits the old pin when the address moves to another locality', async () => {
 it('sends the coordinates of the chosen candidate', async () => {
   const updateBusiness = await renderWithAddress('1 Elm St, Portland');
 
-  await userEvent.press(
-    await screen.findByRole('button', {name: /Portland, ME/}),
-  );
+  await pressButton(/Portland, ME/);
 
   expect(await saveContact(updateBusiness)).toMatchObject({
     lat: 43.66,

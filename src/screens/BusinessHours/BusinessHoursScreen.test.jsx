@@ -1,9 +1,10 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
 import {BusinessHoursScreen} from './BusinessHoursScreen';
-import {buildErrorResponse, mockRoute} from '../../../test/mockApi';
+import {buildFieldErrorResponse, mockRoute} from '../../../test/mockApi';
 import {renderOwnerScreen} from '../../../test/renderOwnerScreen';
 import {TEST_LOCALE} from '../../../test/testLocale';
+import {pressLabels} from '../../../test/userActions';
 import {setLocale} from '../../format/locale';
 
 jest.useFakeTimers();
@@ -15,12 +16,6 @@ function renderHours() {
     hours: {5: FRIDAY_INTERVALS},
   });
   return mockRoute('PATCH /businesses/{id}', business);
-}
-
-async function pressLabels(...labels) {
-  for (const label of labels) {
-    await userEvent.press(await screen.findByLabelText(label));
-  }
 }
 
 async function saveHours(updateBusiness) {
@@ -64,9 +59,7 @@ it("copies a day's hours to the chosen days only", async () => {
 
 it('shows an overlap at its interval, and saves once that is removed', async () => {
   const updateBusiness = renderHours().mockReturnValueOnce(
-    buildErrorResponse(422, 'invalid_input', {
-      fields: {'hours.5.1.start': 'overlapping_interval'},
-    }),
+    buildFieldErrorResponse({'hours.5.1.start': 'overlapping_interval'}),
   );
   await pressLabels('Add hours on Friday', 'Save');
   await screen.findByText('These hours start before the earlier ones end.');

@@ -17,6 +17,7 @@ import {
   THREAD,
 } from '../../../test/renderChatThread';
 import {renderScreen} from '../../../test/renderScreen';
+import {pressButton} from '../../../test/userActions';
 
 function listDisplayedTexts() {
   return screen
@@ -123,7 +124,7 @@ it('opens an image in MediaViewer', async () => {
   });
   const {navigate} = await renderChatThread({messages: [message]});
 
-  await userEvent.press(screen.getByRole('button', {name: /Nora Lind: Photo/}));
+  await pressButton(/Nora Lind: Photo/);
 
   expect(navigate.mock.lastCall).toMatchObject([
     'MediaViewer',
@@ -136,9 +137,7 @@ it('reports a message', async () => {
   const createReport = mockRoute('POST /reports', () => new Promise(() => {}));
   await renderChatThread({messages: [message]});
 
-  await userEvent.press(
-    screen.getByRole('button', {name: /Nora Lind: Message 1/}),
-  );
+  await pressButton(/Nora Lind: Message 1/);
   await userEvent.press(await screen.findByText('Report message'));
   await userEvent.press(await screen.findByText('Spam or a scam'));
   await userEvent.press(await screen.findByText('Send report'));
@@ -165,7 +164,7 @@ it('offers to go back if the other member is hidden from the user', async () => 
   });
   await screen.findByText("You can't message this account");
 
-  await userEvent.press(screen.getByRole('button', {name: 'Go back'}));
+  await pressButton('Go back');
 
   expect(navigate).toHaveBeenCalledWith('GO_BACK');
 });

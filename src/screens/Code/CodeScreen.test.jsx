@@ -1,10 +1,4 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
 import {CodeScreen} from './CodeScreen';
@@ -14,6 +8,7 @@ import {
   NETWORK_FAILURE,
 } from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
+import {pressButton} from '../../../test/userActions';
 
 const SESSION = {token: 'token', hasProfile: true};
 
@@ -95,7 +90,7 @@ it('resends the same code on Retry', async () => {
   renderCodeScreen();
   enterCode('123456');
 
-  await userEvent.press(await screen.findByRole('button', {name: 'Retry'}));
+  await pressButton('Retry');
 
   await waitFor(() =>
     expect(verifyCode.mock.calls.map(([{body}]) => body.code)).toEqual([

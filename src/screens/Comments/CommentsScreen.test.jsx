@@ -1,15 +1,10 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {CommentsScreen} from './CommentsScreen';
 import {buildFixture, buildPage} from '../../../test/fixtures';
 import {mockRoute, NETWORK_FAILURE} from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
+import {pressButton} from '../../../test/userActions';
 
 const comments = [
   buildFixture('Comment', {author: {displayName: 'Nora', handle: 'nora'}}),
@@ -24,16 +19,12 @@ async function renderComments() {
   return {createRoute, input: screen.getByLabelText('Comment')};
 }
 
-function getButton(name) {
-  return screen.getByRole('button', {name});
-}
-
 function enterText(input, text) {
   return act(async () => fireEvent.changeText(input, text));
 }
 
 async function sendUntilFailure() {
-  await userEvent.press(getButton('Send comment'));
+  await pressButton('Send comment');
   await screen.findByText(/can't reach Preen/);
 }
 
@@ -47,7 +38,7 @@ it('keeps the text after a failure, and clears it after a retry with the same id
   expect(input).toHaveDisplayValue('Lovely');
 
   createRoute.mockReturnValue(buildFixture('Comment'));
-  await userEvent.press(getButton('Send comment'));
+  await pressButton('Send comment');
 
   await waitFor(() => expect(input).toHaveDisplayValue(''));
   const [[firstRequest], [secondRequest]] = createRoute.mock.calls;
@@ -68,10 +59,10 @@ it('uses a new id when the text changes after a failure', async () => {
 
 it('keeps the typed text when the reply moves to another comment', async () => {
   const {createRoute, input} = await renderComments();
-  await userEvent.press(getButton('Reply to Nora'));
+  await pressButton('Reply to Nora');
   await enterText(input, '@nora Thanks');
 
-  await userEvent.press(getButton('Reply to June'));
+  await pressButton('Reply to June');
   await sendUntilFailure();
 
   expect(createRoute.mock.calls[0][0].body).toMatchObject({
@@ -97,7 +88,7 @@ it.each([
 it('offers Report but not Delete without canDelete', async () => {
   await renderComments();
 
-  await userEvent.press(getButton("Options for Nora's comment"));
+  await pressButton("Options for Nora's comment");
 
   expect(await screen.findByText('Report comment')).toBeOnTheScreen();
   expect(screen.queryByText('Delete comment')).toBeNull();

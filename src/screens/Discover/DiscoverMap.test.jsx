@@ -1,15 +1,10 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {DiscoverMap} from './DiscoverMap';
 import {buildFixture, buildPage} from '../../../test/fixtures';
 import {mockRoute} from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
+import {pressButton} from '../../../test/userActions';
 
 const SEARCH = {
   location: {source: 'locality', name: 'Brooklyn', lat: 40, lng: -73},
@@ -39,7 +34,7 @@ afterEach(() => jest.useRealTimers());
 it('steps through the businesses that share a pin', async () => {
   act(() => listMarkers()[0].onPress());
 
-  await userEvent.press(screen.getByRole('button', {name: 'Next provider'}));
+  await pressButton('Next provider');
 
   expect(screen.getByText('Studio Juniper')).toBeVisible();
   expect(screen.getByText('2 of 2 here')).toBeVisible();

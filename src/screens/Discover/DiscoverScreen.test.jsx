@@ -9,6 +9,7 @@ import {DiscoverScreen} from './DiscoverScreen';
 import {buildFixture, buildPage} from '../../../test/fixtures';
 import {mockRoute} from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
+import {pressButton} from '../../../test/userActions';
 import {readStoredValue, writeStoredValue} from '../../api/deviceStorage';
 import {PlatformError} from '../../platform/PlatformError';
 
@@ -40,10 +41,6 @@ function renderDiscover({position = POSITION, errorCode} = {}) {
       platform: {location: {getCurrentPosition}},
     }),
   };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function submitLocality(text, {items = [], isUnknownPostcode = false}) {

@@ -6,6 +6,7 @@ import {buildFixture, buildPage} from '../../../test/fixtures';
 import {mockRoute} from '../../../test/mockApi';
 import {buildPost} from '../../../test/postFixtures';
 import {renderScreen} from '../../../test/renderScreen';
+import {pressButton} from '../../../test/userActions';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -22,7 +23,7 @@ it('renders only the liked card again, and does not refetch', async () => {
   await screen.findByRole('button', {name: 'Like, 30 likes'});
   Image.mockClear();
 
-  await userEvent.press(screen.getByRole('button', {name: 'Like, 10 likes'}));
+  await pressButton('Like, 10 likes');
   await screen.findByRole('button', {name: 'Unlike, 11 likes'});
 
   expect(Image.mock.calls.map(([{uri}]) => uri)).toEqual([
@@ -81,9 +82,7 @@ it('offers the whole feed when a category is empty', async () => {
   renderScreen(FeedScreen);
 
   await userEvent.press(await screen.findByRole('radio', {name: 'Tattoo'}));
-  await userEvent.press(
-    await screen.findByRole('button', {name: 'See trending looks'}),
-  );
+  await pressButton('See trending looks');
 
   expect(await screen.findByText('Copper curls')).toBeOnTheScreen();
 });

@@ -15,6 +15,7 @@ import {
   sharePost,
   VERSION_1_DRAFT as draft,
 } from '../../../test/renderNewPost';
+import {pressLabels} from '../../../test/userActions';
 import {deviceStorage} from '../../api/deviceStorage';
 
 const VIDEO = {
@@ -28,12 +29,8 @@ const PREFILL = {
   taggedUser: buildFixture('UserSummary', {handle: 'nora_lind'}),
 };
 
-async function pressLabel(label) {
-  await userEvent.press(screen.getByLabelText(label));
-}
-
 async function chooseFromLibrary(buttonLabel) {
-  await pressLabel(buttonLabel);
+  await pressLabels(buttonLabel);
   fireEvent.press(await screen.findByText('Choose from library'));
   await waitFor(() =>
     expect(
@@ -101,7 +98,7 @@ it('limits the picker to the remaining photo count', async () => {
 it('posts the photos in their new order', async () => {
   const {createPost} = await renderNewPost({draft});
 
-  await pressLabel('Move photo 2 earlier');
+  await pressLabels('Move photo 2 earlier');
   await sharePost();
 
   expect(createPost.mock.lastCall[0].body.mediaKeys).toEqual([
@@ -161,7 +158,7 @@ describe('with a prefill', () => {
   it('keeps an existing draft that the user continues', async () => {
     await renderNewPost({draft, params: PREFILL});
 
-    await pressLabel('Continue draft');
+    await pressLabels('Continue draft');
 
     expect(screen.getByLabelText('Caption')).toHaveDisplayValue(draft.caption);
     expect(await readDraft()).toEqual(draft);
@@ -174,7 +171,7 @@ describe('with a prefill', () => {
       mediaPicker: {pickMedia: async () => [buildPhotoAsset('look')]},
     });
 
-    await pressLabel('Discard and start new');
+    await pressLabels('Discard and start new');
     await chooseFromLibrary('Add photos');
     await sharePost();
 

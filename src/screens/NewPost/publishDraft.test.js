@@ -4,6 +4,7 @@ import {readDraft} from './postDraft';
 import {buildFixture} from '../../../test/fixtures';
 import {
   buildErrorResponse,
+  buildFieldErrorResponse,
   mockRoute,
   TIMEOUT_FAILURE,
 } from '../../../test/mockApi';
@@ -13,10 +14,6 @@ import {
   VERSION_1_DRAFT as draft,
 } from '../../../test/renderNewPost';
 import {PlatformError} from '../../platform/PlatformError';
-
-function buildFieldError(fields) {
-  return buildErrorResponse(422, 'invalid_input', {fields});
-}
 
 async function renderAfterLostResponse() {
   const result = await renderNewPost({draft});
@@ -66,7 +63,7 @@ it.each([
 it('names the handle that cannot be tagged', async () => {
   const {createPost} = await renderNewPost({draft});
   createPost.mockReturnValueOnce(
-    buildFieldError({'taggedHandles.0': 'unknown_handle'}),
+    buildFieldErrorResponse({'taggedHandles.0': 'unknown_handle'}),
   );
 
   expect(await sharePost("@maya_r can't be tagged")).toBeVisible();
@@ -75,7 +72,7 @@ it('names the handle that cannot be tagged', async () => {
 it('uploads again only the photo whose key has expired', async () => {
   const {createPost} = await renderNewPost({draft});
   createPost.mockReturnValueOnce(
-    buildFieldError({mediaKeys: 'invalid_media_key'}),
+    buildFieldErrorResponse({mediaKeys: 'invalid_media_key'}),
   );
 
   await sharePost();

@@ -1,15 +1,11 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
 import {NotificationSettingsScreen} from './NotificationSettingsScreen';
 import {buildFixture} from '../../../test/fixtures';
 import {mockRoute, NETWORK_FAILURE} from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
+import {pressButton} from '../../../test/userActions';
 
 beforeEach(() => {
   mockRoute(
@@ -43,7 +39,7 @@ it('prompts from the banner while the permission is undetermined', async () => {
   };
   renderScreen(NotificationSettingsScreen, {platform: {notifications}});
 
-  await userEvent.press(await screen.findByRole('button', {name: 'Turn on'}));
+  await pressButton('Turn on');
 
   await waitFor(() =>
     expect(screen.queryByText(/Notifications are off/)).not.toBeOnTheScreen(),

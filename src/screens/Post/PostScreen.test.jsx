@@ -6,6 +6,7 @@ import {buildFixture} from '../../../test/fixtures';
 import {mockRoute, NETWORK_FAILURE} from '../../../test/mockApi';
 import {buildPost} from '../../../test/postFixtures';
 import {renderScreen} from '../../../test/renderScreen';
+import {pressButton} from '../../../test/userActions';
 import {moment} from '../../format/dates';
 
 async function renderPost(overrides, {isAuthor} = {}) {
@@ -17,10 +18,6 @@ async function renderPost(overrides, {isAuthor} = {}) {
   });
   await screen.findByText('Nora Lind');
   return {post, ...view};
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 beforeEach(() => jest.useFakeTimers());

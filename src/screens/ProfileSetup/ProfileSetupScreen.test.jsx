@@ -1,14 +1,10 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {ProfileSetupScreen} from './ProfileSetupScreen';
 import {buildFixture} from '../../../test/fixtures';
 import {buildErrorResponse, mockRoute} from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
+import {pressButton} from '../../../test/userActions';
 
 const PHOTO = {
   type: 'photo',
@@ -24,12 +20,6 @@ function renderWithName(displayName) {
   });
   fireEvent.changeText(screen.getByLabelText('Your name'), displayName);
   return result;
-}
-
-async function pressButton(name) {
-  await userEvent.press(
-    await screen.findByRole('button', {name, disabled: false}),
-  );
 }
 
 it('suggests a handle from the name', async () => {

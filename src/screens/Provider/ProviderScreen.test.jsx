@@ -1,15 +1,11 @@
 import {onlineManager} from '@tanstack/react-query';
-import {
-  act,
-  fireEvent,
-  fireEventAsync,
-  screen,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {ProviderScreen} from './ProviderScreen';
 import {buildFixture, buildPage} from '../../../test/fixtures';
 import {mockRoute, NETWORK_FAILURE} from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
+import {pressButton} from '../../../test/userActions';
 
 const OWNER = buildFixture('UserSummary', {displayName: 'Nora Lind'});
 const SERVICE = buildFixture('Service', {
@@ -35,10 +31,6 @@ async function renderProvider(overrides, params) {
   });
   await screen.findByRole('heading', {name: 'Studio Juniper'});
   return {business, ...result};
-}
-
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', {name}));
 }
 
 // FlashList and the sheets update their state from timers.

@@ -9,6 +9,7 @@ import {SearchScreen} from './SearchScreen';
 import {buildFixture, buildPage} from '../../../test/fixtures';
 import {mockRoute} from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
+import {pressButton} from '../../../test/userActions';
 import {readStoredValue, writeStoredValue} from '../../api/deviceStorage';
 
 const SUGGESTIONS = buildFixture('SearchSuggestions', {
@@ -109,7 +110,7 @@ it('removes a recent search', async () => {
   await writeStoredValue('recentSearches', ['fade', 'balayage']);
   await renderSearch();
 
-  await userEvent.press(screen.getByRole('button', {name: 'Remove fade'}));
+  await pressButton('Remove fade');
 
   expect(await readStoredValue('recentSearches')).toEqual(['balayage']);
 });

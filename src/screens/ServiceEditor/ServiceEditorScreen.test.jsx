@@ -1,14 +1,15 @@
 import {focusManager} from '@tanstack/react-query';
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {ServiceEditorScreen} from './ServiceEditorScreen';
 import {buildFixture} from '../../../test/fixtures';
 import {
-  buildErrorResponse,
+  buildFieldErrorResponse,
   mockRoute,
   NETWORK_FAILURE,
 } from '../../../test/mockApi';
 import {renderOwnerScreen} from '../../../test/renderOwnerScreen';
+import {pressButton} from '../../../test/userActions';
 
 const SERVICE = buildFixture('Service', {
   durationMin: 60,
@@ -21,9 +22,7 @@ async function submitFields(textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) {
     fireEvent.changeText(await screen.findByLabelText(label), text);
   }
-  await userEvent.press(
-    screen.getByRole('button', {name: /^(Save|Add service)$/}),
-  );
+  await pressButton(/^(Save|Add service)$/);
 }
 
 function renderSavedService() {
@@ -67,9 +66,7 @@ it('rejects an invalid duration at its field and keeps the input', async () => {
 it("shows the server's deposit error at the field", async () => {
   mockRoute(
     'PATCH /services/{id}',
-    buildErrorResponse(422, 'invalid_input', {
-      fields: {depositCents: 'deposit_exceeds_price'},
-    }),
+    buildFieldErrorResponse({depositCents: 'deposit_exceeds_price'}),
   );
   renderSavedService();
 

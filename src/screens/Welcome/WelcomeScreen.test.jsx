@@ -4,18 +4,19 @@ import {screen, userEvent, waitFor} from '@testing-library/react-native';
 import {WelcomeScreen} from './WelcomeScreen';
 import {buildFixture} from '../../../test/fixtures';
 import {
-  buildErrorResponse,
+  buildFieldErrorResponse,
   mockRoute,
   NETWORK_FAILURE,
 } from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
+import {pressButton} from '../../../test/userActions';
 
 async function submitIdentifier(identifier) {
   await userEvent.paste(
     screen.getByLabelText('E-mail or phone number'),
     identifier,
   );
-  await userEvent.press(screen.getByRole('button', {name: 'Send me a code'}));
+  await pressButton('Send me a code');
 }
 
 it("requests a code with the phone's region and opens Code", async () => {
@@ -36,9 +37,7 @@ it("requests a code with the phone's region and opens Code", async () => {
 it("shows the server's field error in the app's words", async () => {
   mockRoute(
     'POST /auth/request',
-    buildErrorResponse(422, 'invalid_input', {
-      fields: {identifier: 'invalid_email'},
-    }),
+    buildFieldErrorResponse({identifier: 'invalid_email'}),
   );
   renderScreen(WelcomeScreen);
 
