@@ -46,13 +46,13 @@ describe('saveLikeState', () => {
   });
 
   it('sends only the last of rapid toggles after the first', async () => {
-    const likeRoute = mockRoute('PUT /posts/{id}/like', {likeCount: 6});
-    const unlikeRoute = mockRoute('DELETE /posts/{id}/like', {likeCount: 5});
+    const likePost = mockRoute('PUT /posts/{id}/like', {likeCount: 6});
+    const unlikePost = mockRoute('DELETE /posts/{id}/like', {likeCount: 5});
 
     await toggleLike(true, false, true, false, true, false);
 
-    expect(likeRoute).toHaveBeenCalledTimes(1);
-    expect(unlikeRoute).toHaveBeenCalledTimes(1);
+    expect(likePost).toHaveBeenCalledTimes(1);
+    expect(unlikePost).toHaveBeenCalledTimes(1);
     expect(getFirstItem(FEED_KEY)).toEqual(post);
   });
 

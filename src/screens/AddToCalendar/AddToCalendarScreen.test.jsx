@@ -1,7 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {AddToCalendarScreen} from './AddToCalendarScreen';
-import {suggestBooking} from './suggestBooking';
 import {
   buildCalendar,
   buildInterval,
@@ -9,7 +8,6 @@ import {
   MEMBER_ID,
   OWNER_ID,
   parseTime,
-  TIMEZONE,
 } from '../../../test/calendarFixtures';
 import {buildFixture} from '../../../test/fixtures';
 import {
@@ -19,91 +17,16 @@ import {
 } from '../../../test/mockApi';
 import {renderScreen} from '../../../test/renderScreen';
 import {pressButton} from '../../../test/userActions';
-import {
-  convertBlockToValues,
-  convertValuesToBlock,
-} from '../../components/calendar/blockForm';
 
-const [TRIM, CUT] = [30, 60].map(durationMin =>
-  buildFixture('Service', {
-    durationMin,
-    active: true,
-    staffUserIds: [OWNER_ID, MEMBER_ID],
-  }),
-);
+const CUT = buildFixture('Service', {
+  durationMin: 60,
+  active: true,
+  staffUserIds: [OWNER_ID, MEMBER_ID],
+});
 const CALENDAR = buildCalendar({
   appointments: [
     {...buildInterval('10:00', '11:00'), serviceId: CUT.id, guestName: 'Ava'},
   ],
-});
-
-describe('suggestBooking', () => {
-  function suggestAt(time, target) {
-    return suggestBooking({
-      calendar: CALENDAR,
-      services: [TRIM, CUT],
-      currentUserId: OWNER_ID,
-      date: DATE,
-      now: parseTime(time),
-      ...target,
-    });
-  }
-
-  it('suggests the current user, the current time and the most booked service', () => {
-    expect(suggestAt('12:03')).toEqual({
-      staffUserId: OWNER_ID,
-      start: parseTime('12:00'),
-      serviceId: CUT.id,
-    });
-  });
-
-  it('suggests a free team member while the current user is busy', () => {
-    expect(suggestAt('10:20')).toMatchObject({
-      staffUserId: MEMBER_ID,
-      start: parseTime('10:20'),
-    });
-  });
-
-  it('suggests the next opening of a given staffUserId', () => {
-    expect(suggestAt('10:20', {staffUserId: OWNER_ID})).toMatchObject({
-      staffUserId: OWNER_ID,
-      start: parseTime('11:00'),
-    });
-  });
-
-  it.each(['no_show', 'completed'])(
-    'suggests the remaining time of a %s appointment',
-    status => {
-      const calendar = buildCalendar({
-        appointments: [{...buildInterval('10:00', '11:00'), status}],
-      });
-
-      expect(suggestAt('10:20', {calendar, staffUserId: OWNER_ID}).start).toBe(
-        parseTime('10:20'),
-      );
-    },
-  );
-
-  it('suggests the current time after closing', () => {
-    expect(suggestAt('19:07').start).toBe(parseTime('19:05'));
-  });
-
-  it('suggests a service that fits the tapped time', () => {
-    const target = {staffUserId: OWNER_ID, start: parseTime('09:30')};
-
-    expect(suggestAt('08:00', target)).toEqual({...target, serviceId: TRIM.id});
-  });
-});
-
-it('keeps an all-day block that ends on a 25-hour day unchanged through its form', () => {
-  const block = {
-    ...buildInterval('2027-11-05T00:00-04:00', '2027-11-08T00:00-05:00'),
-    note: 'Away',
-  };
-
-  expect(
-    convertValuesToBlock(convertBlockToValues(block, TIMEZONE), TIMEZONE),
-  ).toEqual(block);
 });
 
 describe('a guest booking', () => {

@@ -11,6 +11,7 @@ import {
   renderChatThread,
   submitMessage,
 } from '../../../test/renderChatThread';
+import {pressButton} from '../../../test/userActions';
 import {HOUR_MS} from '../../format/time';
 
 function createSendHandler() {
@@ -37,7 +38,7 @@ async function renderWithPendingMessage() {
   return {...result, handleSend};
 }
 
-it('sends trimmed text and clears the composer', async () => {
+it('sends trimmed text', async () => {
   const handleSend = createSendHandler();
   await renderChatThread({handlers: {'message:send': handleSend}});
 
@@ -45,6 +46,11 @@ it('sends trimmed text and clears the composer', async () => {
 
   expect(await screen.findByText(/^Sent /)).toBeVisible();
   expect(handleSend.mock.lastCall[0].text).toBe('Hello');
+});
+
+it('clears the composer before the acknowledgement', async () => {
+  await renderWithPendingMessage();
+
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
 
@@ -94,15 +100,22 @@ it('displays a message once if only its acknowledgement was lost', async () => {
   expect(screen.getByText(/^Sent /)).toBeVisible();
 });
 
-it('explains a rejected message and deletes it', async () => {
-  await renderChatThread({
-    handlers: {'message:send': () => ({error: {code: 'rate_limited'}})},
+describe('a rejected message', () => {
+  beforeEach(async () => {
+    await renderChatThread({
+      handlers: {'message:send': () => ({error: {code: 'rate_limited'}})},
+    });
+    await submitMessage('Hello');
+    await userEvent.press(await screen.findByText(/^Not sent/));
   });
-  await submitMessage('Hello');
 
-  await userEvent.press(await screen.findByText(/^Not sent/));
-  expect(await screen.findByText(/too often/)).toBeOnTheScreen();
-  await userEvent.press(screen.getByText('Delete message'));
+  it('shows the reason', async () => {
+    expect(await screen.findByText(/too often/)).toBeOnTheScreen();
+  });
 
-  expect(screen.queryByText(/^Not sent/)).toBeNull();
+  it('can be deleted', async () => {
+    await pressButton('Delete message');
+
+    expect(screen.queryByText(/^Not sent/)).toBeNull();
+  });
 });

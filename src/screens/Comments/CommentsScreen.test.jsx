@@ -13,17 +13,17 @@ const comments = [
 
 async function renderComments() {
   mockRoute('GET /posts/{id}/comments', buildPage(comments));
-  const createRoute = mockRoute('POST /posts/{id}/comments', NETWORK_FAILURE);
+  const createComment = mockRoute('POST /posts/{id}/comments', NETWORK_FAILURE);
   renderScreen(CommentsScreen, {params: {postId: comments[0].postId}});
   await screen.findByText('June');
-  return {createRoute, input: screen.getByLabelText('Comment')};
+  return {createComment, input: screen.getByLabelText('Comment')};
 }
 
 function enterText(input, text) {
   return act(async () => fireEvent.changeText(input, text));
 }
 
-async function sendUntilFailure() {
+async function sendFailingComment() {
   await pressButton('Send comment');
   await screen.findByText(/can't reach Preen/);
 }
@@ -31,41 +31,57 @@ async function sendUntilFailure() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('keeps the text after a failure, and clears it after a retry with the same id', async () => {
-  const {createRoute, input} = await renderComments();
+it('clears the text once the comment is sent', async () => {
+  const {createComment, input} = await renderComments();
+  createComment.mockReturnValue(buildFixture('Comment'));
   await enterText(input, 'Lovely');
-  await sendUntilFailure();
-  expect(input).toHaveDisplayValue('Lovely');
 
-  createRoute.mockReturnValue(buildFixture('Comment'));
   await pressButton('Send comment');
 
   await waitFor(() => expect(input).toHaveDisplayValue(''));
-  const [[firstRequest], [secondRequest]] = createRoute.mock.calls;
+});
+
+it('keeps the text after a failure', async () => {
+  const {input} = await renderComments();
+  await enterText(input, 'Lovely');
+
+  await sendFailingComment();
+
+  expect(input).toHaveDisplayValue('Lovely');
+});
+
+it('repeats the same request on a retry', async () => {
+  const {createComment, input} = await renderComments();
+  await enterText(input, 'Lovely');
+
+  await sendFailingComment();
+  await sendFailingComment();
+
+  const [[firstRequest], [secondRequest]] = createComment.mock.calls;
   expect(secondRequest.body).toEqual(firstRequest.body);
 });
 
 it('uses a new id when the text changes after a failure', async () => {
-  const {createRoute, input} = await renderComments();
+  const {createComment, input} = await renderComments();
 
   for (const text of ['Lovly', 'Lovely']) {
     await enterText(input, text);
-    await sendUntilFailure();
+    await sendFailingComment();
   }
 
-  const [[firstRequest], [secondRequest]] = createRoute.mock.calls;
+  const [[firstRequest], [secondRequest]] = createComment.mock.calls;
   expect(secondRequest.body.id).not.toBe(firstRequest.body.id);
 });
 
 it('keeps the typed text when the reply moves to another comment', async () => {
-  const {createRoute, input} = await renderComments();
+  const {createComment, input} = await renderComments();
   await pressButton('Reply to Nora');
   await enterText(input, '@nora Thanks');
 
   await pressButton('Reply to June');
-  await sendUntilFailure();
+  await sendFailingComment();
 
-  expect(createRoute.mock.calls[0][0].body).toMatchObject({
+  expect(createComment.mock.calls[0][0].body).toMatchObject({
     body: '@june Thanks',
     replyToCommentId: comments[1].id,
   });

@@ -121,7 +121,7 @@ describe('holding the time again', () => {
     refundDeadline: '2027-01-13T19:00:00.000Z',
   };
 
-  async function holdAgain(changedTerms) {
+  async function holdSlotAgain(changedTerms) {
     renderConfirmation(
       {...TERMS, status: 'cancelled', cancellationReason: 'hold_expired'},
       {collectPayment: async () => ({isSubmitted: true})},
@@ -138,7 +138,7 @@ describe('holding the time again', () => {
   }
 
   it('opens the payment sheet if the terms are the same', async () => {
-    await holdAgain();
+    await holdSlotAgain();
 
     expect(await screen.findByText('Confirming your payment')).toBeVisible();
   });
@@ -150,7 +150,7 @@ describe('holding the time again', () => {
   ])(
     'waits for a tap after the change %j',
     async (changedTerms, expectedText) => {
-      await holdAgain(changedTerms);
+      await holdSlotAgain(changedTerms);
 
       expect(await screen.findByText(expectedText)).toBeVisible();
       expect(screen.getByRole('button', {name: /^Pay \$/})).toBeEnabled();

@@ -81,16 +81,30 @@ it('opens Booking on the one slot that has not passed', async () => {
   });
 });
 
-it('applies and stores the radius and sort of the filter sheet', async () => {
-  const {listBusinesses} = renderDiscover();
-  await pressButton(/^Filters/);
+describe('the filter sheet', () => {
+  async function changeFilters() {
+    await pressButton(/^Filters/);
 
-  fireEvent(screen.getByLabelText('Search radius'), 'valueChange', 3);
-  await userEvent.press(screen.getByRole('radio', {name: 'Price'}));
-  await pressButton('Show results');
+    fireEvent(screen.getByLabelText('Search radius'), 'valueChange', 3);
+    await userEvent.press(screen.getByRole('radio', {name: 'Price'}));
+    await pressButton('Show results');
+  }
 
-  await waitForSearch(listBusinesses, {radiusKm: 3, sort: 'price'});
-  expect(await readStoredValue('discoveryFilters')).toEqual(STORED_FILTERS);
+  it('applies the radius and sort', async () => {
+    const {listBusinesses} = renderDiscover();
+
+    await changeFilters();
+
+    await waitForSearch(listBusinesses, {radiusKm: 3, sort: 'price'});
+  });
+
+  it('stores the radius and sort', async () => {
+    renderDiscover();
+
+    await changeFilters();
+
+    expect(await readStoredValue('discoveryFilters')).toEqual(STORED_FILTERS);
+  });
 });
 
 it('searches the area that the user moved the map to', async () => {

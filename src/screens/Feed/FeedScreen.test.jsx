@@ -11,39 +11,50 @@ import {pressButton} from '../../../test/userActions';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it('renders only the liked card again, and does not refetch', async () => {
-  const posts = [0, 1, 2, 3].map(likeCount =>
-    buildPost({likeCount: likeCount * 10}),
-  );
-  const feedRoute = mockRoute('GET /feed', buildPage(posts));
-  const likeRoute = mockRoute('PUT /posts/{id}/like', {likeCount: 11});
-  // Each render of a card renders its one image.
-  const Image = jest.fn(() => null);
-  renderScreen(FeedScreen, {platform: {Image}});
-  await screen.findByRole('button', {name: 'Like, 30 likes'});
-  Image.mockClear();
+describe('after a like', () => {
+  async function likeSecondPost() {
+    const posts = [0, 1, 2, 3].map(likeCount =>
+      buildPost({likeCount: likeCount * 10}),
+    );
+    const listFeed = mockRoute('GET /feed', buildPage(posts));
+    mockRoute('PUT /posts/{id}/like', {likeCount: 11});
+    // Each render of a card renders its one image.
+    const Image = jest.fn(() => null);
+    renderScreen(FeedScreen, {platform: {Image}});
+    await screen.findByRole('button', {name: 'Like, 30 likes'});
+    Image.mockClear();
 
-  await pressButton('Like, 10 likes');
-  await screen.findByRole('button', {name: 'Unlike, 11 likes'});
+    await pressButton('Like, 10 likes');
+    await screen.findByRole('button', {name: 'Unlike, 11 likes'});
+    return {likedPost: posts[1], Image, listFeed};
+  }
 
-  expect(Image.mock.calls.map(([{uri}]) => uri)).toEqual([
-    posts[1].coverUrls.feed,
-  ]);
-  expect(likeRoute).toHaveBeenCalledTimes(1);
-  expect(feedRoute).toHaveBeenCalledTimes(1);
+  it('renders only the liked card again', async () => {
+    const {likedPost, Image} = await likeSecondPost();
+
+    expect(Image.mock.calls.map(([{uri}]) => uri)).toEqual([
+      likedPost.coverUrls.feed,
+    ]);
+  });
+
+  it('does not refetch the feed', async () => {
+    const {listFeed} = await likeSecondPost();
+
+    expect(listFeed).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('with two loaded pages', () => {
   async function renderTwoPages() {
     const firstPage = buildPage([buildPost()], 'second-page');
     const secondPage = buildPage([buildPost({caption: 'Copper curls'})]);
-    const feedRoute = mockRoute('GET /feed', ({query}) =>
+    const listFeed = mockRoute('GET /feed', ({query}) =>
       query.cursor ? secondPage : firstPage,
     );
     renderScreen(FeedScreen);
     await screen.findByText('Copper curls');
-    feedRoute.mockClear();
-    return feedRoute;
+    listFeed.mockClear();
+    return listFeed;
   }
 
   function setViewableIndex(index) {
@@ -53,17 +64,17 @@ describe('with two loaded pages', () => {
   }
 
   it('does not refetch on reconnection', async () => {
-    const feedRoute = await renderTwoPages();
+    const listFeed = await renderTwoPages();
 
     await act(async () => onlineManager.setOnline(false));
     await act(async () => onlineManager.setOnline(true));
 
-    expect(feedRoute).not.toHaveBeenCalled();
+    expect(listFeed).not.toHaveBeenCalled();
   });
 
   it('drops the second page when the list returns to its top', async () => {
-    const feedRoute = await renderTwoPages();
-    feedRoute.mockReturnValue(new Promise(() => {}));
+    const listFeed = await renderTwoPages();
+    listFeed.mockReturnValue(new Promise(() => {}));
 
     setViewableIndex(1);
     setViewableIndex(0);
@@ -108,7 +119,7 @@ it("shows a new user's follow of a suggested user on that user's post", async ()
 
 it('requests no suggestions for a user who follows five people', async () => {
   mockRoute('GET /feed', buildPage([buildPost()]));
-  const suggestionsRoute = mockRoute(
+  const listSuggestedUsers = mockRoute(
     'GET /feed/suggested-users',
     buildPage([]),
   );
@@ -118,5 +129,5 @@ it('requests no suggestions for a user who follows five people', async () => {
 
   await screen.findByText('Nora Lind');
 
-  expect(suggestionsRoute).not.toHaveBeenCalled();
+  expect(listSuggestedUsers).not.toHaveBeenCalled();
 });

@@ -38,12 +38,19 @@ it('publishes a version 1 draft and uploads only its missing photo', async () =>
   });
 });
 
-it('deletes the draft and leaves once the post is published', async () => {
-  const {navigate} = await renderNewPost({draft});
+it('deletes the draft once the post is published', async () => {
+  await renderNewPost({draft});
 
   await sharePost();
 
   expect(await readDraft()).toBeNull();
+});
+
+it('goes back once the post is published', async () => {
+  const {navigate} = await renderNewPost({draft});
+
+  await sharePost();
+
   expect(navigate).toHaveBeenCalledWith('GO_BACK');
 });
 

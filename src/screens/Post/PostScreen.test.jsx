@@ -80,17 +80,24 @@ it('rolls back a failed like and says why', async () => {
   ).toBeVisible();
 });
 
-it('explains that liking and booking need a connection', async () => {
-  await renderPost({service: {}});
-  act(() => onlineManager.setOnline(false));
+describe('offline', () => {
+  beforeEach(async () => {
+    await renderPost({service: {}});
+    act(() => onlineManager.setOnline(false));
+  });
 
-  await pressButton('Like, 0 likes');
+  it('explains why a like is not saved', async () => {
+    await pressButton('Like, 0 likes');
 
-  expect(
-    screen.getByText('Connect to the internet to like posts.'),
-  ).toBeVisible();
-  expect(screen.getByText('Connect to book')).toBeVisible();
-  expect(screen.getByRole('button', {name: 'Book this look'})).toBeDisabled();
+    expect(
+      screen.getByText('Connect to the internet to like posts.'),
+    ).toBeVisible();
+  });
+
+  it('disables booking and gives the reason', () => {
+    expect(screen.getByText('Connect to book')).toBeVisible();
+    expect(screen.getByRole('button', {name: 'Book this look'})).toBeDisabled();
+  });
 });
 
 it('opens the profile of a tagged user whom the caption does not mention', async () => {
@@ -106,12 +113,12 @@ it('opens the profile of a tagged user whom the caption does not mention', async
 });
 
 it("deletes the author's post after confirmation, and goes back", async () => {
-  const deleteRoute = mockRoute('DELETE /posts/{id}');
+  const deletePost = mockRoute('DELETE /posts/{id}');
   const {navigate} = await renderPost({}, {isAuthor: true});
 
   await pressButton('Post options');
   await pressButton('Delete post');
-  expect(deleteRoute).not.toHaveBeenCalled();
+  expect(deletePost).not.toHaveBeenCalled();
   await pressButton('Delete');
 
   expect(await screen.findByText('Post deleted')).toBeVisible();

@@ -19,8 +19,21 @@ async function submitIdentifier(identifier) {
   await pressButton('Send me a code');
 }
 
-it("requests a code with the phone's region and opens Code", async () => {
+it("requests a code with the phone's region", async () => {
   const requestCode = mockRoute('POST /auth/request');
+  const {navigate} = renderScreen(WelcomeScreen);
+
+  await submitIdentifier(' 718 555 0142 ');
+  await waitFor(() => expect(navigate).toHaveBeenCalled());
+
+  expect(requestCode.mock.lastCall[0].body).toEqual({
+    identifier: '718 555 0142',
+    countryCode: 'US',
+  });
+});
+
+it('opens Code with the trimmed identifier', async () => {
+  mockRoute('POST /auth/request');
   const {navigate} = renderScreen(WelcomeScreen);
 
   await submitIdentifier(' 718 555 0142 ');
@@ -28,10 +41,6 @@ it("requests a code with the phone's region and opens Code", async () => {
   await waitFor(() =>
     expect(navigate).toHaveBeenCalledWith('Code', {identifier: '718 555 0142'}),
   );
-  expect(requestCode.mock.lastCall[0].body).toEqual({
-    identifier: '718 555 0142',
-    countryCode: 'US',
-  });
 });
 
 it("shows the server's field error in the app's words", async () => {
