@@ -3,8 +3,8 @@ import {useQueryClient} from '@tanstack/react-query';
 import {Button} from './Button';
 import {TextButton} from './TextButton';
 import {useToast} from './ToastProvider';
+import {useConnectionCheck} from './useConnectionCheck';
 import {getErrorMessage} from '../api/errorMessages';
-import {useIsOnline} from '../hooks/useIsOnline';
 import {useCurrentUser} from '../queries/currentUser';
 import {saveFollowState} from '../queries/followState';
 
@@ -22,10 +22,15 @@ export function FollowButton({
 }) {
   const queryClient = useQueryClient();
   const currentUserId = useCurrentUser().id;
-  const isOnline = useIsOnline();
+  const checkConnection = useConnectionCheck(
+    'Connect to the internet to follow or unfollow.',
+  );
   const showToast = useToast();
 
   function toggleFollow() {
+    if (!checkConnection()) {
+      return;
+    }
     saveFollowState(queryClient, {
       currentUserId,
       userId: user.id,
@@ -40,7 +45,6 @@ export function FollowButton({
   const sharedProps = {
     label,
     'aria-label': `${label} ${user.displayName}`,
-    isDisabled: !isOnline,
     onPress: toggleFollow,
     ...buttonProps,
   };

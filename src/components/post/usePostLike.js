@@ -1,21 +1,22 @@
 import {useQueryClient} from '@tanstack/react-query';
 
 import {getErrorMessage} from '../../api/errorMessages';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {usePlatform} from '../../platform/PlatformContext';
 import {saveLikeState} from '../../queries/posts';
 import {useToast} from '../ToastProvider';
+import {useConnectionCheck} from '../useConnectionCheck';
 
 /** Returns `setLiked(isLiked)`, which returns false if the phone is offline. */
 export function usePostLike(post) {
   const queryClient = useQueryClient();
-  const isOnline = useIsOnline();
+  const checkConnection = useConnectionCheck(
+    'Connect to the internet to like posts.',
+  );
   const showToast = useToast();
   const {haptics} = usePlatform();
 
   return function setLiked(isLiked) {
-    if (!isOnline) {
-      showToast('Connect to the internet to like posts.');
+    if (!checkConnection()) {
       return false;
     }
     if (isLiked) {

@@ -5,6 +5,7 @@ import {AppointmentSummarySkeleton} from '../../components/appointment/Appointme
 import {StaffAppointmentPanel} from '../../components/appointment/StaffAppointmentPanel';
 import {useNextStep} from '../../components/appointment/useNextStep';
 import {Button} from '../../components/Button';
+import {OfflineReason} from '../../components/OfflineReason';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ScreenFooter} from '../../components/ScreenFooter';
@@ -28,6 +29,9 @@ function BookingDetails({appointment, refreshControl}) {
       {nextStep && (
         <ScreenFooter>
           <Button {...nextStep} />
+          {nextStep.requiresConnection && (
+            <OfflineReason message="Connect to the internet to pay." />
+          )}
         </ScreenFooter>
       )}
     </>

@@ -1,4 +1,5 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {onlineManager} from '@tanstack/react-query';
+import {act, screen, userEvent} from '@testing-library/react-native';
 
 import {BookingDetailsScreen} from './BookingDetailsScreen';
 import {buildFixture} from '../../../test/fixtures';
@@ -84,4 +85,17 @@ it('opens the chat with the staff member when it is too late to reschedule', asy
   await userEvent.press(screen.getByText('Need another time?'));
 
   expect(navigate).toHaveBeenCalledWith('ChatThread', {userId: staffUserId});
+});
+
+it('disables paying offline and gives the reason', async () => {
+  await renderBookingDetails({
+    status: 'pending_payment',
+    holdExpiresAt: '2099-01-14T15:30:00.000Z',
+    allowedActions: ['pay'],
+  });
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByLabelText('Pay $20 deposit')).toBeDisabled();
+  expect(screen.getByText('Connect to the internet to pay.')).toBeVisible();
 });

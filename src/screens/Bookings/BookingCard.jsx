@@ -10,6 +10,7 @@ import {
 import {useNextStep} from '../../components/appointment/useNextStep';
 import {Button} from '../../components/Button';
 import {Chevron} from '../../components/Chevron';
+import {OfflineReason} from '../../components/OfflineReason';
 import {Skeleton, SkeletonBox} from '../../components/skeleton/Skeleton';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
@@ -58,6 +59,9 @@ export function BookingCard({appointment, style}) {
           variant={allowedActions.includes('pay') ? 'primary' : 'secondary'}
           {...nextStep}
         />
+      )}
+      {nextStep?.requiresConnection && (
+        <OfflineReason message="Connect to the internet to pay." />
       )}
     </View>
   );

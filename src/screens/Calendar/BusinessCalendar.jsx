@@ -15,12 +15,11 @@ import {WeekView} from './WeekView';
 import {AppointmentSheet} from '../../components/calendar/AppointmentSheet';
 import {findStaffUser} from '../../components/calendar/schedule';
 import {QueryBoundary} from '../../components/QueryBoundary';
-import {useToast} from '../../components/ToastProvider';
+import {useConnectionCheck} from '../../components/useConnectionCheck';
 import {useRefreshControl} from '../../components/useRefreshControl';
 import {getLocalDate, getWeekStart} from '../../format/dates';
 import {SECOND_MS} from '../../format/time';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
-import {useIsOnline} from '../../hooks/useIsOnline';
 import {useSheet} from '../../hooks/useSheet';
 import {useBusinessQuery} from '../../queries/businesses';
 import {useCalendarWeekQuery} from '../../queries/calendar';
@@ -28,8 +27,9 @@ import {useCalendarWeekQuery} from '../../queries/calendar';
 export function BusinessCalendar({business}) {
   const {timezone} = business;
   const navigation = useNavigation();
-  const showToast = useToast();
-  const isOnline = useIsOnline();
+  const checkConnection = useConnectionCheck(
+    'Connect to the internet to add to the calendar.',
+  );
   const appointmentSheet = useSheet();
   const now = useCurrentTime(30 * SECOND_MS);
   const today = getLocalDate(now, timezone);
@@ -45,10 +45,8 @@ export function BusinessCalendar({business}) {
   const isSolo = useBusinessQuery(business.id).data?.staff.length === 1;
 
   function openForm(target) {
-    if (isOnline) {
+    if (checkConnection()) {
       navigation.navigate('AddToCalendar', target);
-    } else {
-      showToast('Connect to the internet to add to the calendar.');
     }
   }
 

@@ -86,12 +86,14 @@ describe('offline', () => {
     act(() => onlineManager.setOnline(false));
   });
 
-  it('explains why a like is not saved', async () => {
-    await pressButton('Like, 0 likes');
+  it.each([
+    ['Like, 0 likes', 'Connect to the internet to like posts.'],
+    ['Follow Nora Lind', 'Connect to the internet to follow or unfollow.'],
+  ])('explains why "%s" has no effect', async (name, expectedText) => {
+    await pressButton(name);
 
-    expect(
-      screen.getByText('Connect to the internet to like posts.'),
-    ).toBeVisible();
+    expect(screen.getByText(expectedText)).toBeVisible();
+    expect(screen.getByRole('button', {name})).toBeVisible();
   });
 
   it('disables booking and gives the reason', () => {
