@@ -20,7 +20,7 @@ function StaticStackNavigator(props) {
   );
 }
 
-const Stack = createNavigatorFactory(StaticStackNavigator)();
+export const TestStack = createNavigatorFactory(StaticStackNavigator)();
 
 /** Hosts one screen. Leaving it calls `onNavigate(screenName, params)`, or `onNavigate('GO_BACK')`. */
 export function TestNavigator({component, params, onNavigate}) {
@@ -32,13 +32,13 @@ export function TestNavigator({component, params, onNavigate}) {
           : onNavigate(type)
       }>
       <SheetHost>
-        <Stack.Navigator>
-          <Stack.Screen
+        <TestStack.Navigator>
+          <TestStack.Screen
             name="ScreenUnderTest"
             component={component}
             initialParams={params}
           />
-        </Stack.Navigator>
+        </TestStack.Navigator>
       </SheetHost>
     </NavigationContainer>
   );

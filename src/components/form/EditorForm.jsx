@@ -1,10 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {useFormState} from 'react-hook-form';
 
 import {DiscardChangesSheet} from './DiscardChangesSheet';
 import {FormScrollView} from './FormScrollView';
 import {SubmitButton} from './SubmitButton';
 import {useFormSubmit} from './useFormSubmit';
+import {useFocusedNavigation} from '../../hooks/useFocusedNavigation';
 import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {ScreenFooter} from '../ScreenFooter';
 import {Text} from '../Text';
@@ -21,7 +21,7 @@ export function EditorForm({
   onSubmit,
   children,
 }) {
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const showToast = useToast();
   const isKeyboardVisible = useIsKeyboardVisible();
   const {errors} = useFormState({control: form.control});
@@ -29,9 +29,7 @@ export function EditorForm({
     await onSubmit(values);
     if (successMessage) {
       showToast(successMessage);
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      navigation.goBack();
     }
   });
   // Only a text field takes the focus, so any other invalid field may be scrolled out of view.

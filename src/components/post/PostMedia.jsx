@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
 
@@ -9,6 +8,7 @@ import {Ribbon} from '../Ribbon';
 import {SoundButton, VideoPlayer} from '../VideoPlayer';
 import {LikeAnimation} from './LikeAnimation';
 import {useDoublePress} from '../../hooks/useDoublePress';
+import {useFocusedNavigation} from '../../hooks/useFocusedNavigation';
 
 const MIN_ASPECT_RATIO = 4 / 5;
 const MAX_ASPECT_RATIO = 16 / 9;
@@ -38,7 +38,7 @@ function buildViewerItem({type, videoUrl, photoUrls, width, height}) {
 
 /** A press opens the viewer, and a double press calls `onLike`, which returns whether it was accepted. */
 export function PostMedia({post, isVisible, onLike}) {
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const isReducedMotion = useReducedMotion();
   // Under Reduce Motion a video plays only in the viewer, which a press opens.
   const shouldAutoplay = isVisible && !isReducedMotion;

@@ -23,6 +23,7 @@ import {useToast} from '../../components/ToastProvider';
 import {UnderlineTabs} from '../../components/UnderlineTabs';
 import {getLocalDate} from '../../format/dates';
 import {HOUR_MS} from '../../format/time';
+import {useFocusedNavigation} from '../../hooks/useFocusedNavigation';
 import {usePlatform} from '../../platform/PlatformContext';
 import {
   useCreateBlockMutation,
@@ -55,7 +56,7 @@ function NoServicesState({isOwner}) {
 /** One form for both entry types, so that switching tabs keeps the input. */
 export function CalendarEntryForm({business, calendar, services, target}) {
   const {timezone} = business;
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const showToast = useToast();
   const {haptics} = usePlatform();
   const currentUserId = useCurrentUser().id;
@@ -106,9 +107,7 @@ export function CalendarEntryForm({business, calendar, services, target}) {
     haptics.playFeedback('success');
     showToast(message);
     const focus = {date: getLocalDate(start, timezone), start, staffUserId};
-    if (navigation.isFocused()) {
-      navigation.popTo('Home', {screen: 'Bookings', params: {focus}});
-    }
+    navigation.popTo('Home', {screen: 'Bookings', params: {focus}});
   }
 
   async function addBooking({isAllDay, end, start, ...booking}) {

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {CoveredAppointments} from './CoveredAppointments';
@@ -15,12 +14,13 @@ import {Text} from '../../components/Text';
 import {useToast} from '../../components/ToastProvider';
 import {useRefreshControl} from '../../components/useRefreshControl';
 import {getStaffName} from '../../format/appointments';
+import {useFocusedNavigation} from '../../hooks/useFocusedNavigation';
 import {useSheet} from '../../hooks/useSheet';
 import {useBlockQuery, useDeleteBlockMutation} from '../../queries/calendar';
 import {GUTTER, SPACING} from '../../theme';
 
 function BlockDetails({initialBlock, staff, timezone}) {
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const showToast = useToast();
   const removalSheet = useSheet();
   const blockQuery = useBlockQuery(initialBlock.id);

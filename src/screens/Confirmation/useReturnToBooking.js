@@ -1,10 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
-
 import {buildBookingParams} from '../../components/appointment/buildBookingParams';
+import {useFocusedNavigation} from '../../hooks/useFocusedNavigation';
 
 /** Returns a function that replaces the screen with Booking, filled in from `hold`. */
 export function useReturnToBooking(hold) {
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   return () =>
     navigation.replace('Booking', {
       ...buildBookingParams(hold),

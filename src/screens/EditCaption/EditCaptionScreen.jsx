@@ -12,10 +12,12 @@ import {Screen} from '../../components/Screen';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useToast} from '../../components/ToastProvider';
+import {useFocusedNavigation} from '../../hooks/useFocusedNavigation';
 import {useUpdateCaptionMutation} from '../../queries/posts';
 import {RADIUS} from '../../theme';
 
-export function EditCaptionScreen({navigation, route}) {
+export function EditCaptionScreen({route}) {
+  const navigation = useFocusedNavigation();
   const {postId, caption, coverUrl} = route.params;
   const showToast = useToast();
   const updateMutation = useUpdateCaptionMutation(postId);
@@ -23,10 +25,7 @@ export function EditCaptionScreen({navigation, route}) {
   const submitProps = useFormSubmit(form, async values => {
     await updateMutation.mutateAsync(values.caption);
     showToast('Caption updated');
-    // The user may have left during the request.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    navigation.goBack();
   });
 
   return (

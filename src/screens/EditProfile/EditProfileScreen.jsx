@@ -14,13 +14,15 @@ import {Screen} from '../../components/Screen';
 import {ScreenFooter} from '../../components/ScreenFooter';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useToast} from '../../components/ToastProvider';
+import {useFocusedNavigation} from '../../hooks/useFocusedNavigation';
 import {
   useCurrentUser,
   useUpdateProfileMutation,
 } from '../../queries/currentUser';
 import {useProfilePhotoUpload} from '../../queries/media';
 
-export function EditProfileScreen({navigation}) {
+export function EditProfileScreen() {
+  const navigation = useFocusedNavigation();
   const user = useCurrentUser();
   const showToast = useToast();
   const updateProfileMutation = useUpdateProfileMutation();
@@ -39,10 +41,7 @@ export function EditProfileScreen({navigation}) {
     const avatarKey = await resolvePhotoKey(avatar);
     await updateProfileMutation.mutateAsync({...profile, avatarKey});
     showToast('Profile updated');
-    // The user may have left while the photo uploaded.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    navigation.goBack();
   });
 
   return (

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useForm, useWatch} from 'react-hook-form';
 
 import {AppointmentRow} from '../../components/calendar/AppointmentRow';
@@ -17,6 +16,7 @@ import {FormSkeleton} from '../../components/skeleton/FormSkeleton';
 import {useToast} from '../../components/ToastProvider';
 import {getFirstName} from '../../format/text';
 import {formatDateTime} from '../../format/time';
+import {useFocusedNavigation} from '../../hooks/useFocusedNavigation';
 import {
   useAppointmentQuery,
   useRescheduleAppointmentMutation,
@@ -35,7 +35,7 @@ function getDefaultStaffUserId({staffUserId}, staffUsers) {
 function MoveForm({appointment, staffUsers}) {
   const {id, business, client, durationMin} = appointment;
   const styles = useStyles();
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const showToast = useToast();
   const rescheduleMutation = useRescheduleAppointmentMutation(id);
   const form = useForm({
@@ -56,9 +56,7 @@ function MoveForm({appointment, staffUsers}) {
     showToast(
       `Now ${formatDateTime(start, business.timezone, ' at ')} with ${getFirstName(staff.displayName)}`,
     );
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    navigation.goBack();
   });
 
   return (

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {useForm} from 'react-hook-form';
 import {Keyboard, StyleSheet, View} from 'react-native';
@@ -65,12 +66,14 @@ export function PostEditor({initialDraft, isRestored, onDiscard, onPublished}) {
     return publisher.startPublishing();
   });
 
+  // onPublished leaves this screen, so it waits while another one covers it.
+  const isFocused = useIsFocused();
   const reportPublished = useEffectEvent(onPublished);
   useEffect(() => {
-    if (publishedPost) {
+    if (publishedPost && isFocused) {
       reportPublished(publishedPost);
     }
-  }, [publishedPost]);
+  }, [publishedPost, isFocused]);
 
   return (
     <Screen>

@@ -7,10 +7,12 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useRefreshControl} from '../../components/useRefreshControl';
+import {useFocusedNavigation} from '../../hooks/useFocusedNavigation';
 import {useSheet} from '../../hooks/useSheet';
 import {usePostQuery} from '../../queries/posts';
 
-export function PostScreen({navigation, route}) {
+export function PostScreen({route}) {
+  const navigation = useFocusedNavigation();
   const postQuery = usePostQuery(route.params.postId);
   const refreshControl = useRefreshControl(postQuery);
   const menuSheet = useSheet();

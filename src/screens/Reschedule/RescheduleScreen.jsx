@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {EmptyState} from '../../components/EmptyState';
@@ -14,6 +13,7 @@ import {useToast} from '../../components/ToastProvider';
 import {formatServiceWithStaff} from '../../format/appointments';
 import {getLocalDate} from '../../format/dates';
 import {formatDateTime} from '../../format/time';
+import {useFocusedNavigation} from '../../hooks/useFocusedNavigation';
 import {
   useAppointmentQuery,
   useRescheduleAppointmentMutation,
@@ -24,7 +24,7 @@ import {GUTTER} from '../../theme';
 function RescheduleForm({appointment, slotsQuery}) {
   const {business, start} = appointment;
   const {timezone} = business;
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const showToast = useToast();
   const mutation = useRescheduleAppointmentMutation(appointment.id);
   const selection = useSlotSelection(slotsQuery, {

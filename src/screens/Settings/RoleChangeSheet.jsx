@@ -1,9 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
-
 import {BottomSheet} from '../../components/BottomSheet';
 import {ConsequenceList} from '../../components/ConsequenceList';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {useToast} from '../../components/ToastProvider';
+import {useFocusedNavigation} from '../../hooks/useFocusedNavigation';
 import {useUpdateProfileMutation} from '../../queries/currentUser';
 
 const UNCHANGED_DATA = {
@@ -46,7 +45,7 @@ const CONTENT_BY_ROLE = {
 
 /** Changes the user's role to `nextRole`. A new professional continues to BusinessSetup. */
 export function RoleChangeSheet({nextRole, ...sheetProps}) {
-  const navigation = useNavigation();
+  const navigation = useFocusedNavigation();
   const updateMutation = useUpdateProfileMutation();
   const showToast = useToast();
   const {title, submitLabel, consequences} = CONTENT_BY_ROLE[nextRole];

@@ -8,6 +8,7 @@ import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {Skeleton, SkeletonBox} from '../../components/skeleton/Skeleton';
 import {useToast} from '../../components/ToastProvider';
+import {useFocusedNavigation} from '../../hooks/useFocusedNavigation';
 import {useSheet} from '../../hooks/useSheet';
 import {
   useOwnMembershipMutation,
@@ -28,7 +29,8 @@ function InviteSkeleton() {
   );
 }
 
-export function TeamInvitesScreen({navigation}) {
+export function TeamInvitesScreen() {
+  const navigation = useFocusedNavigation();
   const invitesQuery = useTeamInvitesQuery();
   const acceptMutation = useOwnMembershipMutation('accept');
   const declineMutation = useOwnMembershipMutation('decline');
