@@ -14,6 +14,8 @@ export const BUSINESS_MESSAGES = {
   deposit_exceeds_price: "The deposit can't be more than the price.",
   deposit_below_minimum: "That's too small for a card payment.",
   payouts_required: 'Finish setting up payouts to take this deposit.',
+  payout_account_rejected:
+    "Stripe can't set up payouts for this business. Check that it has an e-mail in Contact and address, or contact support.",
   too_many_services: `You've reached the limit of ${LIMITS.maxServiceCount} services. Edit one you no longer offer.`,
   unknown_staff: 'Someone you chose has left the team. Choose again.',
   unknown_handle: 'Nobody has that handle. Check the spelling.',

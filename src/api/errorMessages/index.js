@@ -9,7 +9,7 @@ import {POST_MESSAGES} from './postMessages';
 import {SAFETY_MESSAGES} from './safetyMessages';
 
 /** User text for the server's error and field codes, and for the platform's codes. */
-const MESSAGES = {
+export const MESSAGES = {
   ...GENERAL_MESSAGES,
   ...ACCOUNT_MESSAGES,
   ...MEDIA_MESSAGES,

@@ -3,7 +3,7 @@ import LIMITS from '../limits.json';
 const MEGABYTE = 1024 * 1024;
 
 export const MEDIA_MESSAGES = {
-  photo_too_large: `That photo is too large. Choose one under ${LIMITS.maxPhotoBytes / MEGABYTE} MB.`,
+  photo_too_large: `That photo is too large. Choose one under ${LIMITS.maxPhotoBytes / MEGABYTE} MB, or a copy with a lower resolution.`,
   video_too_large: `That video is too large. Choose one under ${LIMITS.maxVideoBytes / MEGABYTE} MB.`,
   video_too_long: `That video is too long. Choose one of up to ${LIMITS.maxVideoSeconds} seconds.`,
   unsupported_media: "We can't read that file. Choose another photo or video.",
