@@ -16,9 +16,12 @@ export function RefundTerms({deadline, timezone}) {
     );
   }
   const date = formatDate(getLocalDate(deadline, timezone), 'monthDay');
+  // No-break spaces keep the deadline on one line.
+  const deadlineText =
+    `${date}, ${formatZonedTime(deadline, timezone)}`.replaceAll(' ', '\u00a0');
   return (
     <IconCaption icon="shield-checkmark-outline">
-      {`Deposit refunded if you cancel by ${date}, ${formatZonedTime(deadline, timezone)}`}
+      {`Deposit refunded if you cancel by ${deadlineText}`}
     </IconCaption>
   );
 }

@@ -130,7 +130,7 @@ export function BookingForm({
             control={form.control}
             name="phone"
             label="Your phone number (optional)"
-            hint="Only providers you book can see it."
+            placeholder="Only your provider sees it"
             keyboardType="phone-pad"
             autoComplete="tel"
             returnKeyType="done"
