@@ -8,6 +8,7 @@ import {registerChatEvents} from './features/chat/socketEvents.js';
 import {createInFlightRequests} from './http/inFlightRequests.js';
 import {createRateLimiter} from './http/rateLimiter.js';
 import {createLogger} from './logger.js';
+import {startSessionChecks} from './realtime/sessionChecks.js';
 import {createSocketServer} from './realtime/socketServer.js';
 import {HOUR_MS} from './time.js';
 
@@ -63,12 +64,14 @@ export async function startServer({
   io.on('connection', socket => registerChatEvents(dependencies, socket));
   io.attach(httpServer);
   await once(httpServer.listen(config.port, config.host), 'listening');
+  const stopSessionChecks = startSessionChecks(dependencies);
 
   return {
     app,
     dependencies,
     /** Finishes the requests in flight, then closes the connection pool. */
     async stop() {
+      stopSessionChecks();
       // Not awaited: these also wait for unresponsive peers and for a reconnection.
       io.close();
       listenerPool.end();
