@@ -3,8 +3,9 @@ import {readFileSync} from 'node:fs';
 
 import {html, raw} from 'hono/html';
 
+import {formatExcerpt} from '../notifications/textFormats.js';
+
 const TAGLINE = 'See the look. Book the look.';
-const MAX_DESCRIPTION_LENGTH = 200;
 
 const STYLESHEET = readFileSync(new URL('page.css', import.meta.url), 'utf8');
 const STYLE_ELEMENT = raw(`<style>${STYLESHEET}</style>`);
@@ -41,15 +42,8 @@ const LOGO = html`<svg
   ${renderFeather(0, '#00726C')}
 </svg>`;
 
-function summarizeText(text) {
-  const codePoints = [...text.replace(/\s+/g, ' ')];
-  return codePoints.length > MAX_DESCRIPTION_LENGTH
-    ? `${codePoints.slice(0, MAX_DESCRIPTION_LENGTH - 1).join('')}…`
-    : codePoints.join('');
-}
-
 function renderMetadata({title, description, url, imageUrl}) {
-  const summary = summarizeText(description || TAGLINE);
+  const summary = formatExcerpt(description || TAGLINE);
   return html`
     <title>${title}</title>
     <meta name="description" content="${summary}" />
