@@ -2,7 +2,7 @@ import {DrizzleQueryError} from 'drizzle-orm';
 import {pino} from 'pino';
 
 /** Omits query parameters and row values, which contain users' data. */
-export function serializeError(error) {
+function serializeError(error) {
   if (error instanceof DrizzleQueryError) {
     return {...serializeError(error.cause), query: error.query};
   }

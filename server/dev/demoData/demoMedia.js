@@ -8,10 +8,9 @@ import {CATALOG_DIRECTORY} from './loadCatalog.js';
 import {ConfigError} from '../../src/config.js';
 import {media} from '../../src/db/schema/media.js';
 import {convertPhoto} from '../../src/features/media/convertPhoto.js';
-import {
-  storeConversions,
-  storeVideo,
-} from '../../src/features/media/storeMedia.js';
+import {storeConversions} from '../../src/features/media/storeMedia.js';
+import {convertVideo} from '../../src/features/media/convertVideo.js';
+import {runInTemporaryDirectory} from '../../src/features/media/temporaryDirectories.js';
 
 const CONCURRENCY = 6;
 
@@ -98,26 +97,27 @@ export async function storeDemoMedia(dependencies, {entries, photoPaths}) {
   const mediaKeys = new Map();
   const queue = [...entries];
 
+  async function storeConversion({name, purpose}, conversion) {
+    const [row] = await storeConversions(dependencies, [conversion], {purpose});
+    mediaKeys.set(name, row.key);
+  }
+
   async function storeEntry(entry) {
-    const {name, purpose, isVideo} = entry;
-    if (isVideo) {
-      return storeVideo(dependencies, {
-        source: path.join(CATALOG_DIRECTORY, name),
-        purpose,
-      });
+    if (!entry.isVideo) {
+      return storeConversion(entry, await convertEntry(entry));
     }
-    const [row] = await storeConversions(
-      dependencies,
-      [await convertEntry(entry)],
-      {purpose},
-    );
-    return row;
+    return runInTemporaryDirectory(dependencies.storage, async directory => {
+      const conversion = await convertVideo(
+        path.join(CATALOG_DIRECTORY, entry.name),
+        path.join(directory, 'output'),
+      );
+      return storeConversion(entry, conversion);
+    });
   }
 
   async function drainQueue() {
     while (queue.length > 0) {
-      const entry = queue.shift();
-      mediaKeys.set(entry.name, (await storeEntry(entry)).key);
+      await storeEntry(queue.shift());
     }
   }
 

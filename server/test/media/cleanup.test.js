@@ -3,8 +3,6 @@ import {existsSync} from 'node:fs';
 import {expect, it} from 'vitest';
 
 import {media} from '../../src/db/schema/media.js';
-import {buildPhotoUrl} from '../../src/features/media/mediaUrls.js';
-import {storePhoto} from '../../src/features/media/storeMedia.js';
 import {runInTemporaryDirectory} from '../../src/features/media/temporaryDirectories.js';
 import {createTestMedia, createTestUser} from '../support/factories.js';
 import {
@@ -19,6 +17,7 @@ import {
   listLocalFiles,
   uploadFile,
 } from '../support/uploads.js';
+import {publishTestPost} from '../support/social.js';
 
 const BEFORE_EXPIRY = '2027-03-02T11:59:00Z';
 const AFTER_EXPIRY = '2027-03-02T12:05:00Z';
@@ -63,19 +62,13 @@ it('deletes more unattached uploads than one batch holds', async () => {
 });
 
 it('keeps an attached upload', async () => {
-  const {dependencies} = testServer;
-  const {key} = await storePhoto(dependencies, {
-    source: await createTestJpeg(),
-    purpose: 'post',
-    attachedAt: new Date(),
-  });
+  const author = await createTestUser();
+  const {key, url} = await uploadFile(await createTestJpeg(), {user: author});
+  await publishTestPost({author, mediaKeys: [key]});
 
   await runJobsAt(AFTER_EXPIRY);
 
-  const {status} = await downloadFile(
-    buildPhotoUrl(dependencies.config, key, 'feed'),
-  );
-  expect(status).toBe(200);
+  expect((await downloadFile(url)).status).toBe(200);
 });
 
 it.each([

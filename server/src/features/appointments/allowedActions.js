@@ -13,7 +13,7 @@ export function describeViewer(appointment, viewerId) {
 }
 
 /** True when the appointment is completed, or is confirmed and has ended. */
-export function hasTakenPlace({status, end}, now) {
+function hasTakenPlace({status, end}, now) {
   return status === 'completed' || (status === 'confirmed' && end <= now);
 }
 

@@ -1,5 +1,4 @@
 import {z} from '@hono/zod-openapi';
-import moment from 'moment-timezone';
 
 import {weeklyHoursInputSchema, weeklyHoursSchema} from './hoursSchemas.js';
 import {CURRENCIES} from '../../currencies.js';
@@ -24,8 +23,8 @@ import {
 import {photoUrlsSchema} from '../media/schemas.js';
 import {serviceSchema} from '../services/schemas.js';
 import {userSummarySchema} from '../users/schemas.js';
+import {TIMEZONE_NAMES} from '../../time.js';
 
-const TIMEZONE_NAMES = new Set(moment.tz.names());
 
 function requireCoordinatePair(schema) {
   return schema.refine(

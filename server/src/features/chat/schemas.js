@@ -11,6 +11,7 @@ import {
 import {LIMITS} from '../../limits.js';
 import {photoUrlsSchema} from '../media/schemas.js';
 import {userSummarySchema} from '../users/schemas.js';
+import {userBusinessSchema} from '../follows/schemas.js';
 
 export const threadCreationSchema = z.object({userId: idSchema});
 
@@ -63,7 +64,7 @@ const threadShape = {
   otherMember: z
     .object({
       ...userSummarySchema.shape,
-      business: z.object({id: idSchema, name: z.string()}).nullable(),
+      business: userBusinessSchema,
     })
     .openapi('ThreadMember'),
   lastMessage: allowNull(messageSchema),

@@ -1,6 +1,6 @@
 import {and, eq, sql} from 'drizzle-orm';
 
-import {lockUsers} from './lockUsers.js';
+import {lockUsers} from '../users/lockUsers.js';
 import {users} from '../../db/schema/accounts.js';
 import {notifications} from '../../db/schema/notifications.js';
 import {follows} from '../../db/schema/posts.js';

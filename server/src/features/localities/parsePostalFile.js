@@ -25,7 +25,7 @@ const recordSchema = coordinateQuerySchema.extend({
   regionCode: optionalTextSchema,
 });
 
-export class PostalFileError extends Error {
+class PostalFileError extends Error {
   constructor(lineNumber, message) {
     super(`line ${lineNumber}: ${message}`);
   }

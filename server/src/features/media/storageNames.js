@@ -1,4 +1,4 @@
-export const PHOTO_FILE_NAMES = ['thumbnail.jpg', 'feed.jpg', 'full.jpg'];
+const PHOTO_FILE_NAMES = ['thumbnail.jpg', 'feed.jpg', 'full.jpg'];
 export const VIDEO_FILE_NAME = 'video.mp4';
 export const MEDIA_FILE_NAMES = [...PHOTO_FILE_NAMES, VIDEO_FILE_NAME];
 

@@ -2,13 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {createReadStream} from 'node:fs';
 import {stat} from 'node:fs/promises';
-import path from 'node:path';
 
 import {deleteMedia} from './attachments.js';
-import {convertPhoto} from './convertPhoto.js';
-import {convertVideo} from './convertVideo.js';
 import {buildStorageName} from './storageNames.js';
-import {runInTemporaryDirectory} from './temporaryDirectories.js';
 import {media} from '../../db/schema/media.js';
 import {runTransaction} from '../../db/transaction.js';
 
@@ -66,24 +62,3 @@ export async function storeConversions({db, storage}, conversions, columns) {
   return rows;
 }
 
-/**
- * Stores a trusted photo and returns its media row. `source` is a path or a
- * Buffer. `columns` are `purpose`, `uploaderAccountId` and optionally `attachedAt`.
- */
-export async function storePhoto(dependencies, {source, ...columns}) {
-  const conversion = await convertPhoto(source);
-  const [row] = await storeConversions(dependencies, [conversion], columns);
-  return row;
-}
-
-/** Like storePhoto, for the video at the path `source`. */
-export function storeVideo(dependencies, {source, ...columns}) {
-  return runInTemporaryDirectory(dependencies.storage, async directory => {
-    const conversion = await convertVideo(
-      source,
-      path.join(directory, 'output'),
-    );
-    const [row] = await storeConversions(dependencies, [conversion], columns);
-    return row;
-  });
-}

@@ -1,5 +1,4 @@
 import {z} from '@hono/zod-openapi';
-import moment from 'moment-timezone';
 
 import {NOTIFICATION_GROUPS} from './groups.js';
 import {notificationTypeEnum} from '../../db/schema/notifications.js';
@@ -12,9 +11,9 @@ import {
 } from '../../http/schemas.js';
 import {LIMITS} from '../../limits.js';
 import {userSummarySchema} from '../users/schemas.js';
+import {TIMEZONE_NAMES} from '../../time.js';
 
 const MAX_PUSH_TOKEN_LENGTH = 512;
-const TIMEZONE_NAMES = new Set(moment.tz.names());
 
 export const pushTokenSchema = z.object({
   token: createTextSchema(MAX_PUSH_TOKEN_LENGTH),

@@ -7,7 +7,7 @@ import {users} from '../../db/schema/accounts.js';
 import {posts} from '../../db/schema/posts.js';
 import {runTransaction} from '../../db/transaction.js';
 import {ConflictError, ValidationError} from '../../http/errors.js';
-import {lockUsers} from '../follows/lockUsers.js';
+import {lockUsers} from '../users/lockUsers.js';
 import {attachMedia} from '../media/attachments.js';
 
 /** Attaches the uploads and returns the post's `{mediaType, coverKey}`. */

@@ -10,6 +10,7 @@ import {
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {businesses, services} from '../../db/schema/businesses.js';
 import {buildPhotoUrl} from '../media/mediaUrls.js';
+import {calculateRatingAverage} from '../businesses/ratingAverage.js';
 
 const MAX_SERVICE_COUNT = 6;
 const CATEGORY_LABELS = {
@@ -58,7 +59,7 @@ function formatRating({ratingCount, ratingSum}) {
   if (ratingCount === 0) {
     return null;
   }
-  const average = (Math.round((10 * ratingSum) / ratingCount) / 10).toFixed(1);
+  const average = calculateRatingAverage({ratingCount, ratingSum}).toFixed(1);
   return `★ ${average} (${ratingCount} ${ratingCount === 1 ? 'review' : 'reviews'})`;
 }
 
