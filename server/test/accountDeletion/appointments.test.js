@@ -21,11 +21,11 @@ import {
   postManualBooking,
 } from '../support/bookings.js';
 import {findTablesContaining} from '../support/databaseSearch.js';
-import {createTestTeamMember} from '../support/factories.js';
+import {createTestTeamMember, updateRow} from '../support/factories.js';
 import {createPastAppointment} from '../support/reviews.js';
-import {fetchAllIds, fetchBody, updateRow} from '../support/social.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
 import {setUpTestServer} from '../support/testServer.js';
+import {fetchAllIds, fetchBody} from '../support/requests.js';
 
 setUpTestServer();
 

@@ -2,18 +2,9 @@ import {expect, it} from 'vitest';
 
 import {deleteMe} from '../support/accountDeletion.js';
 import {findTablesContaining} from '../support/databaseSearch.js';
-import {createTestAccount, createTestUser} from '../support/factories.js';
-import {sendConcurrently, sendRequest} from '../support/requests.js';
-import {
-  createTestUsers,
-  fetchBody,
-  fetchPost,
-  publishTestPost,
-  selectNotifications,
-  sendComment,
-  sendFollow,
-  sendLike,
-} from '../support/social.js';
+import {createTestAccount, createTestUser, createTestUsers} from '../support/factories.js';
+import {fetchBody, sendConcurrently, sendRequest} from '../support/requests.js';
+import {fetchPost, publishTestPost, selectNotifications, sendComment, sendFollow, sendLike} from '../support/social.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
 import {setUpTestServer} from '../support/testServer.js';
 

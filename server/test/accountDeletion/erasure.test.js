@@ -5,10 +5,10 @@ import {importBundledLocalities} from '../../src/features/localities/importBundl
 import {deleteMe} from '../support/accountDeletion.js';
 import {fetchCalendar} from '../support/businessRequests.js';
 import {findTablesContaining} from '../support/databaseSearch.js';
-import {getReviewPage} from '../support/reviews.js';
-import {fetchBody} from '../support/social.js';
+import {fetchReviewPage} from '../support/reviews.js';
 import {runJobs, setUpTestServer, testServer} from '../support/testServer.js';
 import {listLocalFiles} from '../support/uploads.js';
+import {fetchBody} from '../support/requests.js';
 
 setUpTestServer();
 beforeAll(() => importBundledLocalities(testServer.db));
@@ -79,7 +79,7 @@ it.each(['client', 'teamMember'])(
 it("keeps a deleted client's review without its author", async () => {
   await deleteUser('client');
 
-  expect((await getReviewPage(business)).items).toMatchObject([
+  expect((await fetchReviewPage(business)).items).toMatchObject([
     {rating: 4, body: 'A good cut', author: null},
   ]);
 });

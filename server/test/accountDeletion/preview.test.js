@@ -11,8 +11,8 @@ import {
   createTestUser,
 } from '../support/factories.js';
 import {createPastAppointment} from '../support/reviews.js';
-import {fetchBody} from '../support/social.js';
 import {setUpTestServer} from '../support/testServer.js';
+import {fetchBody} from '../support/requests.js';
 
 setUpTestServer();
 

@@ -1,38 +1,15 @@
 import {describe, expect, it} from 'vitest';
 
 import {reviews} from '../../src/db/schema/reviews.js';
-import {
-  buildInstant,
-  createTestBooking,
-  createTestHold,
-  fetchAppointment,
-  postAction,
-  removeTeamMember,
-} from '../support/bookings.js';
-import {
-  createTestAppointment,
-  createTestService,
-  createTestTeamMember,
-  createTestUser,
-  insertRow,
-} from '../support/factories.js';
-import {sendRequest} from '../support/requests.js';
+import {buildInstant, createTestBooking, createTestHold, fetchAppointment, postAction} from '../support/bookings.js';
+import {createTestAppointment, createTestService, createTestTeamMember, createTestUser, insertRow, removeTestTeamMember} from '../support/factories.js';
+import {fetchAllIds} from '../support/requests.js';
 import {runJobs, setClock, setUpTestServer} from '../support/testServer.js';
 
 setUpTestServer();
 
-async function listAppointmentIds(user, scope) {
-  const ids = [];
-  let cursor;
-  do {
-    const {body} = await sendRequest('GET', '/bookings', {
-      user,
-      query: {scope, cursor, limit: 1},
-    });
-    ids.push(...body.items.map(item => item.id));
-    cursor = body.nextCursor;
-  } while (cursor);
-  return ids;
+function listAppointmentIds(user, scope) {
+  return fetchAllIds(user, '/bookings', {scope, limit: 1});
 }
 
 describe('GET /bookings', () => {
@@ -134,7 +111,7 @@ describe('GET /bookings/{id}', () => {
     const booking = await createTestBooking({service, staffUserId: user.id});
     expect((await fetchAppointment(booking, user)).id).toBe(booking.id);
 
-    await removeTeamMember(user);
+    await removeTestTeamMember(user);
 
     expect((await fetchAppointment(booking, user)).error.code).toBe(
       'not_found',

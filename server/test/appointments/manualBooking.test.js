@@ -1,14 +1,7 @@
 import {beforeEach, describe, expect, it} from 'vitest';
 
-import {
-  buildInstant,
-  createDepositService,
-  createTestHold,
-  listNotifiedUserIds,
-  postManualBooking,
-  removeTeamMember,
-} from '../support/bookings.js';
-import {createTestBlock, createTestTeamMember} from '../support/factories.js';
+import {buildInstant, createDepositService, createTestHold, listNotifiedUserIds, postManualBooking} from '../support/bookings.js';
+import {createTestBlock, createTestTeamMember, removeTestTeamMember} from '../support/factories.js';
 import {setClock, setUpTestServer} from '../support/testServer.js';
 
 setUpTestServer();
@@ -102,7 +95,7 @@ describe('POST /bookings/manual', () => {
   });
 
   it('returns 403 to a removed team member', async () => {
-    await removeTeamMember(member);
+    await removeTestTeamMember(member);
 
     expect((await postManualBooking({service, user: member})).status).toBe(403);
   });

@@ -1,21 +1,8 @@
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {services} from '../../src/db/schema/businesses.js';
-import {
-  buildInstant,
-  createPaidBooking,
-  DEPOSIT_CENTS,
-  describeFailure,
-  fetchAppointment,
-  fetchSettledPayment,
-  fetchSlots,
-  listNotifiedUserIds,
-  listReminderTimes,
-  postAction,
-  postManualBooking,
-  removeTeamMember,
-} from '../support/bookings.js';
-import {createTestTeamMember} from '../support/factories.js';
+import {buildInstant, createPaidBooking, DEPOSIT_CENTS, describeFailure, fetchAppointment, fetchSettledPayment, fetchSlots, listNotifiedUserIds, listReminderTimes, postAction, postManualBooking} from '../support/bookings.js';
+import {createTestTeamMember, removeTestTeamMember} from '../support/factories.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
 import {setClock, setUpTestServer, testServer} from '../support/testServer.js';
 
@@ -85,7 +72,7 @@ describe('a client rescheduling', () => {
       staffUserId: member.id,
     });
     expect(body.staffUserId).toBe(member.id);
-    await removeTeamMember(member);
+    await removeTestTeamMember(member);
 
     expect((await postReschedule(booking, '12:00')).body.staffUserId).toBe(
       booking.owner.id,

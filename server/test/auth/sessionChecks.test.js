@@ -3,8 +3,7 @@ import {afterAll, beforeAll, expect, it, vi} from 'vitest';
 
 import {sessions, users} from '../../src/db/schema/accounts.js';
 import {SESSION_CHECK_INTERVAL_MS} from '../../src/realtime/sessionChecks.js';
-import {createTestUser} from '../support/factories.js';
-import {updateRow} from '../support/social.js';
+import {createTestUser, updateRow} from '../support/factories.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
 

@@ -8,6 +8,7 @@ import {
   sendRequest,
 } from '../support/requests.js';
 import {setClock, setUpTestServer, testServer} from '../support/testServer.js';
+import {requestSignInCode} from '../support/signIn.js';
 
 setUpTestServer();
 
@@ -17,9 +18,8 @@ function postCodeRequest(body = {identifier: EMAIL}) {
   return sendRequest('POST', '/auth/request', {body});
 }
 
-async function requestCode(body) {
-  await postCodeRequest(body);
-  return testServer.outbox.listEntries().at(-1).body.match(/\d{6}/)[0];
+function requestCode(body = {identifier: EMAIL}) {
+  return requestSignInCode(body);
 }
 
 function verifyCode(code, body = {identifier: EMAIL}) {

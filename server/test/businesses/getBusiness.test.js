@@ -2,11 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {beforeEach, expect, it} from 'vitest';
 
-import {
-  fetchBusiness,
-  listIds,
-  patchTeamMember,
-} from '../support/businessRequests.js';
+import {fetchBusiness, patchTeamMember} from '../support/businessRequests.js';
 import {
   createTestBusiness,
   createTestService,
@@ -14,7 +10,7 @@ import {
   createTestUser,
   createTestUserBlock,
 } from '../support/factories.js';
-import {sendRequest} from '../support/requests.js';
+import {listIds, sendRequest} from '../support/requests.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();

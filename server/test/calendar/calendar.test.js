@@ -1,11 +1,6 @@
 import {beforeEach, describe, expect, it} from 'vitest';
 
-import {
-  deleteTeamMember,
-  fetchCalendar,
-  listIds,
-  patchTeamMember,
-} from '../support/businessRequests.js';
+import {deleteTeamMember, fetchCalendar, patchTeamMember} from '../support/businessRequests.js';
 import {
   buildDailyHours,
   createTestAppointment,
@@ -14,7 +9,7 @@ import {
   createTestService,
   createTestTeamMember,
 } from '../support/factories.js';
-import {sendRequest} from '../support/requests.js';
+import {listIds, sendRequest} from '../support/requests.js';
 import {publishTestPost} from '../support/social.js';
 import {freezeClock, setUpTestServer} from '../support/testServer.js';
 

@@ -8,12 +8,8 @@ import {
   sendTestMessage,
 } from '../support/chat.js';
 import {createTestUser, createTestUserBlock} from '../support/factories.js';
-import {
-  listItems,
-  registerPushToken,
-  runJobsAfter,
-} from '../support/notifications.js';
-import {sendConcurrently, sendRequest} from '../support/requests.js';
+import {listActivity, registerPushToken, runJobsAfter} from '../support/notifications.js';
+import {fetchAllItems, sendConcurrently, sendRequest} from '../support/requests.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
 
@@ -155,7 +151,7 @@ describe('message pushes', () => {
         body: 'Message 5',
       },
     ]);
-    expect(await listItems('/notifications', thread.client)).toEqual([]);
+    expect(await listActivity(thread.client)).toEqual([]);
   });
 
   it('skips a message that was read', async () => {
@@ -186,7 +182,7 @@ describe('message pushes', () => {
     const user = thread.client;
     const notificationId = sentMessages[4].id;
 
-    const items = await listItems('/notifications/undelivered', user);
+    const items = await fetchAllItems(user, '/notifications/undelivered');
     await sendRequest('POST', '/notifications/acknowledge', {
       user,
       body: {notificationIds: [notificationId]},
@@ -198,6 +194,6 @@ describe('message pushes', () => {
         data: {notificationId, link: `preen://threads/${thread.id}`},
       },
     ]);
-    expect(await listItems('/notifications/undelivered', user)).toEqual([]);
+    expect(await fetchAllItems(user, '/notifications/undelivered')).toEqual([]);
   });
 });

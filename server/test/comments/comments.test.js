@@ -3,16 +3,8 @@ import {randomUUID} from 'node:crypto';
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {createTestUser} from '../support/factories.js';
-import {countStatuses, sendConcurrently} from '../support/requests.js';
-import {
-  fetchAllIds,
-  fetchBody,
-  fetchPost,
-  HIDDEN_USER_CASES,
-  publishTestPost,
-  selectNotifications,
-  sendComment,
-} from '../support/social.js';
+import {countStatuses, fetchAllIds, fetchBody, sendConcurrently} from '../support/requests.js';
+import {fetchPost, HIDDEN_USER_CASES, publishTestPost, selectNotifications, sendComment} from '../support/social.js';
 import {setClock, setUpTestServer} from '../support/testServer.js';
 
 setUpTestServer();

@@ -13,13 +13,7 @@ import {
   listBusinessNames,
   requestNearby,
 } from '../support/discovery.js';
-import {
-  createTestService,
-  createTestTeamMember,
-  createTestUser,
-  createTestUserBlock,
-} from '../support/factories.js';
-import {updateRow} from '../support/social.js';
+import {createTestService, createTestTeamMember, createTestUser, createTestUserBlock, updateRow} from '../support/factories.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();

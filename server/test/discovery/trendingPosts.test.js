@@ -8,14 +8,9 @@ import {
   listAllNearby,
   requestNearby,
 } from '../support/discovery.js';
-import {
-  createTestService,
-  createTestTeamMember,
-  createTestUser,
-  createTestUserBlock,
-  insertRow,
-} from '../support/factories.js';
+import {createTestService, createTestTeamMember, createTestUser, createTestUserBlock} from '../support/factories.js';
 import {setClock, setUpTestServer, testServer} from '../support/testServer.js';
+import {insertTestPost} from '../support/social.js';
 
 setUpTestServer();
 
@@ -27,14 +22,10 @@ beforeEach(async () => {
 });
 
 function createLinkedPost(columns) {
-  return insertRow(posts, {
+  return insertTestPost({
     authorId: service.business.ownerId,
     staffUserId: service.business.ownerId,
     serviceId: service.id,
-    mediaKeys: ['photo'],
-    mediaType: 'photo',
-    coverKey: 'photo',
-    caption: '',
     ...columns,
   });
 }

@@ -18,8 +18,7 @@ import {
   sendTestMessage,
 } from '../support/chat.js';
 import {createTestUser} from '../support/factories.js';
-import {sendConcurrently} from '../support/requests.js';
-import {fetchBody} from '../support/social.js';
+import {fetchBody, sendConcurrently} from '../support/requests.js';
 import {setUpTestServer} from '../support/testServer.js';
 
 const BIO = 'Curls';

@@ -4,12 +4,13 @@ import {findFreePort} from '../../dev/findFreePort.js';
 import {createSmtpMailer} from '../../src/gateways/smtpMailer.js';
 import {sendRequest} from '../support/requests.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
+import {requestSignInCode} from '../support/signIn.js';
 
 const IDENTIFIER = 'kim@example.com';
 
 setUpTestServer();
 
-function requestCode() {
+function postCodeRequest() {
   return sendRequest('POST', '/auth/request', {body: {identifier: IDENTIFIER}});
 }
 
@@ -21,16 +22,14 @@ it('returns 503 for a sign-in code while SMTP is unreachable, then signs in', as
   vi.spyOn(testServer.dependencies.mailer, 'sendMail').mockImplementationOnce(
     unreachableMailer.sendMail,
   );
-  expect(await requestCode()).toMatchObject({
+  expect(await postCodeRequest()).toMatchObject({
     status: 503,
     body: {error: {code: 'email_unavailable'}},
   });
 
-  await requestCode();
-
-  const [mail] = testServer.outbox.listEntries(IDENTIFIER);
+  const code = await requestSignInCode({identifier: IDENTIFIER});
   const {body} = await sendRequest('POST', '/auth/verify', {
-    body: {identifier: IDENTIFIER, code: mail.body.match(/\d{6}/)[0]},
+    body: {identifier: IDENTIFIER, code},
   });
   expect(body.token).toEqual(expect.any(String));
 });

@@ -4,13 +4,14 @@ import {describe, expect, it} from 'vitest';
 import {users} from '../../src/db/schema/accounts.js';
 import {posts} from '../../src/db/schema/posts.js';
 import {markTrendingPosts} from '../../src/features/feed/markTrendingPosts.js';
-import {fetchPost, publishTestPost, updateRow} from '../support/social.js';
+import {fetchPost, publishTestPost} from '../support/social.js';
 import {
   runJobs,
   setClock,
   setUpTestServer,
   testServer,
 } from '../support/testServer.js';
+import {updateRow} from '../support/factories.js';
 
 setUpTestServer();
 

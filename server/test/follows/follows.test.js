@@ -4,16 +4,10 @@ import {beforeEach, describe, expect, it} from 'vitest';
 import {follows} from '../../src/db/schema/posts.js';
 import {runTransaction} from '../../src/db/transaction.js';
 import {removeFollowsBetween} from '../../src/features/follows/saveFollow.js';
-import {countStatuses, sendConcurrently} from '../support/requests.js';
-import {
-  createTestUsers,
-  fetchAllIds,
-  fetchBody,
-  HIDDEN_USER_CASES,
-  selectNotifications,
-  sendFollow,
-} from '../support/social.js';
+import {countStatuses, fetchAllIds, fetchBody, sendConcurrently} from '../support/requests.js';
+import {HIDDEN_USER_CASES, selectNotifications, sendFollow} from '../support/social.js';
 import {setClock, setUpTestServer, testServer} from '../support/testServer.js';
+import {createTestUsers} from '../support/factories.js';
 
 setUpTestServer();
 

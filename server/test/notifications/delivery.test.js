@@ -4,17 +4,8 @@ import {createSocketPushGateway} from '../../src/gateways/socketPushGateway.js';
 import {listPushSessions} from '../../src/realtime/pushTokens.js';
 import {MINUTE_MS, SECOND_MS} from '../../src/time.js';
 import {createTestUser} from '../support/factories.js';
-import {
-  createNotifiedAppointment,
-  listItems,
-  registerPushToken,
-  runJobsAfter,
-} from '../support/notifications.js';
-import {
-  countStatuses,
-  sendConcurrently,
-  sendRequest,
-} from '../support/requests.js';
+import {createNotifiedAppointment, listActivity, registerPushToken, runJobsAfter} from '../support/notifications.js';
+import {countStatuses, fetchAllItems, sendConcurrently, sendRequest} from '../support/requests.js';
 import {connectSocket} from '../support/sockets.js';
 import {runJobs, setUpTestServer, testServer} from '../support/testServer.js';
 
@@ -22,7 +13,7 @@ setUpTestServer();
 
 const listChannels = () =>
   testServer.outbox.listEntries().map(entry => entry.channel);
-const listUndelivered = user => listItems('/notifications/undelivered', user);
+const listUndelivered = user => fetchAllItems(user, '/notifications/undelivered');
 
 async function countPushTokens({id}) {
   return (await listPushSessions(testServer.db, {userId: id})).length;
@@ -96,7 +87,7 @@ describe('notification settings', () => {
 
     expect(listChannels()).toEqual([]);
     expect(await listUndelivered(client)).toEqual([]);
-    expect(await listItems('/notifications', client)).toHaveLength(1);
+    expect(await listActivity(client)).toHaveLength(1);
   });
 });
 
@@ -191,10 +182,7 @@ describe('the socket gateway', () => {
     await waitForAcknowledgements();
     await runJobsAfter(2 * MINUTE_MS);
 
-    const [{id, title, body, link}] = await listItems(
-      '/notifications',
-      appointment.client,
-    );
+    const [{id, title, body, link}] = await listActivity(appointment.client);
     expect(pushes).toEqual([{title, body, data: {notificationId: id, link}}]);
     expect(sendSpy).toHaveBeenCalledOnce();
     expect(listChannels()).toEqual([]);

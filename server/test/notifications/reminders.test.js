@@ -8,12 +8,8 @@ import {
   createTestAppointment,
   createTestService,
 } from '../support/factories.js';
-import {
-  listItems,
-  registerPushToken,
-  runJobsAfter,
-} from '../support/notifications.js';
-import {sendRequest} from '../support/requests.js';
+import {listActivity, registerPushToken, runJobsAfter} from '../support/notifications.js';
+import {fetchAllItems, sendRequest} from '../support/requests.js';
 import {
   runJobs,
   setClock,
@@ -79,23 +75,23 @@ it('sends each reminder once with two workers', async () => {
 });
 
 it('sends only the latest due reminder after downtime, under its listed id and text', async () => {
-  const [, {id, title, body}] = await listItems('/me/reminders', client);
+  const [, {id, title, body}] = await fetchAllItems(client, '/me/reminders');
 
   expect(await countPushesAt('2027-03-04T18:00:00Z')).toBe(1);
-  expect(await listItems('/notifications', client)).toMatchObject([
+  expect(await listActivity(client)).toMatchObject([
     {id, title, body},
   ]);
 });
 
 it('sends none after the start', async () => {
   expect(await countPushesAt('2027-03-04T19:00:00Z')).toBe(0);
-  expect(await listItems('/notifications', client)).toEqual([]);
+  expect(await listActivity(client)).toEqual([]);
 });
 
 it('neither lists nor sends those of a cancelled appointment', async () => {
   await testServer.db.update(appointments).set({status: 'cancelled'});
 
-  expect(await listItems('/me/reminders', client)).toEqual([]);
+  expect(await fetchAllItems(client, '/me/reminders')).toEqual([]);
   expect(await countPushesAt(DAY_BEFORE_START)).toBe(0);
 });
 
@@ -116,7 +112,7 @@ it.each([
 );
 
 it('lists upcoming reminders, soonest first', async () => {
-  const items = await listItems('/me/reminders', client);
+  const items = await fetchAllItems(client, '/me/reminders');
 
   expect(items).toMatchObject([
     {
@@ -134,12 +130,12 @@ it('neither lists nor sends reminders that are switched off', async () => {
     body: {reminders: false},
   });
 
-  expect(await listItems('/me/reminders', client)).toEqual([]);
+  expect(await fetchAllItems(client, '/me/reminders')).toEqual([]);
   expect(await countPushesAt(DAY_BEFORE_START)).toBe(0);
 });
 
 it('e-mails a reminder that a phone has scheduled but not acknowledged', async () => {
-  await listItems('/me/reminders', client);
+  await fetchAllItems(client, '/me/reminders');
   await sendRequest('DELETE', '/me/push-token', {user: client});
   await countPushesAt(DAY_BEFORE_START);
 

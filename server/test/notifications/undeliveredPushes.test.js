@@ -1,11 +1,9 @@
 import {expect, it} from 'vitest';
 
 import {appointments} from '../../src/db/schema/appointments.js';
-import {
-  createNotifiedAppointment,
-  listItems,
-} from '../support/notifications.js';
+import {createNotifiedAppointment} from '../support/notifications.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
+import {fetchAllItems} from '../support/requests.js';
 
 const CHANGES = {
   cancellation: {status: 'cancelled'},
@@ -29,7 +27,7 @@ it.each([
 
     await testServer.db.update(appointments).set(CHANGES[changeName]);
 
-    expect(await listItems('/notifications/undelivered', client)).toHaveLength(
+    expect(await fetchAllItems(client, '/notifications/undelivered')).toHaveLength(
       expectedCount,
     );
   },

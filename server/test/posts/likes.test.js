@@ -1,14 +1,9 @@
 import {describe, expect, it} from 'vitest';
 
 import {likes} from '../../src/db/schema/posts.js';
-import {createTestUser} from '../support/factories.js';
+import {createTestUser, createTestUsers} from '../support/factories.js';
 import {countStatuses, sendConcurrently} from '../support/requests.js';
-import {
-  createTestUsers,
-  fetchPost,
-  publishTestPost,
-  sendLike,
-} from '../support/social.js';
+import {fetchPost, publishTestPost, sendLike} from '../support/social.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();

@@ -10,7 +10,7 @@ import {
 import {countStatuses, sendConcurrently} from '../support/requests.js';
 import {
   createTestReview,
-  getReviewPage,
+  fetchReviewPage,
   postReply,
 } from '../support/reviews.js';
 import {
@@ -41,7 +41,7 @@ describe('list', () => {
   it('is ordered newest first', async () => {
     await createReviews([1, 2, 3]);
 
-    const {items} = await getReviewPage(business);
+    const {items} = await fetchReviewPage(business);
 
     expect(items.map(review => review.rating)).toEqual([3, 2, 1]);
   });
@@ -49,7 +49,7 @@ describe('list', () => {
   it('summarizes all reviews on the first page', async () => {
     await createReviews([5, 5, 3]);
 
-    const {summary} = await getReviewPage(business, {limit: 1});
+    const {summary} = await fetchReviewPage(business, {limit: 1});
 
     expect(summary).toEqual({
       ratingAverage: 4.3,
@@ -65,7 +65,7 @@ describe('list', () => {
   });
 
   it('has no average without reviews', async () => {
-    expect(await getReviewPage(business)).toMatchObject({
+    expect(await fetchReviewPage(business)).toMatchObject({
       items: [],
       summary: {ratingAverage: null, ratingCount: 0},
     });
@@ -75,8 +75,8 @@ describe('list', () => {
     freezeClock(TEST_START_TIME);
     await createReviews([1, 2, 3]);
 
-    const firstPage = await getReviewPage(business, {limit: 2});
-    const lastPage = await getReviewPage(business, {
+    const firstPage = await fetchReviewPage(business, {limit: 2});
+    const lastPage = await fetchReviewPage(business, {
       cursor: firstPage.nextCursor,
     });
 
@@ -92,13 +92,13 @@ describe('list', () => {
       blocked: appointment.client,
     });
 
-    const {items} = await getReviewPage(business);
+    const {items} = await fetchReviewPage(business);
 
     expect(items).toMatchObject([{rating: 2, author: null}]);
   });
 
   it('returns not_found for an unknown business', async () => {
-    const {error} = await getReviewPage({...business, id: randomUUID()});
+    const {error} = await fetchReviewPage({...business, id: randomUUID()});
 
     expect(error.code).toBe('not_found');
   });
@@ -108,7 +108,7 @@ describe('reply', () => {
   it('is offered to the owner', async () => {
     await createReviews([5]);
 
-    expect((await getReviewPage(business)).items[0].canReply).toBe(true);
+    expect((await fetchReviewPage(business)).items[0].canReply).toBe(true);
   });
 
   it('is listed with its review', async () => {
@@ -116,7 +116,7 @@ describe('reply', () => {
 
     await postReply(review, {user: business.owner, body: 'See you soon'});
 
-    expect((await getReviewPage(business)).items).toMatchObject([
+    expect((await fetchReviewPage(business)).items).toMatchObject([
       {reply: 'See you soon', canReply: false},
     ]);
   });

@@ -17,22 +17,18 @@ import {
 } from '../support/reportSubjects.js';
 import {
   createTestReview,
-  getReviewPage,
+  fetchReviewPage,
   postReply,
   postReview,
 } from '../support/reviews.js';
-import {
-  fetchBody,
-  fetchPost,
-  publishTestPost,
-  sendComment,
-} from '../support/social.js';
+import {fetchPost, publishTestPost, sendComment} from '../support/social.js';
 import {runJobs, setUpTestServer, testServer} from '../support/testServer.js';
 import {
   createTestJpeg,
   listLocalFiles,
   uploadFile,
 } from '../support/uploads.js';
+import {fetchBody} from '../support/requests.js';
 
 setUpTestServer();
 
@@ -103,7 +99,7 @@ it('subtracts a review from the rating', async () => {
   await removeSubject('review', review);
 
   const expectedRating = {ratingAverage: 5, ratingCount: 1};
-  expect(await getReviewPage(service.business)).toMatchObject({
+  expect(await fetchReviewPage(service.business)).toMatchObject({
     items: [{rating: 5}],
     summary: expectedRating,
   });

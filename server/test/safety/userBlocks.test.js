@@ -3,8 +3,9 @@ import {randomUUID} from 'node:crypto';
 import {beforeEach, expect, it} from 'vitest';
 
 import {createTestUser} from '../support/factories.js';
-import {sendRequest} from '../support/requests.js';
+import {fetchBody, sendRequest} from '../support/requests.js';
 import {setUpTestServer} from '../support/testServer.js';
+import {sendFollow} from '../support/social.js';
 
 setUpTestServer();
 
@@ -22,23 +23,15 @@ function putUserBlock(user, {id}) {
   return sendRequest('PUT', `/user-blocks/${id}`, {user});
 }
 
-function putFollow(user, {id}) {
-  return sendRequest('PUT', `/users/${id}/follow`, {user});
-}
-
-async function getBlockedPage(user, query) {
-  return (await sendRequest('GET', '/user-blocks', {user, query})).body;
-}
-
-async function getProfile(user) {
-  return (await sendRequest('GET', '/me', {user})).body;
+function fetchBlockedPage(user, query) {
+  return fetchBody(user, '/user-blocks', query);
 }
 
 it('lists a user once after repeated blocks', async () => {
   await putUserBlock(blocker, blocked);
   await putUserBlock(blocker, blocked);
 
-  expect((await getBlockedPage(blocker)).items).toMatchObject([
+  expect((await fetchBlockedPage(blocker)).items).toMatchObject([
     {id: blocked.id},
   ]);
 });
@@ -46,16 +39,16 @@ it('lists a user once after repeated blocks', async () => {
 it('does not list the block for the blocked user', async () => {
   await putUserBlock(blocker, blocked);
 
-  expect((await getBlockedPage(blocked)).items).toEqual([]);
+  expect((await fetchBlockedPage(blocked)).items).toEqual([]);
 });
 
 it('pages from the latest block to the earliest', async () => {
   await putUserBlock(blocker, blocked);
   await putUserBlock(blocker, await createTestUser());
 
-  const {nextCursor} = await getBlockedPage(blocker, {limit: 1});
+  const {nextCursor} = await fetchBlockedPage(blocker, {limit: 1});
 
-  expect(await getBlockedPage(blocker, {cursor: nextCursor})).toMatchObject({
+  expect(await fetchBlockedPage(blocker, {cursor: nextCursor})).toMatchObject({
     items: [{id: blocked.id}],
     nextCursor: null,
   });
@@ -67,29 +60,29 @@ it("removes only the caller's side of a mutual block", async () => {
 
   await sendRequest('DELETE', `/user-blocks/${blocked.id}`, {user: blocker});
 
-  expect((await getBlockedPage(blocker)).items).toHaveLength(0);
-  expect((await getBlockedPage(blocked)).items).toHaveLength(1);
+  expect((await fetchBlockedPage(blocker)).items).toHaveLength(0);
+  expect((await fetchBlockedPage(blocked)).items).toHaveLength(1);
 });
 
 it('removes the follows in both directions', async () => {
-  await putFollow(blocker, blocked);
-  await putFollow(blocked, blocker);
-  expect((await getProfile(blocker)).followerCount).toBe(1);
+  await sendFollow(blocker, blocked);
+  await sendFollow(blocked, blocker);
+  expect((await fetchBody(blocker, '/me')).followerCount).toBe(1);
 
   await putUserBlock(blocker, blocked);
 
-  expect(await getProfile(blocker)).toMatchObject(NO_FOLLOWS);
-  expect(await getProfile(blocked)).toMatchObject(NO_FOLLOWS);
+  expect(await fetchBody(blocker, '/me')).toMatchObject(NO_FOLLOWS);
+  expect(await fetchBody(blocked, '/me')).toMatchObject(NO_FOLLOWS);
 });
 
 it('leaves no follow that races with the block', async () => {
   await Promise.all([
-    putFollow(blocked, blocker),
+    sendFollow(blocked, blocker),
     putUserBlock(blocker, blocked),
-    putFollow(blocker, blocked),
+    sendFollow(blocker, blocked),
   ]);
 
-  expect(await getProfile(blocker)).toMatchObject(NO_FOLLOWS);
+  expect(await fetchBody(blocker, '/me')).toMatchObject(NO_FOLLOWS);
 });
 
 it("rejects the caller's own id", async () => {

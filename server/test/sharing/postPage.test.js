@@ -2,27 +2,16 @@ import {randomUUID} from 'node:crypto';
 
 import {expect, it} from 'vitest';
 
-import {posts} from '../../src/db/schema/posts.js';
-import {
-  createTestService,
-  createTestUser,
-  insertRow,
-} from '../support/factories.js';
+import {createTestService, createTestUser} from '../support/factories.js';
 import {sendRequest} from '../support/requests.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
+import {insertTestPost} from '../support/social.js';
 
 setUpTestServer();
 
 async function getPostPage({authorColumns, ...columns} = {}) {
   const author = await createTestUser(authorColumns);
-  const post = await insertRow(posts, {
-    authorId: author.id,
-    mediaKeys: ['first'],
-    mediaType: 'photo',
-    coverKey: 'first',
-    caption: 'Copper curls',
-    ...columns,
-  });
+  const post = await insertTestPost({authorId: author.id, ...columns});
   return {post, ...(await sendRequest('GET', `/p/${post.id}`))};
 }
 
@@ -34,7 +23,7 @@ it('has Open Graph tags and a link to the app, without a token', async () => {
   expect(body).toContain('"og:description" content="Copper curls"');
   expect(body).toContain(`"og:url" content="${testServer.url}/p/${post.id}"`);
   expect(body).toContain(
-    `"og:image" content="${testServer.url}/media/first/feed.jpg"`,
+    `"og:image" content="${testServer.url}/media/photo/feed.jpg"`,
   );
   expect(body).toContain(`href="preen://posts/${post.id}"`);
 });
@@ -80,7 +69,7 @@ it('omits an inactive service', async () => {
 it('embeds a video with its poster', async () => {
   const {body} = await getPostPage({mediaType: 'video', coverKey: 'poster'});
 
-  expect(body).toContain(`src="${testServer.url}/media/first/video.mp4"`);
+  expect(body).toContain(`src="${testServer.url}/media/photo/video.mp4"`);
   expect(body).toContain(`poster="${testServer.url}/media/poster/feed.jpg"`);
 });
 

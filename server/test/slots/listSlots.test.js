@@ -16,6 +16,7 @@ import {
   setUpTestServer,
   testServer,
 } from '../support/testServer.js';
+import {fetchServiceSlots} from '../support/bookings.js';
 
 setUpTestServer();
 
@@ -35,13 +36,8 @@ function requestSlots(service, query) {
   });
 }
 
-async function listInstants(service, date, staffUserId) {
-  const {body} = await requestSlots(service, {
-    startDate: date,
-    endDate: date,
-    staffUserId,
-  });
-  return body.days[0].slots;
+function listInstants(service, date, staffUserId) {
+  return fetchServiceSlots(service, {date, staffUserId});
 }
 
 async function listLocalTimes(service, date = DATE, staffUserId) {

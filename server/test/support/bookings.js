@@ -8,10 +8,9 @@ import {
   createTestService,
   createTestUser,
 } from './factories.js';
-import {sendRequest} from './requests.js';
+import {fetchBody, sendRequest} from './requests.js';
 import {runJobs, testServer} from './testServer.js';
 import {TEST_CARDS} from '../../dev/fakes/stripe/commands.js';
-import {teamMembers} from '../../src/db/schema/businesses.js';
 import {notifications, reminders} from '../../src/db/schema/notifications.js';
 
 export const BOOKING_DATE = '2027-03-04';
@@ -118,8 +117,8 @@ export function setStripeBehavior(behavior) {
   return testServer.fakeStripe.setBehavior(behavior);
 }
 
-export async function fetchAppointment(booking, user = booking.client) {
-  return (await sendRequest('GET', `/bookings/${booking.id}`, {user})).body;
+export function fetchAppointment(booking, user = booking.client) {
+  return fetchBody(user, `/bookings/${booking.id}`);
 }
 
 export function postAction(
@@ -130,16 +129,13 @@ export function postAction(
   return sendRequest('POST', `/bookings/${booking.id}/${action}`, {user, body});
 }
 
-export async function fetchSlots(pathname, user) {
-  const {body} = await sendRequest('GET', pathname, {
-    user,
-    query: {startDate: BOOKING_DATE, endDate: BOOKING_DATE},
-  });
-  return body.days[0].slots;
+export async function fetchSlots(pathname, user, {date = BOOKING_DATE, staffUserId} = {}) {
+  const {days} = await fetchBody(user, pathname, {startDate: date, endDate: date, staffUserId});
+  return days[0].slots;
 }
 
-export function fetchServiceSlots(service) {
-  return fetchSlots(`/services/${service.id}/slots`, service.business.owner);
+export function fetchServiceSlots(service, options) {
+  return fetchSlots(`/services/${service.id}/slots`, service.business.owner, options);
 }
 
 /** Returns the sorted ids of the users who got a notification of `type`. */
@@ -166,9 +162,3 @@ export function describeFailure({status, body}) {
   return `${status} ${body.error?.code}`;
 }
 
-export async function removeTeamMember({teamMemberId}) {
-  await testServer.db
-    .update(teamMembers)
-    .set({status: 'removed'})
-    .where(eq(teamMembers.id, teamMemberId));
-}

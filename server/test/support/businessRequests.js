@@ -1,17 +1,11 @@
-import {sendRequest} from './requests.js';
+import {fetchBody, sendRequest} from './requests.js';
+import {fetchServiceSlots} from './bookings.js';
 
 /** A Tuesday, the day after TEST_START_TIME. */
 export const TEST_DATE = '2027-03-02';
 
-export async function fetchBusiness(
-  business,
-  {user = business.owner, query} = {},
-) {
-  const response = await sendRequest('GET', `/businesses/${business.id}`, {
-    user,
-    query,
-  });
-  return response.body;
+export function fetchBusiness(business, {user = business.owner, query} = {}) {
+  return fetchBody(user, `/businesses/${business.id}`, query);
 }
 
 export function patchBusiness(business, body) {
@@ -41,33 +35,10 @@ export function postMembershipAction(member, action) {
   });
 }
 
-export async function fetchTestDateSlots(service, staffUser) {
-  const response = await sendRequest('GET', `/services/${service.id}/slots`, {
-    user: service.business.owner,
-    query: {
-      startDate: TEST_DATE,
-      endDate: TEST_DATE,
-      staffUserId: staffUser?.id,
-    },
-  });
-  return response.body.days[0].slots;
+export function fetchTestDateSlots(service, staffUser) {
+  return fetchServiceSlots(service, {date: TEST_DATE, staffUserId: staffUser?.id});
 }
 
-export async function fetchCalendar(
-  business,
-  {user = business.owner, date = TEST_DATE, includeCancelled} = {},
-) {
-  const response = await sendRequest(
-    'GET',
-    `/businesses/${business.id}/calendar`,
-    {
-      user,
-      query: {startDate: date, endDate: date, includeCancelled},
-    },
-  );
-  return response.body;
-}
-
-export function listIds(records) {
-  return records.map(({id}) => id);
+export function fetchCalendar(business, {user = business.owner, date = TEST_DATE, includeCancelled} = {}) {
+  return fetchBody(user, `/businesses/${business.id}/calendar`, {startDate: date, endDate: date, includeCancelled});
 }

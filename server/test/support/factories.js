@@ -16,11 +16,15 @@ import {media} from '../../src/db/schema/media.js';
 import {userBlocks} from '../../src/db/schema/safety.js';
 import {createSession} from '../../src/features/auth/sessions.js';
 import {refreshListing} from '../../src/features/businesses/refreshListing.js';
-import {addMilliseconds, DAY_MS, MINUTE_MS} from '../../src/time.js';
+import {addMilliseconds, MINUTE_MS} from '../../src/time.js';
 
 export async function insertRow(table, values) {
   const [row] = await testServer.db.insert(table).values(values).returning();
   return row;
+}
+
+export async function updateRow(table, id, columns) {
+  await testServer.db.update(table).set(columns).where(eq(table.id, id));
 }
 
 export function buildDailyHours(start, end) {
@@ -52,6 +56,10 @@ export async function createTestUser({identifier, ...columns} = {}) {
     ...columns,
   });
   return {...user, ...account};
+}
+
+export function createTestUsers(userCount) {
+  return Promise.all(Array.from({length: userCount}, () => createTestUser()));
 }
 
 /** A New York business, open 09:00–17:00 daily, with its `owner`. */
@@ -129,6 +137,10 @@ export async function createTestTeamMember({
     });
   }
   return {...user, teamMemberId: membership.id};
+}
+
+export function removeTestTeamMember({teamMemberId}) {
+  return updateRow(teamMembers, teamMemberId, {status: 'removed'});
 }
 
 /** A confirmed appointment with the owner, and its `client`. It has no reminders or notifications. */

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {createTestAppointment, createTestService} from './factories.js';
-import {sendRequest} from './requests.js';
+import {fetchAllItems, sendRequest} from './requests.js';
 import {runJobs, setClock, testServer} from './testServer.js';
 import {createNotifications} from '../../src/features/notifications/createNotifications.js';
 
@@ -30,18 +30,13 @@ export async function createNotifiedAppointment({
   return {...appointment, business: service.business};
 }
 
-export async function listItems(pathname, user) {
-  const {body} = await sendRequest('GET', pathname, {user});
-  return body.items;
-}
-
 export function runJobsAfter(durationMs) {
   setClock(Date.now() + durationMs);
   return runJobs();
 }
 
 export function listActivity(user) {
-  return listItems('/notifications', user);
+  return fetchAllItems(user, '/notifications');
 }
 
 export function notifyUser(user, fields) {

@@ -1,3 +1,5 @@
+import {expect} from 'vitest';
+
 import {assertMatchesContract} from './contract.js';
 import {testServer} from './testServer.js';
 
@@ -57,4 +59,33 @@ export function countStatuses(responses) {
     countByStatus[status] = (countByStatus[status] ?? 0) + 1;
   }
   return countByStatus;
+}
+
+export async function fetchBody(user, pathname, query) {
+  const {body} = await sendRequest('GET', pathname, {user, query});
+  return body;
+}
+
+/** Returns a list's items, following nextCursor to the last page. */
+export async function fetchAllItems(user, pathname, query) {
+  const items = [];
+  let cursor = query?.cursor;
+  do {
+    const {status, body} = await sendRequest('GET', pathname, {
+      user,
+      query: {...query, cursor},
+    });
+    expect(status).toBe(200);
+    items.push(...body.items);
+    cursor = body.nextCursor;
+  } while (cursor);
+  return items;
+}
+
+export function listIds(records) {
+  return records.map(({id}) => id);
+}
+
+export async function fetchAllIds(user, pathname, query) {
+  return listIds(await fetchAllItems(user, pathname, query));
 }

@@ -1,5 +1,5 @@
 import {createTestAppointment, createTestService} from './factories.js';
-import {sendRequest} from './requests.js';
+import {fetchBody, sendRequest} from './requests.js';
 import {TEST_START_TIME} from './testServer.js';
 import {DAY_MS} from '../../src/time.js';
 
@@ -41,10 +41,6 @@ export function postReply(review, {user, body = 'Thank you!'}) {
   });
 }
 
-export async function getReviewPage(
-  business,
-  {user = business.owner, ...query} = {},
-) {
-  const pathname = `/businesses/${business.id}/reviews`;
-  return (await sendRequest('GET', pathname, {user, query})).body;
+export function fetchReviewPage(business, {user = business.owner, ...query} = {}) {
+  return fetchBody(user, `/businesses/${business.id}/reviews`, query);
 }

@@ -2,28 +2,27 @@ import {randomUUID} from 'node:crypto';
 
 import {eq} from 'drizzle-orm';
 
-import {
-  createTestMedia,
-  createTestUser,
-  createTestUserBlock,
-} from './factories.js';
-import {sendRequest} from './requests.js';
+import {createTestMedia, createTestUser, createTestUserBlock, insertRow, updateRow} from './factories.js';
+import {fetchBody, sendRequest} from './requests.js';
 import {testServer} from './testServer.js';
 import {users} from '../../src/db/schema/accounts.js';
 import {notifications} from '../../src/db/schema/notifications.js';
 import {posts} from '../../src/db/schema/posts.js';
 
-export async function updateRow(table, id, columns) {
-  await testServer.db.update(table).set(columns).where(eq(table.id, id));
-}
-
-export function createTestUsers(userCount) {
-  return Promise.all(Array.from({length: userCount}, () => createTestUser()));
-}
-
 export async function createPostMediaKey(uploader, columns) {
   const {key} = await createTestMedia({uploader, purpose: 'post', ...columns});
   return key;
+}
+
+/** The row of a photo post. It has no media row. */
+export function insertTestPost(columns) {
+  return insertRow(posts, {
+    mediaKeys: ['photo'],
+    mediaType: 'photo',
+    coverKey: 'photo',
+    caption: 'Copper curls',
+    ...columns,
+  });
 }
 
 export async function sendPost(author, fields = {}) {
@@ -47,22 +46,8 @@ export async function publishTestPost({author, columns, ...fields} = {}) {
   return {...post, author: authorUser};
 }
 
-export async function fetchBody(user, pathname, query) {
-  const {body} = await sendRequest('GET', pathname, {user, query});
-  return body;
-}
-
 export function fetchPost(post, user = post.author) {
   return fetchBody(user, `/posts/${post.id}`);
-}
-
-/** Returns the ids of a list's items, following nextCursor to the last page. */
-export async function fetchAllIds(user, pathname, query = {}) {
-  const {items, nextCursor} = await fetchBody(user, pathname, query);
-  const laterIds = nextCursor
-    ? await fetchAllIds(user, pathname, {...query, cursor: nextCursor})
-    : [];
-  return [...items.map(item => item.id), ...laterIds];
 }
 
 export function sendComment(user, post, fields) {

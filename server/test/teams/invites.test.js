@@ -1,12 +1,7 @@
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {notifications} from '../../src/db/schema/notifications.js';
-import {
-  deleteTeamMember,
-  fetchTestDateSlots,
-  listIds,
-  postMembershipAction,
-} from '../support/businessRequests.js';
+import {deleteTeamMember, fetchTestDateSlots, postMembershipAction} from '../support/businessRequests.js';
 import {
   buildDailyHours,
   createTestBusiness,
@@ -15,11 +10,7 @@ import {
   createTestUser,
   createTestUserBlock,
 } from '../support/factories.js';
-import {
-  countStatuses,
-  sendConcurrently,
-  sendRequest,
-} from '../support/requests.js';
+import {countStatuses, fetchAllIds, listIds, sendConcurrently, sendRequest} from '../support/requests.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();
@@ -50,9 +41,8 @@ async function inviteUser(invitingBusiness) {
   return {...user, teamMemberId: body.id};
 }
 
-async function fetchInviteIds(invitee) {
-  const {body} = await sendRequest('GET', '/me/team-invites', {user: invitee});
-  return listIds(body.items);
+function fetchInviteIds(invitee) {
+  return fetchAllIds(invitee, '/me/team-invites');
 }
 
 describe('inviting', () => {

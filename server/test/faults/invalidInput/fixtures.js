@@ -13,14 +13,13 @@ import {
 } from '../../support/factories.js';
 import {listActivity, notifyUser} from '../../support/notifications.js';
 import {deliverMessage} from '../../support/reportSubjects.js';
-import {sendRequest} from '../../support/requests.js';
 import {
   createPastAppointment,
   createTestReview,
 } from '../../support/reviews.js';
 import {publishTestPost, sendComment} from '../../support/social.js';
-import {testServer} from '../../support/testServer.js';
 import {createTestJpeg, uploadFile} from '../../support/uploads.js';
+import {requestSignInCode} from '../../support/signIn.js';
 
 async function uploadPhoto(user, purpose) {
   const item = await uploadFile(await createTestJpeg(), {user, purpose});
@@ -45,9 +44,7 @@ const FACTORY_BY_RECORD_NAME = {
   account: () => createTestAccount(),
   async signIn({getRecord}) {
     const {email: identifier} = await getRecord('unused');
-    await sendRequest('POST', '/auth/request', {body: {identifier}});
-    const [mail] = testServer.outbox.listEntries(identifier);
-    return {identifier, code: mail.body.match(/\d{6}/)[0]};
+    return {identifier, code: await requestSignInCode({identifier})};
   },
   client: ({privateText, phone}) =>
     createTestUser({
