@@ -35,9 +35,14 @@ describe('GET /bookings', () => {
     ]);
   });
 
-  it('lists a hold as upcoming, and in no scope once it is abandoned', async () => {
-    const {id, client, holdExpiresAt} = await createTestHold();
+  it('lists a hold as upcoming', async () => {
+    const {id, client} = await createTestHold();
+
     expect(await listAppointmentIds(client, 'upcoming')).toEqual([id]);
+  });
+
+  it('lists an expired hold in neither scope', async () => {
+    const {client, holdExpiresAt} = await createTestHold();
 
     setClock(holdExpiresAt);
     await runJobs();

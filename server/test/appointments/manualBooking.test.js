@@ -50,17 +50,19 @@ describe('POST /bookings/manual', () => {
     ).toEqual(expectedFields);
   });
 
-  it('returns 409 on a block, and accepts the time at which it ends', async () => {
+  it.each([
+    ['14:00', 409],
+    ['14:05', 201],
+  ])('answers a start at %s, with a block until 14:05, with %i', async (time, expectedStatus) => {
     await createTestBlock({
       business: service.business,
       start: '2027-03-02',
       end: buildInstant('14:05'),
     });
 
-    expect((await postManualBooking({service})).status).toBe(409);
-    expect((await postManualBooking({service, time: '14:05'})).status).toBe(
-      201,
-    );
+    const {status} = await postManualBooking({service, time});
+
+    expect(status).toBe(expectedStatus);
   });
 
   it('returns 409 on a hold until it expires', async () => {

@@ -34,17 +34,24 @@ describe('payout onboarding', () => {
     });
   });
 
-  it('enables transfers once onboarding is finished, and returns to the app', async () => {
+  it('enables transfers once onboarding is finished', async () => {
     const business = await createTestBusiness();
     const url = await fetchOnboardingUrl(business);
     expect((await refreshStatus(business)).canReceiveTransfers).toBe(false);
+
+    await fetch(url, {method: 'POST'});
+
+    expect((await refreshStatus(business)).canReceiveTransfers).toBe(true);
+  });
+
+  it('links back to the app after onboarding', async () => {
+    const url = await fetchOnboardingUrl(await createTestBusiness());
 
     const returnPage = await fetch(url, {method: 'POST'});
 
     expect(await returnPage.text()).toContain(
       'href="preen://business-settings"',
     );
-    expect((await refreshStatus(business)).canReceiveTransfers).toBe(true);
   });
 
   it('enables transfers through the account webhook', async () => {

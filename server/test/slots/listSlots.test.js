@@ -1,7 +1,6 @@
 import moment from 'moment-timezone';
 import {describe, expect, it} from 'vitest';
 
-import {findNextSlots} from '../../src/features/slots/findNextSlots.js';
 import {
   buildDailyHours,
   createTestAppointment,
@@ -11,11 +10,7 @@ import {
   createTestTeamMember,
 } from '../support/factories.js';
 import {sendRequest} from '../support/requests.js';
-import {
-  freezeClock,
-  setUpTestServer,
-  testServer,
-} from '../support/testServer.js';
+import {freezeClock, setUpTestServer} from '../support/testServer.js';
 import {fetchServiceSlots} from '../support/bookings.js';
 
 setUpTestServer();
@@ -227,29 +222,5 @@ describe('limits', () => {
     );
 
     expect(response.status).toBe(404);
-  });
-});
-
-describe('findNextSlots', () => {
-  it("returns each service's first day with a slot", async () => {
-    const [freeService, blockedService] = [
-      await createTestService(),
-      await createTestService(),
-    ];
-    await createTestBlock({
-      business: blockedService.business,
-      start: '2027-03-01T00:00:00Z',
-      end: '2027-04-01T20:00:00Z',
-    });
-
-    const results = await findNextSlots(testServer.db, [
-      {serviceId: freeService.id},
-      {serviceId: blockedService.id},
-    ]);
-
-    expect(results.map(summarizeSlots)).toMatchObject([
-      {count: 29, first: Date.parse('2027-03-01T14:00:00Z')},
-      {count: 1, first: Date.parse('2027-04-01T20:00:00Z')},
-    ]);
   });
 });

@@ -66,13 +66,20 @@ describe('inviting', () => {
     ]);
   });
 
-  it('assigns only serviceIds, and lists all active services', async () => {
+  it('assigns only serviceIds', async () => {
+    const otherService = await createTestService({business});
+
+    const {body} = await postInvite({serviceIds: [otherService.id]});
+
+    expect(body.serviceIds).toEqual([otherService.id]);
+  });
+
+  it("lists the business's active services, assigned or not", async () => {
     const otherService = await createTestService({business});
     await createTestService({business, active: false});
 
     const {body} = await postInvite({serviceIds: [otherService.id]});
 
-    expect(body.serviceIds).toEqual([otherService.id]);
     expect(listIds(body.business.services)).toEqual([
       service.id,
       otherService.id,
