@@ -10,11 +10,13 @@ export function createDrizzle(client) {
   return drizzle({client, casing: 'snake_case'});
 }
 
-export function createPool({databaseUrl, databasePoolSize}, logger) {
+/** Without `databaseQueryTimeoutMs`, as in migrations and scripts, queries have no timeout. */
+export function createPool({databaseUrl, databasePoolSize, databaseQueryTimeoutMs}, logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: databaseQueryTimeoutMs,
     // A listening connection sends nothing, so only probes detect its loss.
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,

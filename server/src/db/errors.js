@@ -17,7 +17,7 @@ const NETWORK_ERROR_CODES = [
 ];
 // The errors that pg creates itself have no code.
 const CONNECTION_MESSAGE_PATTERN =
-  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect|Query read timeout)/;
 
 export function unwrapQueryError(error) {
   return error instanceof DrizzleQueryError ? error.cause : error;

@@ -1,5 +1,5 @@
 import {createDrizzle} from './connection.js';
-import {DEADLOCK_DETECTED, hasSqlState} from './errors.js';
+import {DEADLOCK_DETECTED, hasSqlState, isDatabaseUnavailable} from './errors.js';
 
 const MAX_ATTEMPT_COUNT = 3;
 
@@ -9,14 +9,19 @@ const drizzleByClient = new WeakMap();
 
 async function attemptTransaction(db, callback) {
   const client = await db.$client.connect();
+  let shouldDestroyClient = false;
   try {
     if (!drizzleByClient.has(client)) {
       drizzleByClient.set(client, createDrizzle(client));
     }
     const tx = drizzleByClient.get(client);
     return await tx.transaction(() => callback(tx));
+  } catch (error) {
+    // pg discards a ROLLBACK that times out, which leaves the transaction open.
+    shouldDestroyClient = isDatabaseUnavailable(error);
+    throw error;
   } finally {
-    client.release();
+    client.release(shouldDestroyClient);
   }
 }
 
