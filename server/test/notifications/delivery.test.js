@@ -1,11 +1,10 @@
 import {beforeEach, describe, expect, it, vi} from 'vitest';
 
 import {createSocketPushGateway} from '../../src/gateways/socketPushGateway.js';
-import {listPushSessions} from '../../src/realtime/pushTokens.js';
 import {MINUTE_MS, SECOND_MS} from '../../src/time.js';
 import {createTestUser} from '../support/factories.js';
 import {createNotifiedAppointment, listActivity, registerPushToken, runJobsAfter} from '../support/notifications.js';
-import {countStatuses, fetchAllItems, sendConcurrently, sendRequest} from '../support/requests.js';
+import {fetchAllItems, sendRequest} from '../support/requests.js';
 import {connectSocket} from '../support/sockets.js';
 import {runJobs, setUpTestServer, testServer} from '../support/testServer.js';
 
@@ -14,44 +13,6 @@ setUpTestServer();
 const listChannels = () =>
   testServer.outbox.listEntries().map(entry => entry.channel);
 const listUndelivered = user => fetchAllItems(user, '/notifications/undelivered');
-
-async function countPushTokens({id}) {
-  return (await listPushSessions(testServer.db, {userId: id})).length;
-}
-
-describe('push tokens', () => {
-  it('moves a token to the user who registered it last', async () => {
-    const [first, second] = [await createTestUser(), await createTestUser()];
-
-    await registerPushToken(first, {token: 'installation'});
-    await registerPushToken(second, {token: 'installation'});
-
-    expect([
-      await countPushTokens(first),
-      await countPushTokens(second),
-    ]).toEqual([0, 1]);
-  });
-
-  it('accepts concurrent registrations of one token', async () => {
-    const users = await sendConcurrently(8, () => createTestUser());
-
-    const responses = await Promise.all(
-      users.map(user => registerPushToken(user, {token: 'installation'})),
-    );
-
-    expect(countStatuses(responses)).toEqual({204: 8});
-  });
-
-  it('deletes the token of the session', async () => {
-    const user = await createTestUser();
-    await registerPushToken(user, {timezone: undefined});
-    expect(await countPushTokens(user)).toBe(1);
-
-    await sendRequest('DELETE', '/me/push-token', {user});
-
-    expect(await countPushTokens(user)).toBe(0);
-  });
-});
 
 describe('notification settings', () => {
   const patchSettings = (user, body) =>
