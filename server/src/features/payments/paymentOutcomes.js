@@ -8,6 +8,7 @@ import {
   requestRefund,
   updateAppointment,
 } from '../appointments/transitions.js';
+import {findResponsibleStaffId} from '../appointments/appointmentEvents.js';
 
 /** SQL condition that a hold is pending, or that its PaymentIntent can still be paid. */
 export const isHoldUnsettled = sql`(${appointments.status} = 'pending_payment' or ${appointments.paymentClientSecret} is not null)`;
@@ -20,7 +21,9 @@ async function applyCapturedDeposit(tx, hold) {
       holdExpiresAt: null,
       paymentClientSecret: null,
     });
-    await announceConfirmation(tx, hold);
+    // The staff member may have left the team during the hold.
+    const staffUserId = await findResponsibleStaffId(tx, hold);
+    await announceConfirmation(tx, {...hold, staffUserId});
     return;
   }
   await closeHold(tx, hold, 'hold_expired');
