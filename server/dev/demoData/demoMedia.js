@@ -8,8 +8,8 @@ import {CATALOG_DIRECTORY} from './loadCatalog.js';
 import {ConfigError} from '../../src/config.js';
 import {media} from '../../src/db/schema/media.js';
 import {convertPhoto} from '../../src/features/media/convertPhoto.js';
-import {storeConversions} from '../../src/features/media/storeMedia.js';
 import {convertVideo} from '../../src/features/media/convertVideo.js';
+import {storeConversions} from '../../src/features/media/storeMedia.js';
 import {runInTemporaryDirectory} from '../../src/features/media/temporaryDirectories.js';
 
 const CONCURRENCY = 6;

@@ -11,7 +11,10 @@ export function createDrizzle(client) {
 }
 
 /** Without `databaseQueryTimeoutMs`, as in migrations and scripts, queries have no timeout. */
-export function createPool({databaseUrl, databasePoolSize, databaseQueryTimeoutMs}, logger) {
+export function createPool(
+  {databaseUrl, databasePoolSize, databaseQueryTimeoutMs},
+  logger,
+) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: databasePoolSize,

@@ -1,5 +1,9 @@
 import {createDrizzle} from './connection.js';
-import {DEADLOCK_DETECTED, hasSqlState, isDatabaseUnavailable} from './errors.js';
+import {
+  DEADLOCK_DETECTED,
+  hasSqlState,
+  isDatabaseUnavailable,
+} from './errors.js';
 
 const MAX_ATTEMPT_COUNT = 3;
 

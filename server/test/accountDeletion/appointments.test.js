@@ -22,10 +22,10 @@ import {
 } from '../support/bookings.js';
 import {findTablesContaining} from '../support/databaseSearch.js';
 import {createTestTeamMember, updateRow} from '../support/factories.js';
+import {fetchAllIds, fetchBody} from '../support/requests.js';
 import {createPastAppointment} from '../support/reviews.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
 import {setUpTestServer} from '../support/testServer.js';
-import {fetchAllIds, fetchBody} from '../support/requests.js';
 
 setUpTestServer();
 

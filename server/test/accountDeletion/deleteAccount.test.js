@@ -2,9 +2,20 @@ import {expect, it} from 'vitest';
 
 import {deleteMe} from '../support/accountDeletion.js';
 import {findTablesContaining} from '../support/databaseSearch.js';
-import {createTestAccount, createTestUser, createTestUsers} from '../support/factories.js';
+import {
+  createTestAccount,
+  createTestUser,
+  createTestUsers,
+} from '../support/factories.js';
 import {fetchBody, sendConcurrently, sendRequest} from '../support/requests.js';
-import {fetchPost, publishTestPost, selectNotifications, sendComment, sendFollow, sendLike} from '../support/social.js';
+import {
+  fetchPost,
+  publishTestPost,
+  selectNotifications,
+  sendComment,
+  sendFollow,
+  sendLike,
+} from '../support/social.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
 import {setUpTestServer} from '../support/testServer.js';
 

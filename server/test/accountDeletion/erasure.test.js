@@ -5,10 +5,10 @@ import {importBundledLocalities} from '../../src/features/localities/importBundl
 import {deleteMe} from '../support/accountDeletion.js';
 import {fetchCalendar} from '../support/businessRequests.js';
 import {findTablesContaining} from '../support/databaseSearch.js';
+import {fetchBody} from '../support/requests.js';
 import {fetchReviewPage} from '../support/reviews.js';
 import {runJobs, setUpTestServer, testServer} from '../support/testServer.js';
 import {listLocalFiles} from '../support/uploads.js';
-import {fetchBody} from '../support/requests.js';
 
 setUpTestServer();
 beforeAll(() => importBundledLocalities(testServer.db));

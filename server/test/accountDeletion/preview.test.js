@@ -10,9 +10,9 @@ import {
   createTestTeamMember,
   createTestUser,
 } from '../support/factories.js';
+import {fetchBody} from '../support/requests.js';
 import {createPastAppointment} from '../support/reviews.js';
 import {setUpTestServer} from '../support/testServer.js';
-import {fetchBody} from '../support/requests.js';
 
 setUpTestServer();
 

@@ -1,8 +1,21 @@
 import {describe, expect, it} from 'vitest';
 
 import {reviews} from '../../src/db/schema/reviews.js';
-import {buildInstant, createTestBooking, createTestHold, fetchAppointment, postAction} from '../support/bookings.js';
-import {createTestAppointment, createTestService, createTestTeamMember, createTestUser, insertRow, removeTestTeamMember} from '../support/factories.js';
+import {
+  buildInstant,
+  createTestBooking,
+  createTestHold,
+  fetchAppointment,
+  postAction,
+} from '../support/bookings.js';
+import {
+  createTestAppointment,
+  createTestService,
+  createTestTeamMember,
+  createTestUser,
+  insertRow,
+  removeTestTeamMember,
+} from '../support/factories.js';
 import {fetchAllIds} from '../support/requests.js';
 import {runJobs, setClock, setUpTestServer} from '../support/testServer.js';
 

@@ -1,7 +1,17 @@
 import {beforeEach, describe, expect, it} from 'vitest';
 
-import {buildInstant, createDepositService, createTestHold, listNotifiedUserIds, postManualBooking} from '../support/bookings.js';
-import {createTestBlock, createTestTeamMember, removeTestTeamMember} from '../support/factories.js';
+import {
+  buildInstant,
+  createDepositService,
+  createTestHold,
+  listNotifiedUserIds,
+  postManualBooking,
+} from '../support/bookings.js';
+import {
+  createTestBlock,
+  createTestTeamMember,
+  removeTestTeamMember,
+} from '../support/factories.js';
 import {setClock, setUpTestServer} from '../support/testServer.js';
 
 setUpTestServer();
@@ -53,17 +63,20 @@ describe('POST /bookings/manual', () => {
   it.each([
     ['14:00', 409],
     ['14:05', 201],
-  ])('answers a start at %s, with a block until 14:05, with %i', async (time, expectedStatus) => {
-    await createTestBlock({
-      business: service.business,
-      start: '2027-03-02',
-      end: buildInstant('14:05'),
-    });
+  ])(
+    'answers a start at %s, with a block until 14:05, with %i',
+    async (time, expectedStatus) => {
+      await createTestBlock({
+        business: service.business,
+        start: '2027-03-02',
+        end: buildInstant('14:05'),
+      });
 
-    const {status} = await postManualBooking({service, time});
+      const {status} = await postManualBooking({service, time});
 
-    expect(status).toBe(expectedStatus);
-  });
+      expect(status).toBe(expectedStatus);
+    },
+  );
 
   it('returns 409 on a hold until it expires', async () => {
     const hold = await createTestHold({

@@ -1,8 +1,23 @@
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {services} from '../../src/db/schema/businesses.js';
-import {buildInstant, createPaidBooking, DEPOSIT_CENTS, describeFailure, fetchAppointment, fetchSettledPayment, fetchSlots, listNotifiedUserIds, listReminderTimes, postAction, postManualBooking} from '../support/bookings.js';
-import {createTestTeamMember, removeTestTeamMember} from '../support/factories.js';
+import {
+  buildInstant,
+  createPaidBooking,
+  DEPOSIT_CENTS,
+  describeFailure,
+  fetchAppointment,
+  fetchSettledPayment,
+  fetchSlots,
+  listNotifiedUserIds,
+  listReminderTimes,
+  postAction,
+  postManualBooking,
+} from '../support/bookings.js';
+import {
+  createTestTeamMember,
+  removeTestTeamMember,
+} from '../support/factories.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
 import {setClock, setUpTestServer, testServer} from '../support/testServer.js';
 

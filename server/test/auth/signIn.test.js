@@ -7,8 +7,8 @@ import {
   sendConcurrently,
   sendRequest,
 } from '../support/requests.js';
-import {setClock, setUpTestServer, testServer} from '../support/testServer.js';
 import {requestSignInCode} from '../support/signIn.js';
+import {setClock, setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();
 

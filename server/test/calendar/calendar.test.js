@@ -1,6 +1,10 @@
 import {beforeEach, describe, expect, it} from 'vitest';
 
-import {deleteTeamMember, fetchCalendar, patchTeamMember} from '../support/businessRequests.js';
+import {
+  deleteTeamMember,
+  fetchCalendar,
+  patchTeamMember,
+} from '../support/businessRequests.js';
 import {
   buildDailyHours,
   createTestAppointment,

@@ -8,8 +8,16 @@ import {
   sendTestMessage,
 } from '../support/chat.js';
 import {createTestUser, createTestUserBlock} from '../support/factories.js';
-import {listActivity, registerPushToken, runJobsAfter} from '../support/notifications.js';
-import {fetchAllItems, sendConcurrently, sendRequest} from '../support/requests.js';
+import {
+  listActivity,
+  registerPushToken,
+  runJobsAfter,
+} from '../support/notifications.js';
+import {
+  fetchAllItems,
+  sendConcurrently,
+  sendRequest,
+} from '../support/requests.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
 

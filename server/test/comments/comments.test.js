@@ -3,8 +3,19 @@ import {randomUUID} from 'node:crypto';
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {createTestUser} from '../support/factories.js';
-import {countStatuses, fetchAllIds, fetchBody, sendConcurrently} from '../support/requests.js';
-import {fetchPost, HIDDEN_USER_CASES, publishTestPost, selectNotifications, sendComment} from '../support/social.js';
+import {
+  countStatuses,
+  fetchAllIds,
+  fetchBody,
+  sendConcurrently,
+} from '../support/requests.js';
+import {
+  fetchPost,
+  HIDDEN_USER_CASES,
+  publishTestPost,
+  selectNotifications,
+  sendComment,
+} from '../support/social.js';
 import {setClock, setUpTestServer} from '../support/testServer.js';
 
 setUpTestServer();

@@ -13,7 +13,13 @@ import {
   listBusinessNames,
   requestNearby,
 } from '../support/discovery.js';
-import {createTestService, createTestTeamMember, createTestUser, createTestUserBlock, updateRow} from '../support/factories.js';
+import {
+  createTestService,
+  createTestTeamMember,
+  createTestUser,
+  createTestUserBlock,
+  updateRow,
+} from '../support/factories.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();

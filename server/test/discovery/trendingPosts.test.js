@@ -8,9 +8,14 @@ import {
   listAllNearby,
   requestNearby,
 } from '../support/discovery.js';
-import {createTestService, createTestTeamMember, createTestUser, createTestUserBlock} from '../support/factories.js';
-import {setClock, setUpTestServer, testServer} from '../support/testServer.js';
+import {
+  createTestService,
+  createTestTeamMember,
+  createTestUser,
+  createTestUserBlock,
+} from '../support/factories.js';
 import {insertTestPost} from '../support/social.js';
+import {setClock, setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();
 

@@ -9,7 +9,12 @@ import {appointments} from '../../src/db/schema/appointments.js';
 import {enqueueJob} from '../../src/jobs/enqueueJob.js';
 import {addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS} from '../../src/time.js';
 import {DEPOSIT_CENTS} from '../support/bookings.js';
-import {createTestBusiness, createTestService, createTestTeamMember, createTestUsers} from '../support/factories.js';
+import {
+  createTestBusiness,
+  createTestService,
+  createTestTeamMember,
+  createTestUsers,
+} from '../support/factories.js';
 import {registerPushToken, runJobsAfter} from '../support/notifications.js';
 import {countStatuses, sendConcurrently} from '../support/requests.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';

@@ -3,8 +3,8 @@ import {expect, it, vi} from 'vitest';
 import {findFreePort} from '../../dev/findFreePort.js';
 import {createSmtpMailer} from '../../src/gateways/smtpMailer.js';
 import {sendRequest} from '../support/requests.js';
-import {setUpTestServer, testServer} from '../support/testServer.js';
 import {requestSignInCode} from '../support/signIn.js';
+import {setUpTestServer, testServer} from '../support/testServer.js';
 
 const IDENTIFIER = 'kim@example.com';
 

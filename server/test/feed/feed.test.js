@@ -3,13 +3,18 @@ import {beforeEach, describe, expect, it} from 'vitest';
 import {posts} from '../../src/db/schema/posts.js';
 import {MINUTE_MS} from '../../src/time.js';
 import {createTestUser, createTestUsers} from '../support/factories.js';
-import {HIDDEN_USER_CASES, publishTestPost, sendFollow, sendLike} from '../support/social.js';
+import {fetchAllIds, fetchBody} from '../support/requests.js';
+import {
+  HIDDEN_USER_CASES,
+  publishTestPost,
+  sendFollow,
+  sendLike,
+} from '../support/social.js';
 import {
   setUpTestServer,
   TEST_START_TIME,
   testServer,
 } from '../support/testServer.js';
-import {fetchAllIds, fetchBody} from '../support/requests.js';
 
 setUpTestServer();
 

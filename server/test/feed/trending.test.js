@@ -4,6 +4,7 @@ import {describe, expect, it} from 'vitest';
 import {users} from '../../src/db/schema/accounts.js';
 import {posts} from '../../src/db/schema/posts.js';
 import {markTrendingPosts} from '../../src/features/feed/markTrendingPosts.js';
+import {updateRow} from '../support/factories.js';
 import {fetchPost, publishTestPost} from '../support/social.js';
 import {
   runJobs,
@@ -11,7 +12,6 @@ import {
   setUpTestServer,
   testServer,
 } from '../support/testServer.js';
-import {updateRow} from '../support/factories.js';
 
 setUpTestServer();
 

@@ -4,10 +4,19 @@ import {beforeEach, describe, expect, it} from 'vitest';
 import {follows} from '../../src/db/schema/posts.js';
 import {runTransaction} from '../../src/db/transaction.js';
 import {removeFollowsBetween} from '../../src/features/follows/saveFollow.js';
-import {countStatuses, fetchAllIds, fetchBody, sendConcurrently} from '../support/requests.js';
-import {HIDDEN_USER_CASES, selectNotifications, sendFollow} from '../support/social.js';
-import {setClock, setUpTestServer, testServer} from '../support/testServer.js';
 import {createTestUsers} from '../support/factories.js';
+import {
+  countStatuses,
+  fetchAllIds,
+  fetchBody,
+  sendConcurrently,
+} from '../support/requests.js';
+import {
+  HIDDEN_USER_CASES,
+  selectNotifications,
+  sendFollow,
+} from '../support/social.js';
+import {setClock, setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();
 

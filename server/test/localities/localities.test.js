@@ -3,8 +3,8 @@ import {beforeAll, beforeEach, describe, expect, it} from 'vitest';
 import {localities} from '../../src/db/schema/localities.js';
 import {importBundledLocalities} from '../../src/features/localities/importBundledLocalities.js';
 import {createTestUser} from '../support/factories.js';
-import {setUpTestServer, testServer} from '../support/testServer.js';
 import {fetchBody} from '../support/requests.js';
+import {setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();
 beforeAll(() => importBundledLocalities(testServer.db));

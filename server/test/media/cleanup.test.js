@@ -5,6 +5,7 @@ import {expect, it} from 'vitest';
 import {media} from '../../src/db/schema/media.js';
 import {runInTemporaryDirectory} from '../../src/features/media/temporaryDirectories.js';
 import {createTestMedia, createTestUser} from '../support/factories.js';
+import {publishTestPost} from '../support/social.js';
 import {
   runJobs,
   setClock,
@@ -17,7 +18,6 @@ import {
   listLocalFiles,
   uploadFile,
 } from '../support/uploads.js';
-import {publishTestPost} from '../support/social.js';
 
 const BEFORE_EXPIRY = '2027-03-02T11:59:00Z';
 const AFTER_EXPIRY = '2027-03-02T12:05:00Z';

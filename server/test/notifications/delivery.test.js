@@ -3,7 +3,13 @@ import {beforeEach, describe, expect, it, vi} from 'vitest';
 import {createSocketPushGateway} from '../../src/gateways/socketPushGateway.js';
 import {MINUTE_MS, SECOND_MS} from '../../src/time.js';
 import {createTestUser} from '../support/factories.js';
-import {createNotifiedAppointment, listActivity, registerPushToken, runJobsAfter} from '../support/notifications.js';
+import {
+  countPushTokens,
+  createNotifiedAppointment,
+  listActivity,
+  registerPushToken,
+  runJobsAfter,
+} from '../support/notifications.js';
 import {fetchAllItems, sendRequest} from '../support/requests.js';
 import {connectSocket} from '../support/sockets.js';
 import {runJobs, setUpTestServer, testServer} from '../support/testServer.js';
@@ -12,7 +18,8 @@ setUpTestServer();
 
 const listChannels = () =>
   testServer.outbox.listEntries().map(entry => entry.channel);
-const listUndelivered = user => fetchAllItems(user, '/notifications/undelivered');
+const listUndelivered = user =>
+  fetchAllItems(user, '/notifications/undelivered');
 
 describe('notification settings', () => {
   const patchSettings = (user, body) =>

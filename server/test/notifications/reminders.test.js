@@ -8,7 +8,11 @@ import {
   createTestAppointment,
   createTestService,
 } from '../support/factories.js';
-import {listActivity, registerPushToken, runJobsAfter} from '../support/notifications.js';
+import {
+  listActivity,
+  registerPushToken,
+  runJobsAfter,
+} from '../support/notifications.js';
 import {fetchAllItems, sendRequest} from '../support/requests.js';
 import {
   runJobs,
@@ -78,9 +82,7 @@ it('sends only the latest due reminder after downtime, under its listed id and t
   const [, {id, title, body}] = await fetchAllItems(client, '/me/reminders');
 
   expect(await countPushesAt('2027-03-04T18:00:00Z')).toBe(1);
-  expect(await listActivity(client)).toMatchObject([
-    {id, title, body},
-  ]);
+  expect(await listActivity(client)).toMatchObject([{id, title, body}]);
 });
 
 it('sends none after the start', async () => {

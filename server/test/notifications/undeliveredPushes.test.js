@@ -2,8 +2,8 @@ import {expect, it} from 'vitest';
 
 import {appointments} from '../../src/db/schema/appointments.js';
 import {createNotifiedAppointment} from '../support/notifications.js';
-import {setUpTestServer, testServer} from '../support/testServer.js';
 import {fetchAllItems} from '../support/requests.js';
+import {setUpTestServer, testServer} from '../support/testServer.js';
 
 const CHANGES = {
   cancellation: {status: 'cancelled'},
@@ -27,8 +27,8 @@ it.each([
 
     await testServer.db.update(appointments).set(CHANGES[changeName]);
 
-    expect(await fetchAllItems(client, '/notifications/undelivered')).toHaveLength(
-      expectedCount,
-    );
+    expect(
+      await fetchAllItems(client, '/notifications/undelivered'),
+    ).toHaveLength(expectedCount);
   },
 );

@@ -3,8 +3,16 @@ import {randomUUID} from 'node:crypto';
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {createTestBusiness, createTestUser} from '../support/factories.js';
-import {countStatuses, fetchBody, sendConcurrently} from '../support/requests.js';
-import {createPostMediaKey, publishTestPost, sendPost} from '../support/social.js';
+import {
+  countStatuses,
+  fetchBody,
+  sendConcurrently,
+} from '../support/requests.js';
+import {
+  createPostMediaKey,
+  publishTestPost,
+  sendPost,
+} from '../support/social.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();

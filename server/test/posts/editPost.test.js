@@ -4,8 +4,22 @@ import {media} from '../../src/db/schema/media.js';
 import {notifications} from '../../src/db/schema/notifications.js';
 import {comments, likes, tags} from '../../src/db/schema/posts.js';
 import {createTestUser} from '../support/factories.js';
-import {countStatuses, fetchAllIds, fetchBody, sendConcurrently, sendRequest} from '../support/requests.js';
-import {createPostMediaKey, fetchPost, HIDDEN_USER_CASES, publishTestPost, sendComment, sendLike, sendPost} from '../support/social.js';
+import {
+  countStatuses,
+  fetchAllIds,
+  fetchBody,
+  sendConcurrently,
+  sendRequest,
+} from '../support/requests.js';
+import {
+  createPostMediaKey,
+  fetchPost,
+  HIDDEN_USER_CASES,
+  publishTestPost,
+  sendComment,
+  sendLike,
+  sendPost,
+} from '../support/social.js';
 import {runJobs, setUpTestServer, testServer} from '../support/testServer.js';
 import {
   createTestJpeg,

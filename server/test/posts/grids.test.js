@@ -8,9 +8,9 @@ import {
   createTestUser,
   createTestUserBlock,
 } from '../support/factories.js';
+import {fetchAllIds, fetchBody} from '../support/requests.js';
 import {HIDDEN_USER_CASES, publishTestPost} from '../support/social.js';
 import {setClock, setUpTestServer} from '../support/testServer.js';
-import {fetchAllIds, fetchBody} from '../support/requests.js';
 
 setUpTestServer();
 

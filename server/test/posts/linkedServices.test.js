@@ -7,10 +7,17 @@ import {
   teamMembers,
   teamMemberServices,
 } from '../../src/db/schema/businesses.js';
-import {createTestAppointment, createTestService, createTestTeamMember, createTestUser, createTestUserBlock, updateRow} from '../support/factories.js';
+import {
+  createTestAppointment,
+  createTestService,
+  createTestTeamMember,
+  createTestUser,
+  createTestUserBlock,
+  updateRow,
+} from '../support/factories.js';
+import {fetchAllIds} from '../support/requests.js';
 import {fetchPost, publishTestPost, sendPost} from '../support/social.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
-import {fetchAllIds} from '../support/requests.js';
 
 setUpTestServer();
 

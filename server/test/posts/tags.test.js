@@ -3,7 +3,14 @@ import {beforeEach, describe, expect, it} from 'vitest';
 import {tags} from '../../src/db/schema/posts.js';
 import {createTestUser} from '../support/factories.js';
 import {fetchAllIds, sendRequest} from '../support/requests.js';
-import {createPostMediaKey, fetchPost, HIDDEN_USER_CASES, publishTestPost, selectNotifications, sendPost} from '../support/social.js';
+import {
+  createPostMediaKey,
+  fetchPost,
+  HIDDEN_USER_CASES,
+  publishTestPost,
+  selectNotifications,
+  sendPost,
+} from '../support/social.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();

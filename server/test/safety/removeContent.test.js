@@ -15,6 +15,7 @@ import {
   deliverMessage,
   SUBJECT_TYPES,
 } from '../support/reportSubjects.js';
+import {fetchBody} from '../support/requests.js';
 import {
   createTestReview,
   fetchReviewPage,
@@ -28,7 +29,6 @@ import {
   listLocalFiles,
   uploadFile,
 } from '../support/uploads.js';
-import {fetchBody} from '../support/requests.js';
 
 setUpTestServer();
 

@@ -20,9 +20,9 @@ import {
 import {createTestTeamMember, createTestUser} from '../support/factories.js';
 import {postReport} from '../support/moderation.js';
 import {createTestSubject} from '../support/reportSubjects.js';
+import {fetchAllIds, fetchBody} from '../support/requests.js';
 import {connectSocket, waitForEvent} from '../support/sockets.js';
 import {runJobs, setUpTestServer, testServer} from '../support/testServer.js';
-import {fetchAllIds, fetchBody} from '../support/requests.js';
 
 setUpTestServer();
 

@@ -4,8 +4,8 @@ import {beforeEach, expect, it} from 'vitest';
 
 import {createTestUser} from '../support/factories.js';
 import {fetchBody, sendRequest} from '../support/requests.js';
-import {setUpTestServer} from '../support/testServer.js';
 import {sendFollow} from '../support/social.js';
+import {setUpTestServer} from '../support/testServer.js';
 
 setUpTestServer();
 

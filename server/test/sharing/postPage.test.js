@@ -4,8 +4,8 @@ import {expect, it} from 'vitest';
 
 import {createTestService, createTestUser} from '../support/factories.js';
 import {sendRequest} from '../support/requests.js';
-import {setUpTestServer, testServer} from '../support/testServer.js';
 import {insertTestPost} from '../support/social.js';
+import {setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();
 

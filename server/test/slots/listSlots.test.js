@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 import {describe, expect, it} from 'vitest';
 
+import {fetchServiceSlots} from '../support/bookings.js';
 import {
   buildDailyHours,
   createTestAppointment,
@@ -11,7 +12,6 @@ import {
 } from '../support/factories.js';
 import {sendRequest} from '../support/requests.js';
 import {freezeClock, setUpTestServer} from '../support/testServer.js';
-import {fetchServiceSlots} from '../support/bookings.js';
 
 setUpTestServer();
 

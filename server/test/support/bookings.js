@@ -129,13 +129,25 @@ export function postAction(
   return sendRequest('POST', `/bookings/${booking.id}/${action}`, {user, body});
 }
 
-export async function fetchSlots(pathname, user, {date = BOOKING_DATE, staffUserId} = {}) {
-  const {days} = await fetchBody(user, pathname, {startDate: date, endDate: date, staffUserId});
+export async function fetchSlots(
+  pathname,
+  user,
+  {date = BOOKING_DATE, staffUserId} = {},
+) {
+  const {days} = await fetchBody(user, pathname, {
+    startDate: date,
+    endDate: date,
+    staffUserId,
+  });
   return days[0].slots;
 }
 
 export function fetchServiceSlots(service, options) {
-  return fetchSlots(`/services/${service.id}/slots`, service.business.owner, options);
+  return fetchSlots(
+    `/services/${service.id}/slots`,
+    service.business.owner,
+    options,
+  );
 }
 
 /** Returns the sorted ids of the users who got a notification of `type`. */
@@ -161,4 +173,3 @@ export async function listReminderTimes({id}) {
 export function describeFailure({status, body}) {
   return `${status} ${body.error?.code}`;
 }
-

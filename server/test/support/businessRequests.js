@@ -1,5 +1,5 @@
-import {fetchBody, sendRequest} from './requests.js';
 import {fetchServiceSlots} from './bookings.js';
+import {fetchBody, sendRequest} from './requests.js';
 
 /** A Tuesday, the day after TEST_START_TIME. */
 export const TEST_DATE = '2027-03-02';
@@ -36,9 +36,19 @@ export function postMembershipAction(member, action) {
 }
 
 export function fetchTestDateSlots(service, staffUser) {
-  return fetchServiceSlots(service, {date: TEST_DATE, staffUserId: staffUser?.id});
+  return fetchServiceSlots(service, {
+    date: TEST_DATE,
+    staffUserId: staffUser?.id,
+  });
 }
 
-export function fetchCalendar(business, {user = business.owner, date = TEST_DATE, includeCancelled} = {}) {
-  return fetchBody(user, `/businesses/${business.id}/calendar`, {startDate: date, endDate: date, includeCancelled});
+export function fetchCalendar(
+  business,
+  {user = business.owner, date = TEST_DATE, includeCancelled} = {},
+) {
+  return fetchBody(user, `/businesses/${business.id}/calendar`, {
+    startDate: date,
+    endDate: date,
+    includeCancelled,
+  });
 }

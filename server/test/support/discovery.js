@@ -1,4 +1,3 @@
-
 import {createTestBusiness, createTestService} from './factories.js';
 import {fetchAllItems, sendRequest} from './requests.js';
 

@@ -16,7 +16,7 @@ import {media} from '../../src/db/schema/media.js';
 import {userBlocks} from '../../src/db/schema/safety.js';
 import {createSession} from '../../src/features/auth/sessions.js';
 import {refreshListing} from '../../src/features/businesses/refreshListing.js';
-import {addMilliseconds, MINUTE_MS} from '../../src/time.js';
+import {addMilliseconds, DAY_MS, MINUTE_MS} from '../../src/time.js';
 
 export async function insertRow(table, values) {
   const [row] = await testServer.db.insert(table).values(values).returning();

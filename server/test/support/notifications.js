@@ -4,6 +4,7 @@ import {createTestAppointment, createTestService} from './factories.js';
 import {fetchAllItems, sendRequest} from './requests.js';
 import {runJobs, setClock, testServer} from './testServer.js';
 import {createNotifications} from '../../src/features/notifications/createNotifications.js';
+import {listPushSessions} from '../../src/realtime/pushTokens.js';
 
 /** Registers a phone in New York for `user`'s session. */
 export function registerPushToken(user, fields) {
@@ -11,6 +12,10 @@ export function registerPushToken(user, fields) {
     user,
     body: {token: randomUUID(), timezone: 'America/New_York', ...fields},
   });
+}
+
+export async function countPushTokens({id}) {
+  return (await listPushSessions(testServer.db, {userId: id})).length;
 }
 
 /** An appointment on Thursday, March 4 at 14:00 in New York, whose client is notified of `type`. */

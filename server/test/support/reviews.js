@@ -41,6 +41,9 @@ export function postReply(review, {user, body = 'Thank you!'}) {
   });
 }
 
-export function fetchReviewPage(business, {user = business.owner, ...query} = {}) {
+export function fetchReviewPage(
+  business,
+  {user = business.owner, ...query} = {},
+) {
   return fetchBody(user, `/businesses/${business.id}/reviews`, query);
 }

@@ -2,7 +2,13 @@ import {randomUUID} from 'node:crypto';
 
 import {eq} from 'drizzle-orm';
 
-import {createTestMedia, createTestUser, createTestUserBlock, insertRow, updateRow} from './factories.js';
+import {
+  createTestMedia,
+  createTestUser,
+  createTestUserBlock,
+  insertRow,
+  updateRow,
+} from './factories.js';
 import {fetchBody, sendRequest} from './requests.js';
 import {testServer} from './testServer.js';
 import {users} from '../../src/db/schema/accounts.js';

@@ -1,7 +1,11 @@
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {notifications} from '../../src/db/schema/notifications.js';
-import {deleteTeamMember, fetchTestDateSlots, postMembershipAction} from '../support/businessRequests.js';
+import {
+  deleteTeamMember,
+  fetchTestDateSlots,
+  postMembershipAction,
+} from '../support/businessRequests.js';
 import {
   buildDailyHours,
   createTestBusiness,
@@ -10,7 +14,13 @@ import {
   createTestUser,
   createTestUserBlock,
 } from '../support/factories.js';
-import {countStatuses, fetchAllIds, listIds, sendConcurrently, sendRequest} from '../support/requests.js';
+import {
+  countStatuses,
+  fetchAllIds,
+  listIds,
+  sendConcurrently,
+  sendRequest,
+} from '../support/requests.js';
 import {setUpTestServer, testServer} from '../support/testServer.js';
 
 setUpTestServer();

@@ -15,6 +15,7 @@ import {
   nameSchema,
 } from '../../http/schemas.js';
 import {LIMITS} from '../../limits.js';
+import {TIMEZONE_NAMES} from '../../time.js';
 import {
   coordinateQuerySchema,
   latitudeSchema,
@@ -23,8 +24,6 @@ import {
 import {photoUrlsSchema} from '../media/schemas.js';
 import {serviceSchema} from '../services/schemas.js';
 import {userSummarySchema} from '../users/schemas.js';
-import {TIMEZONE_NAMES} from '../../time.js';
-
 
 function requireCoordinatePair(schema) {
   return schema.refine(

@@ -9,9 +9,9 @@ import {
   mediaKeySchema,
 } from '../../http/schemas.js';
 import {LIMITS} from '../../limits.js';
+import {userBusinessSchema} from '../follows/schemas.js';
 import {photoUrlsSchema} from '../media/schemas.js';
 import {userSummarySchema} from '../users/schemas.js';
-import {userBusinessSchema} from '../follows/schemas.js';
 
 export const threadCreationSchema = z.object({userId: idSchema});
 

@@ -1,6 +1,5 @@
 import {and, eq, sql} from 'drizzle-orm';
 
-import {lockUsers} from '../users/lockUsers.js';
 import {users} from '../../db/schema/accounts.js';
 import {notifications} from '../../db/schema/notifications.js';
 import {follows} from '../../db/schema/posts.js';
@@ -8,6 +7,7 @@ import {runTransaction} from '../../db/transaction.js';
 import {ApiError, ValidationError} from '../../http/errors.js';
 import {createNotifications} from '../notifications/createNotifications.js';
 import {getUser} from '../users/getProfile.js';
+import {lockUsers} from '../users/lockUsers.js';
 
 async function adjustFollowCounts(tx, {followerId, followeeId}, delta) {
   await tx

@@ -61,4 +61,3 @@ export async function storeConversions({db, storage}, conversions, columns) {
   }
   return rows;
 }
-

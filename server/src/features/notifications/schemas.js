@@ -10,8 +10,8 @@ import {
   instantSchema,
 } from '../../http/schemas.js';
 import {LIMITS} from '../../limits.js';
-import {userSummarySchema} from '../users/schemas.js';
 import {TIMEZONE_NAMES} from '../../time.js';
+import {userSummarySchema} from '../users/schemas.js';
 
 const MAX_PUSH_TOKEN_LENGTH = 512;
 

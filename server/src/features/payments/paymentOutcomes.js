@@ -2,13 +2,13 @@ import {and, eq, isNotNull, sql} from 'drizzle-orm';
 
 import {changeDeposit} from './changeDeposit.js';
 import {appointments} from '../../db/schema/appointments.js';
+import {findResponsibleStaffId} from '../appointments/appointmentEvents.js';
 import {
   announceConfirmation,
   cancelLockedAppointment,
   requestRefund,
   updateAppointment,
 } from '../appointments/transitions.js';
-import {findResponsibleStaffId} from '../appointments/appointmentEvents.js';
 
 /** SQL condition that a hold is pending, or that its PaymentIntent can still be paid. */
 export const isHoldUnsettled = sql`(${appointments.status} = 'pending_payment' or ${appointments.paymentClientSecret} is not null)`;

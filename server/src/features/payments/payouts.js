@@ -2,8 +2,8 @@ import {eq, sql} from 'drizzle-orm';
 
 import {accounts, users} from '../../db/schema/accounts.js';
 import {businesses} from '../../db/schema/businesses.js';
-import {assertOwner} from '../businesses/businessAccess.js';
 import {isEmailIdentifier} from '../auth/identifiers.js';
+import {assertOwner} from '../businesses/businessAccess.js';
 
 async function loadOwnedBusiness(db, {caller, businessId}) {
   await assertOwner(db, {businessId, userId: caller.userId});
@@ -26,7 +26,9 @@ async function loadOwnedBusiness(db, {caller, businessId}) {
 
 async function createStripeAccount({db, paymentGateway}, business) {
   const {id, name, countryCode, ownerIdentifier} = business;
-  const email = business.email ?? (isEmailIdentifier(ownerIdentifier) ? ownerIdentifier : undefined);
+  const email =
+    business.email ??
+    (isEmailIdentifier(ownerIdentifier) ? ownerIdentifier : undefined);
   const accountId = await paymentGateway.createAccount({
     businessId: id,
     name,

@@ -7,8 +7,8 @@ import {users} from '../../db/schema/accounts.js';
 import {posts} from '../../db/schema/posts.js';
 import {runTransaction} from '../../db/transaction.js';
 import {ConflictError, ValidationError} from '../../http/errors.js';
-import {lockUsers} from '../users/lockUsers.js';
 import {attachMedia} from '../media/attachments.js';
+import {lockUsers} from '../users/lockUsers.js';
 
 /** Attaches the uploads and returns the post's `{mediaType, coverKey}`. */
 async function attachPostMedia(tx, {caller, mediaKeys, posterKey}) {

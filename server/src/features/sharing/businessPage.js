@@ -9,8 +9,8 @@ import {
 } from './serviceSummary.js';
 import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {businesses, services} from '../../db/schema/businesses.js';
-import {buildPhotoUrl} from '../media/mediaUrls.js';
 import {calculateRatingAverage} from '../businesses/ratingAverage.js';
+import {buildPhotoUrl} from '../media/mediaUrls.js';
 
 const MAX_SERVICE_COUNT = 6;
 const CATEGORY_LABELS = {

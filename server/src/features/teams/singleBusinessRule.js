@@ -1,4 +1,3 @@
-
 import {teamMembers} from '../../db/schema/businesses.js';
 import {ConflictError} from '../../http/errors.js';
 import {isActiveMembershipOf} from '../businesses/businessAccess.js';

@@ -7,9 +7,22 @@ import {setUpTestServer} from '../../support/testServer.js';
 setUpTestServer();
 
 it('declares only the expected operations public', () => {
-  const publicRoutes = OPERATIONS.filter(({security}) => security.length === 0).map(({method, pathTemplate}) => `${method} ${pathTemplate}`);
+  const publicRoutes = OPERATIONS.filter(
+    ({security}) => security.length === 0,
+  ).map(({method, pathTemplate}) => `${method} ${pathTemplate}`);
 
-  expect(publicRoutes.sort()).toEqual(['GET /b/{id}', 'GET /config', 'GET /health', 'GET /media/private/{key}/{fileName}', 'GET /media/{key}/{fileName}', 'GET /p/{id}', 'GET /stripe/onboarding/{outcome}', 'POST /auth/request', 'POST /auth/verify', 'POST /stripe/webhook']);
+  expect(publicRoutes.sort()).toEqual([
+    'GET /b/{id}',
+    'GET /config',
+    'GET /health',
+    'GET /media/private/{key}/{fileName}',
+    'GET /media/{key}/{fileName}',
+    'GET /p/{id}',
+    'GET /stripe/onboarding/{outcome}',
+    'POST /auth/request',
+    'POST /auth/verify',
+    'POST /stripe/webhook',
+  ]);
 });
 
 it.each([

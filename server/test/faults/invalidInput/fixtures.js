@@ -17,9 +17,9 @@ import {
   createPastAppointment,
   createTestReview,
 } from '../../support/reviews.js';
+import {requestSignInCode} from '../../support/signIn.js';
 import {publishTestPost, sendComment} from '../../support/social.js';
 import {createTestJpeg, uploadFile} from '../../support/uploads.js';
-import {requestSignInCode} from '../../support/signIn.js';
 
 async function uploadPhoto(user, purpose) {
   const item = await uploadFile(await createTestJpeg(), {user, purpose});
