@@ -12,7 +12,7 @@ const ENTRY_URL = new URL('./serverProcessEntry.js', import.meta.url);
  * `stop` resolves to the exit code.
  */
 export async function startServerProcess({port, environment} = {}) {
-  const {databaseUrl, mediaDirectory, logLevel} =
+  const {databaseUrl, databasePoolSize, mediaDirectory, logLevel} =
     testServer.dependencies.config;
   const serverPort = port ?? (await findFreePort());
   const childProcess = fork(ENTRY_URL, {
@@ -20,6 +20,7 @@ export async function startServerProcess({port, environment} = {}) {
     env: {
       PORT: serverPort,
       DATABASE_URL: databaseUrl,
+      DATABASE_POOL_SIZE: databasePoolSize,
       MEDIA_DIRECTORY: mediaDirectory,
       LOG_LEVEL: logLevel,
       ...environment,

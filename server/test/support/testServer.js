@@ -40,6 +40,7 @@ export function setUpTestServer({environment, ...serverOptions} = {}) {
       DATABASE_URL: getDatabaseUrl(
         inject('databasePrefix') + process.env.VITEST_POOL_ID,
       ),
+      DATABASE_POOL_SIZE: 8,
       MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'preen-media-')),
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
       ...environment,
