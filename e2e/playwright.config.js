@@ -6,6 +6,7 @@ export default defineConfig({
   globalSetup: './support/globalSetup.js',
   outputDir: '../test-results',
   reporter: 'list',
+  fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: {timeout: 20_000},

@@ -1,10 +1,7 @@
-import {createBookableBusiness, createUser} from '../support/factories.js';
-import {
-  createPost,
-  findPostCard,
-  openFeed,
-  tapCardButton,
-} from '../support/feed.js';
+import {createBookableBusiness} from '../factories/businesses.js';
+import {createPost} from '../factories/posts.js';
+import {createUser, followUser} from '../factories/users.js';
+import {findPostCard, openFeed, tapCardButton} from '../steps/feed.js';
 import {expect, test} from '../support/fixtures.js';
 
 const CAPTION = 'Soft layers';
@@ -18,23 +15,19 @@ async function openBookableLook(server, phone) {
     serviceId: service.id,
   });
   const {login} = await createUser(server);
-  await server.sendRequest('PUT', `/users/${owner.id}/follow`, {login});
+  await followUser(server, {login}, owner);
   await openFeed(phone, login);
   return {owner, service, post, login};
 }
 
 async function bookLook(phone) {
   await tapCardButton(findPostCard(phone, CAPTION), 'Book this look');
-  await phone.page.getByRole('radio', {name: '11:00 AM'}).click();
+  await phone.selectOptions('11:00 AM');
   await phone.tapButton('Confirm booking');
   await phone.expectText("You're booked");
 }
 
-test('a look is booked in three taps, and its author sees the booking count', async ({
-  server,
-  phone,
-  secondPhone,
-}) => {
+test('a look is booked in three taps, and its author sees the booking count', async ({server, phone, secondPhone}) => {
   const {owner, service, post, login} = await openBookableLook(server, phone);
 
   await bookLook(phone);
@@ -55,10 +48,7 @@ test('a look is booked in three taps, and its author sees the booking count', as
   await expect(findPostCard(secondPhone, CAPTION)).toContainText('1 booking');
 });
 
-test('a booked look shows the opening after the booking', async ({
-  server,
-  phone,
-}) => {
+test('a booked look shows the opening after the booking', async ({server, phone}) => {
   await openBookableLook(server, phone);
   await bookLook(phone);
 

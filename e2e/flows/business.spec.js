@@ -1,29 +1,12 @@
-import {
-  createBookingScenario,
-  findOption,
-  openBooking,
-  selectOptions,
-} from '../support/booking.js';
-import {
-  BUSINESS_SETTINGS_LINK,
-  completePayoutOnboarding,
-  fillBusinessDetails,
-  pickTime,
-  startPayoutOnboarding,
-  tapControl,
-} from '../support/businessSteps.js';
-import {
-  findCards,
-  openSearch,
-  SEARCH_LABEL,
-  submitField,
-} from '../support/discovery.js';
-import {createBookableBusiness} from '../support/factories.js';
+import {completePayoutOnboarding, createBookableBusiness, fetchBusiness} from '../factories/businesses.js';
+import {createBookingScenario} from '../factories/scenarios.js';
+import {findTimeOptions, openBooking} from '../steps/booking.js';
+import {BUSINESS_SETTINGS_LINK, fillBusinessDetails, pickTime, startPayoutOnboarding} from '../steps/business.js';
+import {findBusinessCards, openSearch, SEARCH_LABEL} from '../steps/discovery.js';
+import {chooseDemoPhotos} from '../steps/media.js';
+import {signInWithCode} from '../steps/signIn.js';
 import {expect, test} from '../support/fixtures.js';
-import {chooseFromLibrary, downloadPhotos} from '../support/newPost.js';
-import {signInWithCode} from '../support/signIn.js';
-
-const MONDAY = 'Monday, January 18';
+import {MONDAY_LABEL} from '../support/testData.js';
 
 async function signUp(phone, {login, roleTitle, displayName}) {
   await phone.launchApp();
@@ -43,16 +26,7 @@ async function submitBusinessDetails(phone, address) {
   await phone.tapButton('Continue');
 }
 
-function fetchBusiness(server, {owner, business}) {
-  return server.sendRequest('GET', `/businesses/${business.id}`, {
-    login: owner.login,
-  });
-}
-
-test('a new professional publishes a service that a new client finds and books', async ({
-  phone,
-  secondPhone,
-}) => {
+test('a new professional publishes a service that a new client finds and books', async ({phone, secondPhone}) => {
   await submitBusinessDetails(phone, '160 Grand St, Brooklyn, NY 11249');
   await phone.expectText('When are you open?');
   await phone.tapButton('Continue');
@@ -67,11 +41,11 @@ test('a new professional publishes a service that a new client finds and books',
     displayName: 'Zoë Quinn',
   });
   await openSearch(secondPhone);
-  await submitField(secondPhone, SEARCH_LABEL, 'Vale Nails');
-  await findCards(secondPhone).first().click();
+  await secondPhone.submitField(SEARCH_LABEL, 'Vale Nails');
+  await findBusinessCards(secondPhone).first().click();
   await secondPhone.expectText('$49.50');
   await secondPhone.tapButton('Book Chrome set');
-  await selectOptions(secondPhone, MONDAY, '2:00 PM');
+  await secondPhone.selectOptions(MONDAY_LABEL, '2:00 PM');
   await secondPhone.tapButton('Confirm booking');
   await secondPhone.tapButton('See my bookings');
 
@@ -79,9 +53,7 @@ test('a new professional publishes a service that a new client finds and books',
   await secondPhone.expectText('Chrome set');
 });
 
-test('set-up resolves an ambiguous address and resumes after a restart', async ({
-  phone,
-}) => {
+test('set-up resolves an ambiguous address and resumes after a restart', async ({phone}) => {
   await submitBusinessDetails(phone, '12 Main St, Springfield');
   await phone.expectText('Several places have that name.');
   await phone.tapButton(/^Springfield Oregon/);
@@ -96,11 +68,7 @@ test('set-up resolves an ambiguous address and resumes after a restart', async (
   await phone.expectText('in Los Angeles time');
 });
 
-test('edited opening hours change the slots', async ({
-  phone,
-  secondPhone,
-  server,
-}) => {
+test('edited opening hours change the slots', async ({phone, secondPhone, server}) => {
   const scenario = await createBookingScenario(server);
   await phone.launchApp({
     login: scenario.owner.login,
@@ -111,26 +79,22 @@ test('edited opening hours change the slots', async ({
   await phone.tapButton('Add hours on Tuesday');
   await pickTime(phone, 'Tuesday start, 11:00 AM', '11:45 AM');
   await phone.tapButton('Copy Tuesday to other days');
-  await tapControl(phone, 'checkbox', 'Monday');
+  await phone.toggleCheckbox('Monday');
   await phone.tapButton('Copy to 1 day');
   await phone.tapButton('Save');
   await phone.expectText('Hours saved');
 
   await openBooking(secondPhone, scenario);
-  await selectOptions(secondPhone, MONDAY);
+  await secondPhone.selectOptions(MONDAY_LABEL);
 
-  await expect(findOption(secondPhone, /^\d+:\d\d [AP]M$/)).toHaveText([
+  await expect(findTimeOptions(secondPhone)).toHaveText([
     '9:00 AM',
     '11:45 AM',
     '12:00 PM',
   ]);
 });
 
-test('an owner sets up payouts, then requires a deposit', async ({
-  phone,
-  secondPhone,
-  server,
-}) => {
+test('an owner sets up payouts, then requires a deposit', async ({phone, secondPhone, server}) => {
   const scenario = await createBookingScenario(server);
   await phone.launchApp({
     login: scenario.owner.login,
@@ -142,27 +106,24 @@ test('an owner sets up payouts, then requires a deposit', async ({
   await phone.tapButton('Check again');
   await phone.tapButton('Choose a service');
   await phone.tapButton(/^Signature cut/);
-  await tapControl(phone, 'switch', 'Require a deposit');
-  await tapControl(phone, 'radio', '30%');
+  await phone.toggleSwitch('Require a deposit');
+  await phone.selectOptions('30%');
   await phone.tapButton('Save');
   await phone.expectText('$24 deposit');
 
   await openBooking(secondPhone, scenario);
-  await selectOptions(secondPhone, MONDAY, '2:00 PM');
+  await secondPhone.selectOptions(MONDAY_LABEL, '2:00 PM');
 
-  await expect(secondPhone.findButton('Pay $24 deposit')).toBeVisible();
+  await secondPhone.expectButton('Pay $24 deposit');
 });
 
-test('hiding the only service unlists the business until it is restored', async ({
-  phone,
-  server,
-}) => {
+test('hiding the only service unlists the business until it is restored', async ({phone, server}) => {
   async function toggleService() {
     await phone.tapButton(/^Services/);
     await phone.tapButton(/^Signature cut/);
-    await tapControl(phone, 'switch', 'Show to clients');
+    await phone.toggleSwitch('Show to clients');
     await phone.tapButton('Save');
-    await phone.findButton('Add a service').waitFor();
+    await phone.expectButton('Add a service');
     await phone.tapButton('Back');
   }
   const {owner} = await createBookableBusiness(server);
@@ -175,10 +136,7 @@ test('hiding the only service unlists the business until it is restored', async 
   await phone.expectText(/^Listed in Discover/);
 });
 
-test('an owner saves a cover photo, a moved address and booking rules', async ({
-  phone,
-  server,
-}) => {
+test('an owner saves a cover photo, a moved address and booking rules', async ({phone, server}) => {
   const scenario = await createBookableBusiness(server);
   await phone.launchApp({
     login: scenario.owner.login,
@@ -187,12 +145,8 @@ test('an owner saves a cover photo, a moved address and booking rules', async ({
 
   await phone.tapButton(/^Business profile/);
   await phone.fillField('Description', 'Curls and color');
-  await chooseFromLibrary(
-    phone,
-    'Add a cover photo',
-    await downloadPhotos(server, 1),
-  );
-  await phone.findButton('Change cover photo').waitFor();
+  await chooseDemoPhotos(phone, 'Add a cover photo');
+  await phone.expectButton('Change cover photo');
   await phone.tapButton('Save');
 
   await phone.tapButton(/^Contact and address/);
@@ -201,10 +155,10 @@ test('an owner saves a cover photo, a moved address and booking rules', async ({
 
   await phone.tapButton(/^Booking rules.*Chicago time/);
   await phone.tapButton(/^Minimum notice/);
-  await tapControl(phone, 'radio', '2 h ahead');
+  await phone.selectOptions('2 h ahead');
   await phone.tapButton(/^Time zone/);
   await phone.fillField('Search by city', 'denver');
-  await tapControl(phone, 'radio', /^Denver/);
+  await phone.selectOptions(/^Denver/);
   await phone.tapButton('Save');
   await phone.expectText('Booking rules saved');
 

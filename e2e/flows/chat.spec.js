@@ -1,5 +1,7 @@
-import {attachPhoto, sendMessages, submitMessage} from '../support/chat.js';
-import {createUser} from '../support/factories.js';
+import {sendMessages} from '../factories/messages.js';
+import {createUser} from '../factories/users.js';
+import {attachPhoto, submitMessage} from '../steps/chat.js';
+import {isUploadUrl} from '../steps/media.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
 
 async function launchInThread(phone, texts) {
@@ -19,7 +21,7 @@ async function launchInThread(phone, texts) {
 async function expectOfflineChat(phone) {
   await phone.tapTab('Chats');
   await expect(phone.page.getByRole('alert', {name: 'Offline'})).toBeVisible();
-  await expect(phone.findButton(/^June Park/)).toBeVisible();
+  await phone.expectButton(/^June Park/);
   await phone.tapButton(/^Nora Lind/);
   await phone.expectText('Could we go a little cooler, like this?');
   await phone.fillField('Message', 'On my way');
@@ -28,9 +30,7 @@ async function expectOfflineChat(phone) {
   await expect(phone.findButton('Add a photo')).toBeDisabled();
 }
 
-test('acceptance check 12: chats open offline with sending disabled, after a restart too', async ({
-  phone,
-}) => {
+test('acceptance check 12: chats open offline with sending disabled, after a restart too', async ({phone}) => {
   await phone.launchApp({login: LOGINS.client});
   await phone.tapTab('Chats');
   await phone.tapButton(/^Nora Lind/);
@@ -44,10 +44,7 @@ test('acceptance check 12: chats open offline with sending disabled, after a res
   await expectOfflineChat(phone);
 });
 
-test('two users exchange text and an image, with read marks', async ({
-  phone,
-  secondPhone,
-}) => {
+test('two users exchange text and an image, with read marks', async ({phone, secondPhone}) => {
   await phone.launchApp({login: LOGINS.client});
   await secondPhone.launchApp({login: LOGINS.soloProfessional});
   await secondPhone.tapTab('Chats');
@@ -73,11 +70,7 @@ test('two users exchange text and an image, with read marks', async ({
   await secondPhone.expectText(/^Read 10:/);
 });
 
-test('messages sent during a disconnection arrive once and in order', async ({
-  phone,
-  page,
-  server,
-}) => {
+test('messages sent during a disconnection arrive once and in order', async ({phone, page, server}) => {
   const members = await launchInThread(phone, ['First']);
   await expect
     .poll(() =>
@@ -98,12 +91,9 @@ test('messages sent during a disconnection arrive once and in order', async ({
   ]);
 });
 
-test('a draft and a failed message survive a restart', async ({
-  phone,
-  page,
-}) => {
+test('a draft and a failed message survive a restart', async ({phone, page}) => {
   await launchInThread(phone, ['Send me a photo']);
-  await page.route('**/media?*', route => route.abort());
+  await page.route(isUploadUrl, route => route.abort());
   await attachPhoto(phone);
   await phone.tapButton('Send');
   await phone.expectText('Tap to retry');
@@ -116,16 +106,13 @@ test('a draft and a failed message survive a restart', async ({
     'Did you get',
   );
   await phone.expectText('Tap to retry');
-  await page.unroute('**/media?*');
+  await page.unroute(isUploadUrl);
   await phone.tapButton('You: Photo, not sent');
 
   await phone.expectText(/^Sent 10:/);
 });
 
-test('older messages load on scroll without moving the list', async ({
-  phone,
-  page,
-}) => {
+test('older messages load on scroll without moving the list', async ({phone, page}) => {
   const texts = Array.from({length: 70}, (_, index) => `Message ${index + 1}.`);
   let releaseResponse;
   const release = new Promise(resolve => {
@@ -142,13 +129,10 @@ test('older messages load on scroll without moving the list', async ({
   releaseResponse();
 
   await phone.expectText('Message 1.');
-  expect(await oldestLoadedMessage.boundingBox()).toEqual(expectedBox);
+  await expect.poll(() => oldestLoadedMessage.boundingBox()).toEqual(expectedBox);
 });
 
-test('blocking replaces the composer until the user unblocks', async ({
-  phone,
-  page,
-}) => {
+test('blocking replaces the composer until the user unblocks', async ({phone, page}) => {
   await launchInThread(phone, ['Hello']);
 
   await phone.tapButton('Chat options');
@@ -161,6 +145,6 @@ test('blocking replaces the composer until the user unblocks', async ({
   await expect(phone.findButton('Send')).toBeHidden();
 
   await phone.tapButton('Unblock');
-  await page.getByRole('dialog').getByRole('button', {name: 'Unblock'}).click();
-  await expect(phone.findButton('Send')).toBeVisible();
+  await phone.tapSheetButton('Unblock');
+  await phone.expectButton('Send');
 });

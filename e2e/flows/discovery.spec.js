@@ -1,28 +1,18 @@
-import {
-  buildInstant,
-  createBookingScenario,
-  listUpcomingAppointments,
-} from '../support/booking.js';
-import {
-  changeLocation,
-  findCards,
-  openSearch,
-  panMapSouth,
-  SEARCH_LABEL,
-  submitField,
-} from '../support/discovery.js';
-import {createBookableBusiness} from '../support/factories.js';
+import {listUpcomingAppointments} from '../factories/appointments.js';
+import {createBookableBusiness, fetchBusiness} from '../factories/businesses.js';
+import {createBookingScenario} from '../factories/scenarios.js';
+import {launchBusinessSettings} from '../steps/business.js';
+import {changeLocation, findBusinessCards, openSearch, panMapSouth, SEARCH_LABEL} from '../steps/discovery.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
+import {buildInstant, TODAY} from '../support/testData.js';
 
-test('acceptance check 11: a denied location asks for a city or postcode, and results load after entry', async ({
-  phone,
-}) => {
+test('acceptance check 11: a denied location asks for a city or postcode, and results load after entry', async ({phone}) => {
   await phone.launchApp({login: LOGINS.client, isLocationAllowed: false});
 
-  await submitField(phone, 'City or postcode', '11249');
+  await phone.submitField('City or postcode', '11249');
 
-  await expect(findCards(phone).first()).toBeVisible();
-  await expect(phone.findButton('Filters, Brooklyn, 10 km')).toBeVisible();
+  await expect(findBusinessCards(phone).first()).toBeVisible();
+  await phone.expectButton('Filters, Brooklyn, 10 km');
 });
 
 test('books an opening from a search with a typo', async ({phone, server}) => {
@@ -37,17 +27,14 @@ test('books an opening from a search with a typo', async ({phone, server}) => {
 
   await phone.expectText("You're booked");
   expect(await listUpcomingAppointments(server, client)).toMatchObject([
-    {status: 'confirmed', start: buildInstant('11:30', '2027-01-14')},
+    {status: 'confirmed', start: buildInstant(TODAY, '11:30')},
   ]);
 });
 
 test('opens a trending look as a bookable post', async ({phone}) => {
   await phone.launchApp({login: LOGINS.client});
 
-  await phone
-    .findButton(/^Look: /)
-    .first()
-    .click();
+  await phone.tapFirstButton(/^Look: /);
 
   await phone.expectText('Book this look');
 });
@@ -59,28 +46,22 @@ test('widens the radius of an empty result in one tap', async ({phone}) => {
 
   await phone.tapButton('Search within 25 km');
 
-  await expect(findCards(phone).first()).toBeVisible();
-  await expect(phone.findButton('Filters, Newark, 25 km')).toBeVisible();
+  await expect(findBusinessCards(phone).first()).toBeVisible();
+  await phone.expectButton('Filters, Newark, 25 km');
 });
 
-test('shows the card and openings of a tapped map pin', async ({
-  phone,
-  server,
-}) => {
+test('shows the card and openings of a tapped map pin', async ({phone, server}) => {
   await createBookableBusiness(server);
   await phone.launchApp({login: LOGINS.client});
   await phone.tapButton('Show map');
 
   await phone.tapButton(/^Vale Hair, from \$80/);
 
-  await expect(findCards(phone)).toHaveAccessibleName(/^Vale Hair, /);
+  await expect(findBusinessCards(phone)).toHaveAccessibleName(/^Vale Hair, /);
   await expect(phone.findButton(/^Book Signature cut/)).toHaveCount(3);
 });
 
-test('reaches each business on one coordinate through their shared map pin', async ({
-  phone,
-  server,
-}) => {
+test('reaches each business on one coordinate through their shared map pin', async ({phone, server}) => {
   await createBookableBusiness(server);
   await createBookableBusiness(server, {business: {name: 'Vale Nails'}});
   await phone.launchApp({login: LOGINS.client});
@@ -96,12 +77,10 @@ test('reaches each business on one coordinate through their shared map pin', asy
   );
 });
 
-test('searches a panned map area, and returns to the device location', async ({
-  phone,
-}) => {
+test('searches a panned map area, and returns to the device location', async ({phone}) => {
   await phone.launchApp({login: LOGINS.client});
   await phone.tapButton('Show map');
-  await phone.findButton(/^Copper & Comb, from/).waitFor();
+  await phone.expectButton(/^Copper & Comb, from/);
   const filterButton = phone.findButton(/^Filters/);
 
   await panMapSouth(phone, 300);
@@ -110,7 +89,7 @@ test('searches a panned map area, and returns to the device location', async ({
     /Williamsburg|Near you|Map area/,
   );
   await phone.tapButton('Show list');
-  await expect(findCards(phone).first()).not.toHaveAccessibleName(
+  await expect(findBusinessCards(phone).first()).not.toHaveAccessibleName(
     /^Copper & Comb/,
   );
 
@@ -120,24 +99,16 @@ test('searches a panned map area, and returns to the device location', async ({
   await expect(phone.findButton(/^Copper & Comb, from/)).toBeInViewport();
 });
 
-test('opens offline on the cached list, without the openings that have passed', async ({
-  phone,
-  server,
-}) => {
+test('opens offline on the cached list, without the openings that have passed', async ({phone, server}) => {
   await createBookableBusiness(server);
   await phone.launchApp({login: LOGINS.client});
-  await phone
-    .findButton(/^Book Signature cut/)
-    .first()
-    .waitFor();
+  await phone.expectButton(/^Book Signature cut/);
 
   await phone.setOffline(true);
   await phone.setClock('2027-01-14T22:00:00Z');
   await phone.restartApp();
 
-  await expect(
-    phone.findButton('See times for Signature cut at Vale Hair'),
-  ).toBeVisible();
+  await phone.expectButton('See times for Signature cut at Vale Hair');
   await expect(phone.findButton(/^Book Signature cut/)).toHaveCount(0);
 });
 
@@ -149,20 +120,14 @@ test('narrows the results with the distance slider', async ({phone, page}) => {
   await slider.dragTo(slider, {targetPosition: {x: 1, y: 20}});
   await phone.tapButton('Show results');
 
-  await expect(phone.findButton('Filters, Williamsburg, 1 km')).toBeVisible();
-  await expect(findCards(phone).last()).toHaveAccessibleName(
+  await phone.expectButton('Filters, Williamsburg, 1 km');
+  await expect(findBusinessCards(phone).last()).toHaveAccessibleName(
     / (0\.\d|1\.0) km/,
   );
 });
 
-test('saves the position of a dragged address pin', async ({
-  phone,
-  page,
-  server,
-}) => {
-  const {owner, business} = await createBookableBusiness(server);
-  const {login} = owner;
-  await phone.launchApp({login, link: 'preen://business-settings'});
+test('saves the position of a dragged address pin', async ({phone, page, server, scenario}) => {
+  await launchBusinessSettings(phone, scenario.owner.login);
   await phone.tapButton(/^Contact and address/);
   const map = page.getByTestId('map');
   await map.scrollIntoViewIfNeeded();
@@ -175,8 +140,8 @@ test('saves the position of a dragged address pin', async ({
   await expect
     .poll(
       async () =>
-        (await server.sendRequest('GET', `/businesses/${business.id}`, {login}))
+        (await fetchBusiness(server, scenario))
           .lng,
     )
-    .toBeLessThan(business.lng - 0.002);
+    .toBeLessThan(scenario.business.lng - 0.002);
 });

@@ -1,22 +1,13 @@
-import {
-  createPost,
-  findPostCard,
-  listFeedPosts,
-  openFeed,
-  scrollToCard,
-  tapCardButton,
-} from '../support/feed.js';
+import {createPost, listFeedPosts} from '../factories/posts.js';
+import {findPostCard, openFeed, scrollToCard, tapCardButton} from '../steps/feed.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
 
 const FIRST_CAPTION = 'Copper curls';
 
-test('acceptance check 10: a like and an unlike move the count by one and back', async ({
-  server,
-  phone,
-}) => {
+test('acceptance check 10: a like and an unlike move the count by one and back', async ({server, phone}) => {
   const [{id, likeCount}] = await listFeedPosts(server);
   const login = LOGINS.client;
-  const getPost = () => server.sendRequest('GET', `/posts/${id}`, {login});
+  const fetchPost = () => server.sendRequest('GET', `/posts/${id}`, {login});
   const card = findPostCard(phone, FIRST_CAPTION);
   const likeButton = card.getByRole('button', {name: /^(Like|Unlike),/});
   await openFeed(phone);
@@ -26,7 +17,7 @@ test('acceptance check 10: a like and an unlike move the count by one and back',
     `Unlike, ${likeCount + 1} likes`,
   );
   await expect
-    .poll(getPost)
+    .poll(fetchPost)
     .toMatchObject({isLiked: true, likeCount: likeCount + 1});
   // A repeated request, as from a second phone, adds no row.
   expect(await server.sendRequest('PUT', `/posts/${id}/like`, {login})).toEqual(
@@ -35,39 +26,30 @@ test('acceptance check 10: a like and an unlike move the count by one and back',
 
   await likeButton.click();
   await expect(likeButton).toHaveAccessibleName(`Like, ${likeCount} likes`);
-  await expect.poll(getPost).toMatchObject({isLiked: false, likeCount});
+  await expect.poll(fetchPost).toMatchObject({isLiked: false, likeCount});
 });
 
-test('a double tap on Post shows as a like in the feed', async ({
-  server,
-  phone,
-}) => {
+test('a double tap on Post shows as a like in the feed', async ({server, phone}) => {
   const [post] = await listFeedPosts(server);
   await openFeed(phone);
   await phone.expectText(FIRST_CAPTION);
   await phone.openLink(`preen://posts/${post.id}`);
-  await phone.findButton('Back').waitFor();
+  await phone.expectButton('Back');
 
   await phone.findButton('Photo by Nora Lind, 1 of 3').dblclick();
   await phone.tapButton('Back');
 
   await phone.expectText('For you');
-  await expect(
-    phone.findButton(`Unlike, ${post.likeCount + 1} likes`),
-  ).toBeVisible();
+  await phone.expectButton(`Unlike, ${post.likeCount + 1} likes`);
 });
 
-test('a client comments, and the professional replies', async ({
-  server,
-  phone,
-  secondPhone,
-}) => {
+test('a client comments, and the professional replies', async ({server, phone, secondPhone}) => {
   const [post] = await listFeedPosts(server);
   await openFeed(phone);
   await tapCardButton(findPostCard(phone, FIRST_CAPTION), /^View all/);
   await phone.fillField('Comment', 'How long does it take?');
   await phone.tapButton('Send comment');
-  await phone.findButton('Reply to Maya Reed').waitFor();
+  await phone.expectButton('Reply to Maya Reed');
   await expect(phone.page.getByRole('textbox')).toHaveValue('');
   await phone.tapButton('Back');
   await phone.expectText(`View all ${post.commentCount + 1} comments`);
@@ -92,18 +74,12 @@ test('a client comments, and the professional replies', async ({
   });
 });
 
-test("a post's author deletes another user's comment", async ({
-  server,
-  phone,
-}) => {
+test("a post's author deletes another user's comment", async ({server, phone}) => {
   const [post] = await listFeedPosts(server);
   await openFeed(phone, LOGINS.owner);
   await tapCardButton(findPostCard(phone, FIRST_CAPTION), /^View all/);
 
-  await phone
-    .findButton(/^Options for/)
-    .first()
-    .click();
+  await phone.tapFirstButton(/^Options for/);
   await phone.tapButton('Delete comment');
   await phone.tapButton('Delete');
   await phone.tapButton('Back');
@@ -128,10 +104,7 @@ test('an edited caption shows in the feed, and expands', async ({phone}) => {
   await expect(card).toContainText('No spray');
 });
 
-test('a newer post appears at the top, but does not move a scrolled feed', async ({
-  server,
-  phone,
-}) => {
+test('a newer post appears at the top, but does not move a scrolled feed', async ({server, phone}) => {
   async function receivePost(caption) {
     await phone.setOffline(true);
     await phone.expectText('Offline');
@@ -151,7 +124,7 @@ test('a newer post appears at the top, but does not move a scrolled feed', async
   await expect(findPostCard(phone, 'Soft layers')).toBeInViewport({ratio: 0.9});
 
   await scrollToCard(phone, videoCard);
-  await phone.findButton('Turn sound on').waitFor();
+  await phone.expectButton('Turn sound on');
   // The like makes the refetch visible on the card.
   await server.sendRequest('PUT', `/posts/${videoPost.id}/like`, {
     login: LOGINS.client,
@@ -185,6 +158,7 @@ test("Share gives a link to the post's public page", async ({phone}) => {
 
   await tapCardButton(findPostCard(phone, FIRST_CAPTION), 'Share post');
 
+  await expect.poll(() => phone.listExternalUrls()).toHaveLength(1);
   const [url] = await phone.listExternalUrls();
   const response = await fetch(url);
   expect(await response.text()).toContain(FIRST_CAPTION);

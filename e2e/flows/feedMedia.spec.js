@@ -1,13 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
-import {
-  findPostCard,
-  listFeedPosts,
-  openFeed,
-  scrollFeedBy,
-  scrollToCard,
-  tapCardButton,
-} from '../support/feed.js';
+import {listFeedPosts} from '../factories/posts.js';
+import {findPostCard, openFeed, scrollFeedBy, scrollToCard, tapCardButton} from '../steps/feed.js';
 import {expect, test} from '../support/fixtures.js';
 
 const POST_COUNT = 1000;
@@ -64,11 +58,7 @@ async function pinchOutwards(page) {
   });
 }
 
-test('scrolling 1,000 posts keeps at most 15 mounted, and loads no full-size photo', async ({
-  server,
-  phone,
-  page,
-}) => {
+test('scrolling 1,000 posts keeps at most 15 mounted, and loads no full-size photo', async ({server, phone, page}) => {
   test.slow();
   const templates = await listFeedPosts(server);
   const requestedUrls = [];
@@ -92,10 +82,7 @@ test('scrolling 1,000 posts keeps at most 15 mounted, and loads no full-size pho
   expect(requestedUrls.filter(url => url.endsWith('/full.jpg'))).toEqual([]);
 });
 
-test('a video plays only while its post is visible and the feed is focused', async ({
-  phone,
-  page,
-}) => {
+test('a video plays only while its post is visible and the feed is focused', async ({phone, page}) => {
   const card = findPostCard(phone, 'Four sets');
   const video = page.locator('video');
   await page.emulateMedia({reducedMotion: 'no-preference'});
@@ -121,10 +108,7 @@ test('a video plays only while its post is visible and the feed is focused', asy
   await expect(video).toHaveJSProperty('muted', true);
 });
 
-test('under Reduce Motion a video plays only after a tap', async ({
-  phone,
-  page,
-}) => {
+test('under Reduce Motion a video plays only after a tap', async ({phone, page}) => {
   const video = page.locator('video');
   await openFeed(phone);
   await scrollToCard(phone, findPostCard(phone, 'Four sets'));
@@ -132,15 +116,12 @@ test('under Reduce Motion a video plays only after a tap', async ({
   await phone.tapButton('Video by June Park');
 
   // An autoplaying card would keep a second, paused video behind the viewer.
-  await phone.findButton('Pause video').waitFor();
+  await phone.expectButton('Pause video');
   await expect(video).toHaveCount(1);
   await expect(video).toHaveJSProperty('paused', false);
 });
 
-test('the viewer opens on the tapped photo, pages, and closes on a swipe down', async ({
-  phone,
-  page,
-}) => {
+test('the viewer opens on the tapped photo, pages, and closes on a swipe down', async ({phone, page}) => {
   await openFeed(phone);
   await phone.findButton('Photo by Nora Lind, 2 of 3').scrollIntoViewIfNeeded();
   await phone.expectText('2 / 3');
@@ -156,10 +137,7 @@ test('the viewer opens on the tapped photo, pages, and closes on a swipe down', 
   await phone.expectText('For you');
 });
 
-test('the viewer zooms on a pinch, pans, and resets on a double tap', async ({
-  phone,
-  page,
-}) => {
+test('the viewer zooms on a pinch, pans, and resets on a double tap', async ({phone, page}) => {
   const photo = page.getByRole('img', {name: 'Photo 1 of 3'});
   const pollBounds = name =>
     expect.poll(async () => (await photo.boundingBox())[name]);

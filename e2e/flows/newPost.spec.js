@@ -1,15 +1,8 @@
-import {createUser} from '../support/factories.js';
+import {CORRUPT_PHOTO, downloadPhotos, VIDEO_PATH} from '../factories/mediaFiles.js';
+import {createUser} from '../factories/users.js';
+import {chooseDemoPhotos, chooseFromLibrary, isUploadUrl} from '../steps/media.js';
+import {launchAfterAppointment, openNewPost, tagUser} from '../steps/newPost.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
-import {
-  chooseFromLibrary,
-  CORRUPT_PHOTO,
-  downloadPhotos,
-  isUploadUrl,
-  launchAfterAppointment,
-  openNewPost,
-  tagUser,
-  VIDEO_PATH,
-} from '../support/newPost.js';
 
 const CAPTION = 'Fresh from the chair';
 
@@ -42,11 +35,7 @@ async function failSecondUpload(page) {
   return () => uploadCount;
 }
 
-test('acceptance check 9: a tagged client is notified and has the post under Tagged', async ({
-  phone,
-  secondPhone,
-  server,
-}) => {
+test('acceptance check 9: a tagged client is notified and has the post under Tagged', async ({phone, secondPhone, server}) => {
   const client = await createUser(server, {handle: 'kim_lee'});
   await secondPhone.launchApp({login: client.login});
   await startPhotoDraft(phone, await downloadPhotos(server, 1));
@@ -56,23 +45,18 @@ test('acceptance check 9: a tagged client is notified and has the post under Tag
 
   await secondPhone.tapTab('Profile');
   await secondPhone.tapTab('Tagged');
-  await expect(secondPhone.findButton(`Photo: ${CAPTION}`)).toBeVisible();
+  await secondPhone.expectButton(`Photo: ${CAPTION}`);
   await secondPhone.tapTab('Feed');
   await secondPhone.tapButton('Activity, 1 unread');
-  await expect(
-    secondPhone.findButton(/Nora Lind tagged you/).first(),
-  ).toBeVisible();
+  await secondPhone.expectButton(/Nora Lind tagged you/);
 });
 
-test('a new post is first in the grid and in the feed', async ({
-  phone,
-  server,
-}) => {
+test('a new post is first in the grid and in the feed', async ({phone}) => {
   await phone.launchApp({login: LOGINS.owner});
   await phone.tapTab('Feed');
-  await phone.findButton('Post options').first().waitFor();
+  await phone.expectButton('Post options');
   await openNewPost(phone);
-  await chooseFromLibrary(phone, 'Add photos', await downloadPhotos(server, 1));
+  await chooseDemoPhotos(phone, 'Add photos');
   await phone.fillField('Caption', CAPTION);
 
   await sharePost(phone);
@@ -88,17 +72,13 @@ test('a new post is first in the grid and in the feed', async ({
   await phone.expectText(CAPTION);
 });
 
-test('a post carries its category and linked service', async ({
-  phone,
-  page,
-  server,
-}) => {
+test('a post carries its category and linked service', async ({phone, server}) => {
   await startPhotoDraft(phone, await downloadPhotos(server, 1));
 
   await phone.tapButton(/^Category/);
-  await page.getByRole('radio', {name: 'Hair'}).click();
+  await phone.selectOptions('Hair');
   await phone.tapButton(/^Linked service/);
-  await page.getByRole('radio', {name: 'Balayage'}).click();
+  await phone.selectOptions(/^Balayage/);
 
   expect(await sharePost(phone)).toMatchObject({
     category: 'hair',
@@ -106,11 +86,7 @@ test('a post carries its category and linked service', async ({
   });
 });
 
-test('a failed upload keeps the draft across a restart, and the retry sends only what is missing', async ({
-  phone,
-  page,
-  server,
-}) => {
+test('a failed upload keeps the draft across a restart, and the retry sends only what is missing', async ({phone, page, server}) => {
   const countUploads = await failSecondUpload(page);
   await startPhotoDraft(phone, await downloadPhotos(server, 3));
   await phone.tapButton('Share');
@@ -122,14 +98,10 @@ test('a failed upload keeps the draft across a restart, and the retry sends only
   await sharePost(phone);
 
   expect(countUploads() - failedAttemptUploadCount).toBe(2);
-  await expect(phone.findButton(`3 photos: ${CAPTION}`)).toBeVisible();
+  await phone.expectButton(`3 photos: ${CAPTION}`);
 });
 
-test('a retry uploads again what the server has expired', async ({
-  phone,
-  page,
-  server,
-}) => {
+test('a retry uploads again what the server has expired', async ({phone, page, server}) => {
   const countUploads = await failSecondUpload(page);
   await startPhotoDraft(phone, await downloadPhotos(server, 2));
   await phone.tapButton('Share');
@@ -140,13 +112,10 @@ test('a retry uploads again what the server has expired', async ({
   await sharePost(phone);
 
   expect(countUploads() - failedAttemptUploadCount).toBe(2);
-  await expect(phone.findButton(`2 photos: ${CAPTION}`)).toBeVisible();
+  await phone.expectButton(`2 photos: ${CAPTION}`);
 });
 
-test('a corrupt file is named, and the rest of the draft can be shared', async ({
-  phone,
-  server,
-}) => {
+test('a corrupt file is named, and the rest of the draft can be shared', async ({phone, server}) => {
   await startPhotoDraft(phone, [
     ...(await downloadPhotos(server, 1)),
     CORRUPT_PHOTO,
@@ -158,7 +127,7 @@ test('a corrupt file is named, and the rest of the draft can be shared', async (
   await phone.tapButton('Remove photo 2');
   await sharePost(phone);
 
-  await expect(phone.findButton(`Photo: ${CAPTION}`)).toBeVisible();
+  await phone.expectButton(`Photo: ${CAPTION}`);
 });
 
 test('a photo over 20 MB is named', async ({phone, server}) => {
@@ -183,22 +152,19 @@ test('a video is posted with its poster frame', async ({phone}) => {
     mediaType: 'video',
     coverUrls: {thumbnail: expect.any(String)},
   });
-  await expect(phone.findButton('Video')).toBeVisible();
+  await phone.expectButton('Video');
 });
 
-test("a client posts an appointment's look with its service and staff filled in", async ({
-  phone,
-  server,
-}) => {
+test("a client posts an appointment's look with its service and staff filled in", async ({phone}) => {
   const {owner, service, appointmentLink} = await launchAfterAppointment(phone);
   await phone.openLink(appointmentLink);
 
   await phone.tapButton(/^Post the look/);
-  await chooseFromLibrary(phone, 'Add photos', await downloadPhotos(server, 1));
+  await chooseDemoPhotos(phone, 'Add photos');
 
   expect(await sharePost(phone)).toMatchObject({
     serviceId: service.id,
     taggedUsers: [{id: owner.id}],
   });
-  await expect(phone.findButton('Post options')).toBeVisible();
+  await phone.expectButton('Post options');
 });

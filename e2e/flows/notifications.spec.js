@@ -1,27 +1,15 @@
-import {sendMessages} from '../support/chat.js';
-import {
-  createAppointment,
-  createBookableBusiness,
-  createUser,
-} from '../support/factories.js';
+import {createAppointment} from '../factories/appointments.js';
+import {sendMessages} from '../factories/messages.js';
+import {createUpcomingScenario} from '../factories/scenarios.js';
+import {createUser, followUser} from '../factories/users.js';
+import {findPushBanner, readNotificationCenter, waitForPushRegistration} from '../steps/notifications.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
-import {
-  findPushBanner,
-  readNotificationCenter,
-  waitForPushRegistration,
-} from '../support/notifications.js';
+import {buildInstant, TODAY} from '../support/testData.js';
 
-const START = '2027-01-14T19:00:00Z';
 const REMINDER_TITLE = 'Appointment reminder';
 
 async function launchWithAppointment(phone) {
-  const client = await createUser(phone.server);
-  const {owner, service} = await createBookableBusiness(phone.server);
-  const appointment = await createAppointment(phone.server, {
-    client,
-    service,
-    start: START,
-  });
+  const {client, owner, appointment} = await createUpcomingScenario(phone.server, '14:00');
   await Promise.all([
     waitForPushRegistration(phone),
     phone.launchApp({login: client.login}),
@@ -44,10 +32,7 @@ async function countDisplayedPushes(phone, title) {
   return displayedPushes.filter(push => push.title === title).length;
 }
 
-test('acceptance check 7: a reminder is pushed 2 hours before the start', async ({
-  phone,
-  server,
-}) => {
+test('acceptance check 7: a reminder is pushed 2 hours before the start', async ({phone, server}) => {
   await server.setClock('2027-01-14T16:55:00Z');
   await launchWithAppointment(phone);
   expect(await countDisplayedPushes(phone, REMINDER_TITLE)).toBe(0);
@@ -56,14 +41,10 @@ test('acceptance check 7: a reminder is pushed 2 hours before the start', async 
   await server.setClock('2027-01-14T17:00:05Z');
 
   await expect.poll(() => countDisplayedPushes(phone, REMINDER_TITLE)).toBe(1);
-  expect(await listScheduledTimes(phone)).toEqual([]);
+  await expect.poll(() => listScheduledTimes(phone)).toEqual([]);
 });
 
-test("a scheduled reminder fires offline, and the server's push does not repeat it", async ({
-  phone,
-  page,
-  server,
-}) => {
+test("a scheduled reminder fires offline, and the server's push does not repeat it", async ({phone, page, server}) => {
   const {client, owner} = await launchWithAppointment(phone);
   await phone.setOffline(true);
   await phone.restartApp();
@@ -73,19 +54,13 @@ test("a scheduled reminder fires offline, and the server's push does not repeat 
   await Promise.all([waitForPushRegistration(phone), phone.setOffline(false)]);
   await server.setClock('2027-01-14T17:00:05Z');
   // Pushes are handled in order, so this one follows the reminder.
-  await server.sendRequest('PUT', `/users/${client.id}/follow`, {
-    login: owner.login,
-  });
+  await followUser(server, owner, client);
 
   await expect.poll(() => countDisplayedPushes(phone, 'New follower')).toBe(1);
   expect(await countDisplayedPushes(phone, REMINDER_TITLE)).toBe(1);
 });
 
-test('background fetch displays and acknowledges a push that no socket delivered', async ({
-  phone,
-  page,
-  server,
-}) => {
+test('background fetch displays and acknowledges a push that no socket delivered', async ({phone, page, server}) => {
   const {client} = await launchWithAppointment(phone);
 
   await page.evaluate(() => window.runBackgroundFetch());
@@ -99,11 +74,7 @@ test('background fetch displays and acknowledges a push that no socket delivered
   expect(items).toEqual([]);
 });
 
-test('scheduled reminders follow a reschedule and the Reminders switch', async ({
-  phone,
-  page,
-  server,
-}) => {
+test('scheduled reminders follow a reschedule and the Reminders switch', async ({phone, server}) => {
   const {owner, appointment} = await launchWithAppointment(phone);
 
   await server.sendRequest('POST', `/bookings/${appointment.id}/reschedule`, {
@@ -117,7 +88,7 @@ test('scheduled reminders follow a reschedule and the Reminders switch', async (
   await phone.tapTab('Chats');
   await phone.tapButton(/^Activity/);
   await phone.tapButton('Notification settings');
-  await page.getByRole('switch', {name: 'Reminders'}).click();
+  await phone.toggleSwitch('Reminders');
   await expect.poll(() => listScheduledTimes(phone)).toEqual([]);
 });
 
@@ -131,27 +102,23 @@ test('a tap on a push opens its subject', async ({phone, server}) => {
   });
   await findPushBanner(phone, 'Rosa Vale').click();
 
-  await expect(phone.findButton(/^Rosa Vale: Ring the top bell/)).toBeVisible();
+  await phone.expectButton(/^Rosa Vale: Ring the top bell/);
 });
 
-test('the bell counts a new notification until Activity is opened', async ({
-  phone,
-  server,
-}) => {
-  const client = await createUser(server);
-  const {owner, service} = await createBookableBusiness(server);
+test('the bell counts a new notification until Activity is opened', async ({phone, server, scenario}) => {
+  const {client, owner, service} = scenario;
   await Promise.all([
     waitForPushRegistration(phone),
     phone.launchApp({login: owner.login}),
   ]);
   await phone.tapTab('Chats');
 
-  await createAppointment(server, {client, service, start: START});
+  await createAppointment(server, {client, service, start: buildInstant(TODAY, '14:00')});
   await phone.tapButton('Activity, 1 unread');
-  await expect(phone.findButton(/^Unread. New booking/)).toBeVisible();
+  await phone.expectButton(/^Unread. New booking/);
   await phone.tapButton('Back');
 
-  await expect(phone.findButton('Activity')).toBeVisible();
+  await phone.expectButton('Activity');
 });
 
 test('a tap on an Activity row opens its subject', async ({phone, server}) => {
@@ -159,9 +126,7 @@ test('a tap on an Activity row opens its subject', async ({phone, server}) => {
     createUser(server),
     createUser(server),
   ]);
-  await server.sendRequest('PUT', `/users/${user.id}/follow`, {
-    login: follower.login,
-  });
+  await followUser(server, follower, user);
   await phone.launchApp({login: user.login});
   await phone.tapTab('Chats');
   await phone.tapButton(/^Activity/);
@@ -171,15 +136,13 @@ test('a tap on an Activity row opens its subject', async ({phone, server}) => {
   await phone.expectText(`@${follower.handle}`);
 });
 
-test('Bookings shows a banner that opens the system settings while permission is denied', async ({
-  phone,
-}) => {
+test('Bookings shows a banner that opens the system settings while permission is denied', async ({phone}) => {
   await phone.launchApp({login: LOGINS.client, areNotificationsAllowed: false});
   await phone.tapTab('Bookings');
   await phone.expectText('Reminders are off.');
 
   await phone.tapButton('Turn on');
-  expect(await phone.listExternalUrls()).toEqual(['app-settings:']);
+  await expect.poll(() => phone.listExternalUrls()).toEqual(['app-settings:']);
   await Promise.all([
     waitForPushRegistration(phone),
     phone.updateSettings({areNotificationsAllowed: true}),

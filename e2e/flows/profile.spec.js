@@ -1,7 +1,7 @@
-import {createUser} from '../support/factories.js';
-import {createPost} from '../support/feed.js';
+import {createPost} from '../factories/posts.js';
+import {createUser, fetchUser} from '../factories/users.js';
+import {chooseDemoPhotos} from '../steps/media.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
-import {chooseFromLibrary, downloadPhotos} from '../support/newPost.js';
 
 /** Signs in a new user on the profile of Rosa Vale, who has one post. */
 async function openOtherProfile(phone) {
@@ -18,11 +18,11 @@ test('following a user updates both counts and the list', async ({phone}) => {
 
   await phone.tapButton('Follow Rosa Vale');
 
-  await expect(phone.findButton('1 Follower')).toBeVisible();
+  await phone.expectButton('1 Follower');
   await phone.tapButton('Back');
   await phone.tapTab('Profile');
   await phone.tapButton('1 Following');
-  await expect(phone.findButton('Following Rosa Vale')).toBeVisible();
+  await phone.expectButton('Following Rosa Vale');
 });
 
 test('unblocking a user shows their posts again', async ({phone}) => {
@@ -36,7 +36,7 @@ test('unblocking a user shows their posts again', async ({phone}) => {
   await phone.expectText('Unblock Rosa Vale?');
   await phone.tapButton('Unblock');
 
-  await expect(phone.findButton('Photo: Soft waves')).toBeVisible();
+  await phone.expectButton('Photo: Soft waves');
 });
 
 test('a user edits their profile', async ({phone, server}) => {
@@ -45,11 +45,7 @@ test('a user edits their profile', async ({phone, server}) => {
   await phone.tapTab('Profile');
   await phone.tapButton('Edit profile');
 
-  await chooseFromLibrary(
-    phone,
-    'Add a photo',
-    await downloadPhotos(server, 1),
-  );
+  await chooseDemoPhotos(phone, 'Add a photo');
   await phone.expectText('Change photo');
   await phone.fillField('Name', 'Kim Park');
   await phone.fillField('Handle', '@Kim_Park');
@@ -60,7 +56,7 @@ test('a user edits their profile', async ({phone, server}) => {
   await expect(
     phone.page.getByRole('heading', {name: '@kim_park'}),
   ).toBeVisible();
-  expect(await server.sendRequest('GET', '/me', {login})).toMatchObject({
+  expect(await fetchUser(server, login)).toMatchObject({
     displayName: 'Kim Park',
     bio: 'Always growing out a fringe',
     phone: '+12125550188',
@@ -70,7 +66,7 @@ test('a user edits their profile', async ({phone, server}) => {
 
 test('clearing the bio keeps the avatar', async ({phone, server}) => {
   const login = LOGINS.client;
-  const {avatarUrl} = await server.sendRequest('GET', '/me', {login});
+  const {avatarUrl} = await fetchUser(server, login);
   await phone.launchApp({login});
   await phone.tapTab('Profile');
   await phone.tapButton('Edit profile');
@@ -79,7 +75,7 @@ test('clearing the bio keeps the avatar', async ({phone, server}) => {
   await phone.tapButton('Save');
 
   await phone.expectText('Profile updated');
-  expect(await server.sendRequest('GET', '/me', {login})).toMatchObject({
+  expect(await fetchUser(server, login)).toMatchObject({
     bio: null,
     avatarUrl,
   });

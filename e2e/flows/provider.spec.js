@@ -1,12 +1,8 @@
+import {fetchDemoBusinessLink} from '../steps/provider.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
-import {getBusinessLink} from '../support/trustScenarios.js';
 
-test('the tabs stay pinned while reviews page and when a shorter tab is selected', async ({
-  phone,
-  page,
-  server,
-}) => {
-  const link = await getBusinessLink(server, LOGINS.owner);
+test('the tabs stay pinned while reviews page and when a shorter tab is selected', async ({phone, page, server}) => {
+  const link = await fetchDemoBusinessLink(server);
   const requestUrls = [];
   page.on('request', request => requestUrls.push(request.url()));
   const getTabBounds = () =>
@@ -25,5 +21,5 @@ test('the tabs stay pinned while reviews page and when a shorter tab is selected
 
   await expect(phone.findButton('Book with Nora Lind')).toBeInViewport();
   expect(pinnedBounds.y).toBeGreaterThan(0);
-  expect(await getTabBounds()).toMatchObject({y: pinnedBounds.y});
+  await expect.poll(getTabBounds).toMatchObject({y: pinnedBounds.y});
 });

@@ -1,12 +1,7 @@
+import {createCompletedScenario} from '../factories/scenarios.js';
 import {expect, test} from '../support/fixtures.js';
-import {createCompletedScenario} from '../support/trustScenarios.js';
 
-test('a client reviews a completed appointment and the owner replies', async ({
-  phone,
-  page,
-  secondPhone,
-  server,
-}) => {
+test('a client reviews a completed appointment and the owner replies', async ({phone, secondPhone, server}) => {
   const {owner, business, client, appointment} =
     await createCompletedScenario(server);
   const reviewsLink = `preen://businesses/${business.id}?tab=reviews`;
@@ -15,7 +10,7 @@ test('a client reviews a completed appointment and the owner replies', async ({
     link: `preen://bookings/${appointment.id}`,
   });
 
-  await page.getByRole('radio', {name: '4 stars'}).click();
+  await phone.selectOptions('4 stars');
   await phone.fillField('Comment (optional)', 'A sharp cut, on time.');
   await phone.tapButton('Post review');
   await phone.tapButton('See all reviews');

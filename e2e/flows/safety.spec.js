@@ -1,11 +1,8 @@
-import {createBookableBusiness} from '../support/factories.js';
+import {createBookableBusiness} from '../factories/businesses.js';
+import {fetchDemoBusinessLink} from '../steps/provider.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
-import {getBusinessLink} from '../support/trustScenarios.js';
 
-test("blocking an owner removes their business's Message button until they are unblocked", async ({
-  phone,
-  server,
-}) => {
+test("blocking an owner removes their business's Message button until they are unblocked", async ({phone, server}) => {
   const {business} = await createBookableBusiness(server);
   await phone.launchApp({
     login: LOGINS.client,
@@ -19,7 +16,7 @@ test("blocking an owner removes their business's Message button until they are u
   await phone.tapButton('Block');
   await phone.expectText('Rosa Vale is blocked');
   await phone.tapButton('Back');
-  await expect(phone.findButton('Book with Rosa Vale')).toBeVisible();
+  await phone.expectButton('Book with Rosa Vale');
   await expect(phone.findButton('Message')).toBeHidden();
 
   await phone.openLink('preen://settings');
@@ -29,17 +26,14 @@ test("blocking an owner removes their business's Message button until they are u
   await phone.expectText("You haven't blocked anyone");
 
   await phone.openLink(`preen://businesses/${business.id}`);
-  await expect(phone.findButton('Message')).toBeVisible();
+  await phone.expectButton('Message');
 });
 
 test('a client reports a review', async ({phone, page, server}) => {
-  const link = await getBusinessLink(server, LOGINS.owner);
+  const link = await fetchDemoBusinessLink(server);
   await phone.launchApp({login: LOGINS.client, link: `${link}?tab=reviews`});
 
-  await phone
-    .findButton(/^Options for the review/)
-    .first()
-    .click();
+  await phone.tapFirstButton(/^Options for the review/);
   await phone.tapButton('Report review');
   await phone.tapButton(/^Spam or a scam/);
   await phone.fillField('Details (optional)', 'An advert.');

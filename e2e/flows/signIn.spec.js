@@ -1,5 +1,5 @@
+import {signInWithCode} from '../steps/signIn.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
-import {signInWithCode} from '../support/signIn.js';
 
 test('a new client signs up and reaches Discover', async ({phone, page}) => {
   await phone.launchApp();
@@ -15,10 +15,7 @@ test('a new client signs up and reaches Discover', async ({phone, page}) => {
   ).toBeVisible();
 });
 
-test('a national phone number receives its code by SMS', async ({
-  phone,
-  server,
-}) => {
+test('a national phone number receives its code by SMS', async ({phone, server}) => {
   await phone.launchApp();
 
   await phone.fillField('E-mail or phone number', '(212) 555-0188');
@@ -50,5 +47,5 @@ test('a revoked session returns to Welcome', async ({phone, page, server}) => {
     headers: {authorization},
   });
 
-  await expect(phone.findButton('Send me a code')).toBeVisible();
+  await phone.expectButton('Send me a code');
 });

@@ -1,21 +1,13 @@
-import {
-  addGuestBooking,
-  addLateCancellation,
-  addTeamMember,
-  fetchCalendar,
-  getInstantToday,
-} from '../support/calendar.js';
-import {expect} from '../support/fixtures.js';
-import {test} from '../support/salonFixture.js';
+import {createGuestBooking, fetchCalendar, fetchRefundedCents} from '../factories/appointments.js';
+import {createLateCancellation, DEPOSIT_CENTS} from '../factories/scenarios.js';
+import {createTeamMember, removeTeamMember} from '../factories/teamMembers.js';
+import {expect, test} from '../support/fixtures.js';
+import {buildInstant, TODAY} from '../support/testData.js';
 
-test('an appointment can be completed from its start, then corrected', async ({
-  phone,
-  server,
-  salon,
-}) => {
-  const start = getInstantToday('11:00');
-  await addGuestBooking(server, salon, {start});
-  await phone.launchApp({login: salon.owner.login});
+test('an appointment can be completed from its start, then corrected', async ({phone, server, scenario}) => {
+  const start = buildInstant(TODAY, '11:00');
+  await createGuestBooking(server, scenario, {start});
+  await phone.launchApp({login: scenario.owner.login});
   await phone.tapButton(/^Sam/);
   await expect(phone.findButton('Complete')).toBeDisabled();
 
@@ -25,27 +17,20 @@ test('an appointment can be completed from its start, then corrected', async ({
 
   await phone.tapButton('Change to no-show');
   await phone.tapButton('Mark as no-show');
-  await expect(phone.findButton('Change to completed')).toBeVisible();
-  expect((await fetchCalendar(server, salon)).appointments).toMatchObject([
+  await phone.expectButton('Change to completed');
+  expect((await fetchCalendar(server, scenario)).appointments).toMatchObject([
     {status: 'no_show'},
   ]);
 });
 
-test("the owner reassigns a former team member's appointment", async ({
-  phone,
-  server,
-  salon,
-}) => {
-  const {login} = salon.owner;
-  const member = await addTeamMember(server, salon, 'Tess Moon');
-  await addGuestBooking(server, salon, {
-    start: getInstantToday('11:00'),
+test("the owner reassigns a former team member's appointment", async ({phone, server, scenario}) => {
+  const member = await createTeamMember(server, scenario, 'Tess Moon');
+  await createGuestBooking(server, scenario, {
+    start: buildInstant(TODAY, '11:00'),
     staffUserId: member.id,
   });
-  await server.sendRequest('DELETE', `/team-members/${member.teamMemberId}`, {
-    login,
-  });
-  await phone.launchApp({login});
+  await removeTeamMember(server, scenario, member);
+  await phone.launchApp({login: scenario.owner.login});
 
   await phone.tapButton('Review');
   await phone.tapButton(/^Sam/);
@@ -53,16 +38,12 @@ test("the owner reassigns a former team member's appointment", async ({
   await phone.tapButton('Reassign');
   await phone.tapButton('Back to the calendar');
 
-  await expect(phone.findButton(/^Sam,.*with Rosa Vale/)).toBeVisible();
+  await phone.expectButton(/^Sam,.*with Rosa Vale/);
 });
 
-test('the owner refunds the kept deposit of a cancelled appointment', async ({
-  phone,
-  server,
-  salon,
-}) => {
-  const {paymentId} = await addLateCancellation(server, salon);
-  await phone.launchApp({login: salon.owner.login});
+test('the owner refunds the kept deposit of a cancelled appointment', async ({phone, server, scenario}) => {
+  const appointment = await createLateCancellation(server, scenario);
+  await phone.launchApp({login: scenario.owner.login});
 
   await phone.tapButton('More');
   await phone.tapButton('Cancelled and no-shows');
@@ -71,18 +52,12 @@ test('the owner refunds the kept deposit of a cancelled appointment', async ({
   await phone.tapButton('Refund $20');
 
   await phone.expectText('Deposit refunded');
-  expect(
-    await server.sendRequest('GET', `/dev/payments/${paymentId}`),
-  ).toMatchObject({refundedCents: 2000});
+  expect(await fetchRefundedCents(server, appointment)).toBe(DEPOSIT_CENTS);
 });
 
-test('a cancelled appointment leaves the calendar', async ({
-  phone,
-  server,
-  salon,
-}) => {
-  await addGuestBooking(server, salon, {start: getInstantToday('11:00')});
-  await phone.launchApp({login: salon.owner.login});
+test('a cancelled appointment leaves the calendar', async ({phone, server, scenario}) => {
+  await createGuestBooking(server, scenario, {start: buildInstant(TODAY, '11:00')});
+  await phone.launchApp({login: scenario.owner.login});
   await phone.tapButton(/^Sam/);
 
   await phone.tapButton('Cancel booking');
@@ -94,13 +69,13 @@ test('a cancelled appointment leaves the calendar', async ({
   await phone.expectText('No visits');
 });
 
-test("Book again copies a guest's details", async ({phone, server, salon}) => {
+test("Book again copies a guest's details", async ({phone, server, scenario}) => {
   const guest = {guestName: 'Sam', guestPhone: '+17185550142'};
-  await addGuestBooking(server, salon, {
+  await createGuestBooking(server, scenario, {
     ...guest,
-    start: getInstantToday('09:00'),
+    start: buildInstant(TODAY, '09:00'),
   });
-  await phone.launchApp({login: salon.owner.login});
+  await phone.launchApp({login: scenario.owner.login});
   await phone.tapButton(/^Sam/);
   await phone.tapButton('Complete');
 
@@ -108,7 +83,7 @@ test("Book again copies a guest's details", async ({phone, server, salon}) => {
   await phone.tapButton('Add booking');
 
   await phone.expectText('2 visits');
-  expect((await fetchCalendar(server, salon)).appointments).toMatchObject([
+  expect((await fetchCalendar(server, scenario)).appointments).toMatchObject([
     {status: 'completed'},
     {...guest, status: 'confirmed'},
   ]);

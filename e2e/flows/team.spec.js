@@ -1,41 +1,13 @@
-import {
-  createBookingScenario,
-  openBooking,
-  selectOptions,
-} from '../support/booking.js';
-import {
-  BUSINESS_SETTINGS_LINK,
-  inviteUser,
-  pickTime,
-  tapControl,
-  TEAM_INVITES_LINK,
-} from '../support/businessSteps.js';
-import {
-  addGuestBooking,
-  addTeamMember,
-  getInstantToday,
-} from '../support/calendar.js';
-import {createUser} from '../support/factories.js';
+import {createGuestBooking} from '../factories/appointments.js';
+import {updateBusiness} from '../factories/businesses.js';
+import {createTeamMember, inviteUser} from '../factories/teamMembers.js';
+import {createUser} from '../factories/users.js';
+import {openBooking} from '../steps/booking.js';
+import {openTeam, pickTime, TEAM_INVITES_LINK} from '../steps/business.js';
 import {expect, test} from '../support/fixtures.js';
+import {buildInstant, MONDAY, TODAY} from '../support/testData.js';
 
-let scenario;
-test.beforeEach(async ({server}) => {
-  scenario = await createBookingScenario(server);
-});
-
-async function openTeam(phone) {
-  await phone.launchApp({
-    login: scenario.owner.login,
-    link: BUSINESS_SETTINGS_LINK,
-  });
-  await phone.tapButton(/^Team/);
-}
-
-test('an invited user accepts, gets booked and completes the appointment', async ({
-  phone,
-  secondPhone: memberPhone,
-  server,
-}) => {
+test('an invited user accepts, gets booked and completes the appointment', async ({phone, secondPhone: memberPhone, server, scenario}) => {
   const member = await createUser(server, {
     displayName: 'Tess Moon',
     handle: 'tess_moon',
@@ -43,32 +15,28 @@ test('an invited user accepts, gets booked and completes the appointment', async
   await memberPhone.launchApp({login: member.login, link: TEAM_INVITES_LINK});
   await memberPhone.expectText('@tess_moon');
 
-  await openTeam(phone);
+  await openTeam(phone, scenario.owner.login);
   await phone.tapButton('Invite someone');
   await phone.fillField('Their handle', 'Tess Mo');
-  await tapControl(phone, 'radio', /@tess_moon/);
+  await phone.selectOptions(/@tess_moon/);
   await phone.tapButton('Send invite');
   await phone.expectText('Invited');
   await memberPhone.tapButton('Join the team');
   await memberPhone.expectText('Welcome to Vale Hair');
 
   await openBooking(phone, scenario);
-  await selectOptions(phone, /Tess/, '2:00 PM');
+  await phone.selectOptions(/Tess/, '2:00 PM');
   await phone.tapButton('Confirm booking');
   await memberPhone.tapButton(/^Kim Lee/);
-  await memberPhone.setClock('2027-01-14T14:00:00-05:00');
+  await memberPhone.setClock(buildInstant(TODAY, '14:00'));
   await memberPhone.tapButton('Complete');
 
   await memberPhone.expectText(/^Completed$/);
 });
 
-test("a declined invite leaves the owner's open team list", async ({
-  phone,
-  secondPhone,
-  server,
-}) => {
-  await inviteUser(server, {...scenario, user: scenario.client});
-  await openTeam(phone);
+test("a declined invite leaves the owner's open team list", async ({phone, secondPhone, server, scenario}) => {
+  await inviteUser(server, scenario, scenario.client);
+  await openTeam(phone, scenario.owner.login);
   await phone.expectText('Invited');
   await secondPhone.launchApp({
     login: scenario.client.login,
@@ -82,9 +50,9 @@ test("a declined invite leaves the owner's open team list", async ({
   await phone.expectText('Work with others?');
 });
 
-test('an owner withdraws an invite', async ({phone, server}) => {
-  await inviteUser(server, {...scenario, user: scenario.client});
-  await openTeam(phone);
+test('an owner withdraws an invite', async ({phone, server, scenario}) => {
+  await inviteUser(server, scenario, scenario.client);
+  await openTeam(phone, scenario.owner.login);
   await phone.tapButton(/^Kim Lee/);
 
   await phone.tapButton('Withdraw invite');
@@ -94,32 +62,23 @@ test('an owner withdraws an invite', async ({phone, server}) => {
   await phone.expectText('Work with others?');
 });
 
-test("the owner's new hours reach a member's open calendar", async ({
-  phone,
-  server,
-}) => {
-  const {login} = await addTeamMember(server, scenario, 'Tess Moon');
+test("the owner's new hours reach a member's open calendar", async ({phone, server, scenario}) => {
+  const {login} = await createTeamMember(server, scenario, 'Tess Moon');
   await phone.launchApp({login});
   await phone.expectText('No visits');
 
-  await server.sendRequest('PATCH', `/businesses/${scenario.business.id}`, {
-    login: scenario.owner.login,
-    body: {hours: {}},
-  });
+  await updateBusiness(server, scenario, {hours: {}});
 
   await phone.expectText('Day off');
 });
 
-test('removing a member leads to their appointments', async ({
-  phone,
-  server,
-}) => {
-  const member = await addTeamMember(server, scenario, 'Tess Moon');
-  await addGuestBooking(server, scenario, {
-    start: getInstantToday('11:00'),
+test('removing a member leads to their appointments', async ({phone, server, scenario}) => {
+  const member = await createTeamMember(server, scenario, 'Tess Moon');
+  await createGuestBooking(server, scenario, {
+    start: buildInstant(TODAY, '11:00'),
     staffUserId: member.id,
   });
-  await openTeam(phone);
+  await openTeam(phone, scenario.owner.login);
   await phone.tapButton(/^Tess Moon/);
 
   await phone.tapButton('Remove from team');
@@ -127,16 +86,16 @@ test('removing a member leads to their appointments', async ({
   await phone.tapButton('Remove from team');
   await phone.tapButton('Review');
 
-  await expect(phone.findButton(/^Sam/)).toBeVisible();
+  await phone.expectButton(/^Sam/);
 });
 
-test("a member's own hours narrow their slots", async ({phone, server}) => {
-  const {id, login} = await addTeamMember(server, scenario, 'Tess Moon');
+test("a member's own hours narrow their slots", async ({phone, server, scenario}) => {
+  const {id, login} = await createTeamMember(server, scenario, 'Tess Moon');
   await phone.launchApp({login});
   await phone.tapTab('Profile');
   await phone.tapButton(/^My services and hours/);
 
-  await tapControl(phone, 'switch', 'Same as the business');
+  await phone.toggleSwitch('Same as the business');
   await pickTime(phone, /^Monday start/, '4:00 PM');
   await phone.tapButton('Save');
   await phone.expectText('Services and hours saved');
@@ -146,8 +105,8 @@ test("a member's own hours narrow their slots", async ({phone, server}) => {
     `/services/${scenario.service.id}/slots`,
     {
       login,
-      query: {startDate: '2027-01-18', endDate: '2027-01-18', staffUserId: id},
+      query: {startDate: MONDAY, endDate: MONDAY, staffUserId: id},
     },
   );
-  expect(days[0].slots).toEqual(['2027-01-18T21:00:00.000Z']);
+  expect(days[0].slots).toEqual([buildInstant(MONDAY, '16:00')]);
 });

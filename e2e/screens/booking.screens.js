@@ -1,25 +1,13 @@
-import {
-  buildInstant,
-  createBookingScenario,
-  findOption,
-  listUpcomingAppointments,
-  openBooking,
-  PAY_LABEL,
-  payWithTestCard,
-  selectOptions,
-  tapSheetButton,
-} from '../support/booking.js';
-import {createAppointment, createUser} from '../support/factories.js';
+import {listUpcomingAppointments} from '../factories/appointments.js';
+import {bookAsAnotherClient, createBookingScenario} from '../factories/scenarios.js';
+import {openBooking, PAY_LABEL, payWithTestCard} from '../steps/booking.js';
+import {fetchDemoBusinessLink} from '../steps/provider.js';
 import {LOGINS, test} from '../support/fixtures.js';
+import {LONG_BUSINESS_NAME, LONG_SERVICE_NAME} from '../support/testData.js';
 
 test('Booking', async ({phone, server, capturer}) => {
-  const {business} = await server.sendRequest('GET', '/me', {
-    login: LOGINS.owner,
-  });
-  await phone.launchApp({
-    login: LOGINS.client,
-    link: `preen://businesses/${business.id}`,
-  });
+  const link = await fetchDemoBusinessLink(server);
+  await phone.launchApp({login: LOGINS.client, link});
   await phone.tapButton('Book');
   await phone.expectText('Choose a service');
   await capturer.captureScreen('booking-services');
@@ -31,12 +19,12 @@ test('Booking', async ({phone, server, capturer}) => {
   await phone.tapButton('Change service');
   await capturer.captureScreen('booking-service-sheet');
 
-  await selectOptions(phone, /Balayage/, 'Nora Lind');
+  await phone.selectOptions(/Balayage/, 'Nora Lind');
   await phone.tapButton('Pick a date');
   await phone.tapButton('Next month');
   await capturer.captureScreen('booking-month-sheet');
 
-  await selectOptions(phone, 'Saturday, February 20', '11:00 AM');
+  await phone.selectOptions('Saturday, February 20', '11:00 AM');
   await capturer.captureScreen('booking-full');
 });
 
@@ -46,33 +34,27 @@ test.describe('on a phone in another time zone', () => {
   test('Booking with long names', async ({phone, server, capturer}) => {
     const scenario = await createBookingScenario(server, {
       business: {
-        name: 'The Very Long Established Williamsburg House of Hair & Color',
+        name: LONG_BUSINESS_NAME,
         hours: {1: [{start: '09:00', end: '13:00'}]},
       },
-      service: {
-        name: 'Hand-painted balayage with gloss, bond repair and a blow-dry',
-      },
+      service: {name: LONG_SERVICE_NAME},
     });
     await openBooking(phone, scenario);
-    await selectOptions(phone, 'Friday, January 15, no openings');
+    await phone.selectOptions('Friday, January 15, no openings');
     await capturer.captureScreen('booking-no-openings');
 
     await phone.tapButton('Go to Mon, Jan 18');
-    await selectOptions(phone, '9:00 AM');
+    await phone.selectOptions('9:00 AM');
     await phone.tapButton('Add a note for Rosa');
     await phone.fillField('Note (optional)', 'I may be five minutes late.');
     await capturer.captureScreen('booking-long-names');
 
-    await createAppointment(server, {
-      client: await createUser(server),
-      service: scenario.service,
-      start: buildInstant('09:00'),
-    });
+    await bookAsAnotherClient(server, scenario, '09:00');
     await phone.tapButton('Confirm booking');
     await phone.expectText('That time was just taken');
     await capturer.captureScreen('booking-taken');
 
-    await findOption(phone, '11:00 AM').click();
+    await phone.findOption('11:00 AM').click();
     await phone.tapButton('Confirm booking');
     await phone.expectText("You're booked");
     await capturer.captureScreen('confirmation-long-names');
@@ -88,18 +70,18 @@ test('Booking when daylight saving ends', async ({phone, server, capturer}) => {
   for (let monthIndex = 0; monthIndex < 10; monthIndex += 1) {
     await phone.tapButton('Next month');
   }
-  await selectOptions(phone, 'Sunday, November 7', '1:15 AM EDT');
+  await phone.selectOptions('Sunday, November 7', '1:15 AM EDT');
   await capturer.captureScreen('booking-repeated-hour');
 });
 
 test('Confirmation', async ({phone, server, capturer}) => {
   const scenario = await createBookingScenario(server, {hasDeposit: true});
   await openBooking(phone, scenario);
-  await selectOptions(phone, '11:00 AM');
+  await phone.selectOptions('11:00 AM');
   await phone.expectText('non-refundable');
   await capturer.captureScreen('booking-non-refundable');
 
-  await selectOptions(phone, 'Monday, January 18', '2:00 PM');
+  await phone.selectOptions('Monday, January 18', '2:00 PM');
   await phone.tapButton(PAY_LABEL);
   await phone.expectText('Test mode');
   await capturer.captureScreen('confirmation-card-sheet');
@@ -109,7 +91,7 @@ test('Confirmation', async ({phone, server, capturer}) => {
   await capturer.captureScreen('confirmation-declined');
 
   await phone.tapButton('Try another card');
-  await tapSheetButton(phone, 'Close');
+  await phone.tapSheetButton('Close');
   await capturer.captureScreen('confirmation-hold');
 
   const [hold] = await listUpcomingAppointments(server, scenario.client);

@@ -1,27 +1,17 @@
-import {
-  buildInstant,
-  createBookingScenario,
-  createPaidAppointment,
-  findOption,
-  listUpcomingAppointments,
-  openBookingDetails,
-  tapSheetButton,
-} from '../support/booking.js';
-import {createAppointment} from '../support/factories.js';
+import {createAppointment, createPaidAppointment, listUpcomingAppointments} from '../factories/appointments.js';
+import {createBookingScenario} from '../factories/scenarios.js';
+import {openBookingDetails} from '../steps/booking.js';
 import {LOGINS, test} from '../support/fixtures.js';
+import {buildInstant, MONDAY, TODAY} from '../support/testData.js';
 
 const DEMO_CLIENT = {login: LOGINS.client};
 
-test('Bookings, Booking details and Reschedule', async ({
-  phone,
-  server,
-  capturer,
-}) => {
+test('Bookings, Booking details and Reschedule', async ({phone, server, capturer}) => {
   const {service} = await createBookingScenario(server, {hasDeposit: true});
   await createAppointment(server, {
     client: DEMO_CLIENT,
     service,
-    start: buildInstant('11:00'),
+    start: buildInstant(MONDAY, '11:00'),
   });
   await phone.launchApp({...DEMO_CLIENT, areNotificationsAllowed: false});
   await phone.tapTab('Bookings');
@@ -43,23 +33,19 @@ test('Bookings, Booking details and Reschedule', async ({
 
   await phone.tapButton('Cancel booking');
   await capturer.captureScreen('booking-details-cancel-sheet');
-  await tapSheetButton(phone, 'Keep my booking');
+  await phone.tapSheetButton('Keep my booking');
 
   await capturer.captureQueryStates('reschedule', {
     pathPattern: /\/slots$/,
     openScreen: () => phone.tapButton('Reschedule'),
   });
-  await findOption(phone, /[AP]M$/)
+  await phone.findOption(/[AP]M$/)
     .first()
     .click();
   await capturer.captureScreen('reschedule-full');
 });
 
-test('empty Bookings and a late cancellation', async ({
-  phone,
-  server,
-  capturer,
-}) => {
+test('empty Bookings and a late cancellation', async ({phone, server, capturer}) => {
   const {client, service} = await createBookingScenario(server, {
     hasDeposit: true,
   });
@@ -74,13 +60,13 @@ test('empty Bookings and a late cancellation', async ({
   const {id} = await createPaidAppointment(server, {
     client,
     service,
-    start: buildInstant('14:00', '2027-01-14'),
+    start: buildInstant(TODAY, '14:00'),
   });
   await phone.openLink(`preen://bookings/${id}`);
   await phone.tapButton('Cancel booking');
   await capturer.captureScreen('booking-details-late-cancel-sheet');
 
-  await tapSheetButton(phone, 'Cancel booking');
+  await phone.tapSheetButton('Cancel booking');
   await phone.expectText("wasn't refunded");
   await capturer.captureScreen('booking-details-cancelled');
 });

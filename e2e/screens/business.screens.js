@@ -1,16 +1,7 @@
-import {
-  BUSINESS_SETTINGS_LINK,
-  completePayoutOnboarding,
-  fillBusinessDetails,
-  pickTime,
-  startPayoutOnboarding,
-  tapControl,
-} from '../support/businessSteps.js';
-import {createBookableBusiness} from '../support/factories.js';
+import {completePayoutOnboarding, createBookableBusiness} from '../factories/businesses.js';
+import {BUSINESS_SETTINGS_LINK, fillBusinessDetails, pickTime, startPayoutOnboarding} from '../steps/business.js';
 import {LOGINS, test} from '../support/fixtures.js';
-
-const LONG_NAME =
-  'The Greenpoint and Williamsburg House of Hair, Nails & Brows';
+import {LONG_BUSINESS_NAME, LONG_SERVICE_NAME} from '../support/testData.js';
 
 async function discardChanges(phone) {
   await phone.tapButton('Back');
@@ -96,7 +87,7 @@ test('Booking rules and opening hours', async ({phone, capturer}) => {
   await capturer.captureScreen('booking-rules-full');
   await phone.tapButton(/^Minimum notice/);
   await capturer.captureScreen('booking-rules-notice-sheet');
-  await tapControl(phone, 'radio', '2 h ahead');
+  await phone.selectOptions('2 h ahead');
   await phone.tapButton(/^Time zone/);
   await phone.fillField('Search by city', 'san');
   await capturer.captureScreen('booking-rules-timezone-sheet');
@@ -115,7 +106,7 @@ test('Booking rules and opening hours', async ({phone, capturer}) => {
   await capturer.captureScreen('time-picker-sheet');
   await phone.tapButton('Close');
   await phone.tapButton('Copy Tuesday to other days');
-  await tapControl(phone, 'checkbox', 'Wednesday');
+  await phone.toggleCheckbox('Wednesday');
   await capturer.captureScreen('business-hours-copy-sheet');
   await phone.tapButton('Copy to 1 day');
   await phone.setOffline(true);
@@ -124,8 +115,8 @@ test('Booking rules and opening hours', async ({phone, capturer}) => {
 
 test('Payouts and long names', async ({phone, server, capturer}) => {
   const {owner, business} = await createBookableBusiness(server, {
-    business: {name: LONG_NAME},
-    service: {name: LONG_NAME, priceCents: 120_050},
+    business: {name: LONG_BUSINESS_NAME},
+    service: {name: LONG_SERVICE_NAME, priceCents: 120_050},
   });
   await phone.launchApp({login: owner.login, link: BUSINESS_SETTINGS_LINK});
   await phone.expectText('Finish your profile');

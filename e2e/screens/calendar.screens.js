@@ -1,32 +1,27 @@
-import {
-  addGuestBooking,
-  addLateCancellation,
-  addTeamMember,
-  getInstantToday,
-  tapRadio,
-} from '../support/calendar.js';
-import {createBookableBusiness, createUser} from '../support/factories.js';
+import {createGuestBooking} from '../factories/appointments.js';
+import {createBusiness} from '../factories/businesses.js';
+import {createLateCancellation} from '../factories/scenarios.js';
+import {createTeamMember, removeTeamMember} from '../factories/teamMembers.js';
+import {createUser} from '../factories/users.js';
 import {LOGINS, test} from '../support/fixtures.js';
-
-const LONG_NAME =
-  'Maximiliana Featherstonehaugh-Cholmondeley of Williamsburg II';
+import {buildInstant, LONG_USER_NAME, TODAY} from '../support/testData.js';
 
 test('Calendar views', async ({phone, capturer}) => {
   await capturer.captureQueryStates('calendar', {
     pathPattern: /\/calendar$/,
     async openScreen() {
       await phone.launchApp({login: LOGINS.owner});
-      await phone.findButton('More').waitFor();
+      await phone.expectButton('More');
     },
   });
   await phone.expectText('Imani');
   await capturer.captureScreen('calendar-day');
 
-  await tapRadio(phone, 'Week');
+  await phone.selectOptions('Week');
   await capturer.captureScreen('calendar-week');
   await phone.tapButton('Team member, Nora');
   await capturer.captureScreen('calendar-staff-filter');
-  await tapRadio(phone, 'Everyone');
+  await phone.selectOptions('Everyone');
   await capturer.captureScreen('calendar-team-week');
 
   await phone.tapButton(/pick a date/);
@@ -38,7 +33,7 @@ test('Calendar views', async ({phone, capturer}) => {
 
 test('Calendar appointment sheet', async ({phone, capturer}) => {
   await phone.launchApp({login: LOGINS.owner});
-  await tapRadio(phone, 'Sunday, January 17');
+  await phone.selectOptions('Sunday, January 17');
   await phone.findButton(/^Maya Reed, Balayage/).scrollIntoViewIfNeeded();
   await capturer.captureScreen('calendar-other-day');
   await capturer.captureQueryStates('calendar-sheet', {
@@ -53,7 +48,7 @@ test('Calendar appointment sheet', async ({phone, capturer}) => {
   await capturer.captureScreen('calendar-move');
   await phone.tapButton('Back');
 
-  await tapRadio(phone, 'Wednesday, January 13');
+  await phone.selectOptions('Wednesday, January 13');
   await phone.tapButton(/^Maya Reed, Occasion styling/);
   await phone.expectText('Post the look');
   await capturer.captureScreen('calendar-sheet-completed');
@@ -61,23 +56,23 @@ test('Calendar appointment sheet', async ({phone, capturer}) => {
   await capturer.captureScreen('calendar-no-show-sheet');
 });
 
-test('Calendar forms', async ({phone, page, capturer}) => {
+test('Calendar forms', async ({phone, capturer}) => {
   await phone.launchApp({login: LOGINS.owner});
   await phone.tapButton('Add to calendar');
   await phone.expectText('Openings');
   await capturer.captureScreen('calendar-add-booking');
   await phone.tapButton(/^Service/);
-  await tapRadio(phone, /^Balayage/);
+  await phone.selectOptions(/^Balayage/);
   await phone.tapButton(/^Team member/);
   await capturer.captureScreen('calendar-staff-picker');
-  await tapRadio(phone, /^Nora Lind/);
+  await phone.selectOptions(/^Nora Lind/);
   await phone.tapButton('Add booking');
   await phone.expectText("Enter the guest's name.");
   await capturer.captureScreen('calendar-add-booking-invalid');
 
   await phone.tapTab('Blocked time');
   await capturer.captureScreen('calendar-add-block');
-  await page.getByRole('switch', {name: 'All day'}).click();
+  await phone.toggleSwitch('All day');
   await phone.fillField('Reason (optional)', 'Color course');
   await phone.tapButton('Block time');
   await phone.expectText('still booked');
@@ -94,20 +89,17 @@ test('Calendar forms', async ({phone, page, capturer}) => {
   await capturer.captureScreen('calendar-covered-offline');
 });
 
-test('Calendar lists', async ({phone, server, capturer}) => {
-  const salon = await createBookableBusiness(server);
-  const member = await addTeamMember(server, salon, LONG_NAME);
-  await addGuestBooking(server, salon, {
+test('Calendar lists', async ({phone, server, capturer, scenario}) => {
+  const member = await createTeamMember(server, scenario, LONG_USER_NAME);
+  await createGuestBooking(server, scenario, {
     staffUserId: member.id,
-    start: getInstantToday('11:00'),
-    guestName: LONG_NAME,
+    start: buildInstant(TODAY, '11:00'),
+    guestName: LONG_USER_NAME,
     guestPhone: '+17185550142',
   });
-  await addLateCancellation(server, salon);
-  await server.sendRequest('DELETE', `/team-members/${member.teamMemberId}`, {
-    login: salon.owner.login,
-  });
-  await phone.launchApp({login: salon.owner.login});
+  await createLateCancellation(server, scenario);
+  await removeTeamMember(server, scenario, member);
+  await phone.launchApp({login: scenario.owner.login});
   await phone.expectText('Left team');
   await capturer.captureScreen('calendar-former-staff');
   await phone.tapButton('Review');
@@ -134,10 +126,9 @@ test('Calendar lists', async ({phone, server, capturer}) => {
   await capturer.captureScreen('calendar-refund-sheet');
 });
 
-test('Calendar of a solo professional', async ({phone, server, capturer}) => {
-  const salon = await createBookableBusiness(server);
-  await addGuestBooking(server, salon, {start: getInstantToday('10:00')});
-  await phone.launchApp({login: salon.owner.login});
+test('Calendar of a solo professional', async ({phone, server, capturer, scenario}) => {
+  await createGuestBooking(server, scenario, {start: buildInstant(TODAY, '10:00')});
+  await phone.launchApp({login: scenario.owner.login});
   await phone.tapButton(/^Sam/);
   await phone.tapButton('Complete');
   await phone.expectText('Book again');
@@ -161,15 +152,7 @@ test('Calendar before listing', async ({phone, server, capturer}) => {
   await phone.expectText('Your calendar starts here');
   await capturer.captureScreen('calendar-no-business');
 
-  await server.sendRequest('POST', '/businesses', {
-    login,
-    body: {
-      name: 'Lee Nails',
-      categories: ['nails'],
-      address: '160 Grand St, Brooklyn, NY 11249',
-      phone: '+17185550199',
-    },
-  });
+  await createBusiness(server, {login});
   await phone.restartApp();
   await phone.expectText("Clients can't book you yet");
   await capturer.captureScreen('calendar-unlisted');

@@ -1,12 +1,13 @@
-import {openBookingDetails} from '../support/booking.js';
-import {attachPhoto, sendMessages, submitMessage} from '../support/chat.js';
-import {
-  createAppointment,
-  createBookableBusiness,
-  createUser,
-} from '../support/factories.js';
+import {createAppointment} from '../factories/appointments.js';
+import {createBookableBusiness} from '../factories/businesses.js';
+import {sendMessages} from '../factories/messages.js';
+import {createUpcomingScenario} from '../factories/scenarios.js';
+import {blockUser, createUser} from '../factories/users.js';
+import {openBookingDetails} from '../steps/booking.js';
+import {attachPhoto, submitMessage} from '../steps/chat.js';
+import {isUploadUrl} from '../steps/media.js';
 import {LOGINS, test} from '../support/fixtures.js';
-import {LONG_NAME} from '../support/trustScenarios.js';
+import {LONG_SERVICE_NAME, LONG_USER_NAME} from '../support/testData.js';
 
 test('Chats and a thread', async ({phone, page, capturer}) => {
   await capturer.captureQueryStates('chats', {
@@ -39,7 +40,7 @@ test('Chats and a thread', async ({phone, page, capturer}) => {
   );
   await capturer.captureScreen('chat-thread-draft');
 
-  await page.route('**/media?*', route => route.abort());
+  await page.route(isUploadUrl, route => route.abort());
   await phone.tapButton('Send');
   await phone.expectText('Tap to retry');
   await capturer.captureScreen('chat-thread-failed');
@@ -56,9 +57,9 @@ test('Chats and a thread', async ({phone, page, capturer}) => {
 });
 
 test('New, long and blocked threads', async ({phone, server, capturer}) => {
-  const client = await createUser(server, {displayName: LONG_NAME});
+  const client = await createUser(server, {displayName: LONG_USER_NAME});
   const {owner, service} = await createBookableBusiness(server, {
-    service: {name: 'Full balayage with gloss, bond treatment and blow-dry'},
+    service: {name: LONG_SERVICE_NAME},
   });
   await createAppointment(server, {
     client,
@@ -88,12 +89,10 @@ test('New, long and blocked threads', async ({phone, server, capturer}) => {
   await phone.expectText('Question 24:');
   await phone.fillField('Message', 'Too long. '.repeat(402));
   await phone.findText('Question 12:').scrollIntoViewIfNeeded();
-  await phone.findButton(/^Go to latest message/).waitFor();
+  await phone.expectButton(/^Go to latest message/);
   await capturer.captureScreen('chat-thread-long');
 
-  await server.sendRequest('PUT', `/user-blocks/${client.id}`, {
-    login: owner.login,
-  });
+  await blockUser(server, owner, client);
   await submitMessage(phone, 'Please stop');
   await phone.expectText('You blocked');
   await capturer.captureScreen('chat-thread-blocked');
@@ -102,21 +101,9 @@ test('New, long and blocked threads', async ({phone, server, capturer}) => {
   await capturer.captureScreen('chats-long');
 });
 
-test('Message on an appointment after a user block', async ({
-  phone,
-  server,
-  capturer,
-}) => {
-  const client = await createUser(server);
-  const {owner, service} = await createBookableBusiness(server);
-  const appointment = await createAppointment(server, {
-    client,
-    service,
-    start: '2027-01-14T19:00:00Z',
-  });
-  await server.sendRequest('PUT', `/user-blocks/${client.id}`, {
-    login: owner.login,
-  });
+test('Message on an appointment after a user block', async ({phone, server, capturer}) => {
+  const {client, owner, appointment} = await createUpcomingScenario(server, '14:00');
+  await blockUser(server, owner, client);
   await openBookingDetails(phone, client, appointment);
   await phone.expectText('Need another time?');
   await capturer.captureScreen('booking-details-starts-soon');

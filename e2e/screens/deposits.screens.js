@@ -1,16 +1,11 @@
-import {
-  buildInstant,
-  createBookingScenario,
-  openBookingDetails,
-  PAY_LABEL,
-  payWithTestCard,
-  tapSheetButton,
-} from '../support/booking.js';
-import {createAppointment} from '../support/factories.js';
+import {cancelAppointment, createAppointment} from '../factories/appointments.js';
+import {createBookingScenario} from '../factories/scenarios.js';
+import {openBookingDetails, PAY_LABEL, payWithTestCard} from '../steps/booking.js';
 import {expect, test} from '../support/fixtures.js';
+import {buildInstant, TODAY} from '../support/testData.js';
 
 async function closeSheet(phone) {
-  await tapSheetButton(phone, 'Close');
+  await phone.tapSheetButton('Close');
   await expect(phone.page.getByRole('dialog')).toBeHidden();
 }
 
@@ -22,19 +17,14 @@ function deferPaymentWebhooks(page) {
   );
 }
 
-test('A deposit from its hold to its refund', async ({
-  phone,
-  page,
-  server,
-  capturer,
-}) => {
+test('A deposit from its hold to its refund', async ({phone, page, server, capturer}) => {
   const {client, owner, service} = await createBookingScenario(server, {
     hasDeposit: true,
   });
   const hold = await createAppointment(server, {
     client,
     service,
-    start: buildInstant('14:00', '2027-01-14'),
+    start: buildInstant(TODAY, '14:00'),
   });
   await openBookingDetails(phone, client, hold);
   await phone.tapButton('Cancel booking');
@@ -57,10 +47,7 @@ test('A deposit from its hold to its refund', async ({
   await server.sendRequest('POST', `/dev/payments/${hold.paymentId}/webhooks`);
   await phone.expectText("You're booked");
   await phone.tapButton('Done');
-  await server.sendRequest('POST', `/bookings/${hold.id}/cancel`, {
-    login: owner.login,
-    body: {},
-  });
+  await cancelAppointment(server, owner, hold);
   await phone.expectText('Your $20 deposit was refunded.');
   await capturer.captureScreen('booking-details-refunded');
 });

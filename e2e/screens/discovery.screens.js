@@ -1,38 +1,23 @@
-import {
-  changeLocation,
-  findCards,
-  openSearch,
-  panMapSouth,
-  SEARCH_LABEL,
-  submitField,
-} from '../support/discovery.js';
-import {createBookableBusiness} from '../support/factories.js';
+import {createBookableBusiness} from '../factories/businesses.js';
+import {changeLocation, findBusinessCards, openSearch, panMapSouth, SEARCH_LABEL} from '../steps/discovery.js';
 import {LOGINS, test} from '../support/fixtures.js';
-import {LONG_NAME} from '../support/trustScenarios.js';
+import {LONG_BUSINESS_NAME, LONG_SERVICE_NAME} from '../support/testData.js';
 
-test('Discover list', async ({phone, page, server, capturer}) => {
+test('Discover list', async ({phone, server, capturer}) => {
   await capturer.captureQueryStates('discover', {
     pathPattern: /^\/(businesses|trending-posts)$/,
     openScreen: () => phone.launchApp({login: LOGINS.client}),
   });
-  await findCards(phone).first().waitFor();
-  await phone
-    .findButton(/^Look: /)
-    .first()
-    .waitFor();
+  await findBusinessCards(phone).first().waitFor();
+  await phone.expectButton(/^Look: /);
   await capturer.captureScreen('discover-full');
 
   await createBookableBusiness(server, {
-    business: {name: LONG_NAME},
-    service: {
-      name: 'Signature cut with a hot towel shave and a scalp treatment',
-    },
+    business: {name: LONG_BUSINESS_NAME},
+    service: {name: LONG_SERVICE_NAME},
   });
-  await page.getByRole('radio', {name: 'Hair'}).click();
-  await phone
-    .findButton(/^Book Signature cut/)
-    .first()
-    .waitFor();
+  await phone.selectOptions('Hair');
+  await phone.expectButton(/^Book Hand-painted balayage/);
   await phone
     .findButton(/^Filters/)
     .evaluate(element => element.scrollIntoView());
@@ -42,7 +27,7 @@ test('Discover list', async ({phone, page, server, capturer}) => {
   await capturer.captureScreen('discover-filter-sheet');
   await phone.tapButton(/^Location/);
   await phone.fillField('City or postcode', 'Portl');
-  await phone.findButton(/^Portland, Maine/).waitFor();
+  await phone.expectButton(/^Portland, Maine/);
   await capturer.captureScreen('discover-location-sheet');
 
   await phone.tapButton(/^Portland, Maine/);
@@ -60,29 +45,26 @@ test('Discover without location', async ({phone, capturer}) => {
   await phone.expectText('Location is turned off');
   await capturer.captureScreen('discover-location-blocked');
 
-  await submitField(phone, 'City or postcode', '00000');
+  await phone.submitField('City or postcode', '00000');
   await phone.expectText("We don't know that postcode");
   await capturer.captureScreen('discover-unknown-postcode');
 });
 
 test('Discover map', async ({phone, capturer}) => {
   await phone.launchApp({login: LOGINS.client});
-  await findCards(phone).first().waitFor();
+  await findBusinessCards(phone).first().waitFor();
   await capturer.captureQueryStates('map', {
     pathPattern: /^\/businesses$/,
     openScreen: () => phone.tapButton('Show map'),
   });
-  await phone.findButton(/^Copper & Comb, from/).waitFor();
+  await phone.expectButton(/^Copper & Comb, from/);
   await capturer.captureScreen('map-full');
 
   await phone.tapButton(/^Copper & Comb, from/);
   await capturer.captureScreen('map-selected');
 
   await phone.tapButton('Close');
-  await phone
-    .findButton(/, and \d+ more$/)
-    .first()
-    .click();
+  await phone.tapFirstButton(/, and \d+ more$/);
   await phone.tapButton('Next provider');
   await capturer.captureScreen('map-cluster');
 
@@ -104,12 +86,12 @@ test('Search', async ({phone, capturer}) => {
 
   await capturer.captureQueryStates('search', {
     pathPattern: /^\/businesses$/,
-    openScreen: () => submitField(phone, SEARCH_LABEL, 'balayage'),
+    openScreen: () => phone.submitField(SEARCH_LABEL, 'balayage'),
   });
-  await findCards(phone).first().waitFor();
+  await findBusinessCards(phone).first().waitFor();
   await capturer.captureScreen('search-results');
 
-  await submitField(phone, SEARCH_LABEL, 'Maya');
+  await phone.submitField(SEARCH_LABEL, 'Maya');
   await phone.expectText('Maya Reed');
   await capturer.captureScreen('search-empty');
 
@@ -121,21 +103,18 @@ test('Search', async ({phone, capturer}) => {
 test('Trending looks', async ({phone, page, capturer}) => {
   await phone.launchApp({login: LOGINS.client});
   await phone.tapButton('See all');
-  await phone
-    .findButton(/^Look: /)
-    .first()
-    .waitFor();
+  await phone.expectButton(/^Look: /);
   await capturer.captureScreen('trending-full');
 
   await capturer.captureQueryStates('trending', {
     pathPattern: /^\/trending-posts$/,
-    openScreen: () => page.getByRole('radio', {name: 'Nails'}).click(),
+    openScreen: () => phone.selectOptions('Nails'),
   });
 
   await page.route('**/trending-posts?*', route =>
     route.fulfill({json: {items: [], nextCursor: null}}),
   );
-  await page.getByRole('radio', {name: 'Barber'}).click();
+  await phone.selectOptions('Barber');
   await phone.expectText('No looks within 10 km');
   await capturer.captureScreen('trending-empty');
 });

@@ -1,18 +1,9 @@
-import {createBookableBusiness, createUser} from '../support/factories.js';
-import {
-  createComment,
-  createPost,
-  findPostCard,
-  listFeedPosts,
-  openFeed,
-  scrollFeedBy,
-  scrollToCard,
-  tapCardButton,
-} from '../support/feed.js';
+import {createBookableBusiness} from '../factories/businesses.js';
+import {createComment, createPost, listFeedPosts} from '../factories/posts.js';
+import {createUser} from '../factories/users.js';
+import {findPostCard, openFeed, scrollFeedBy, scrollToCard, tapCardButton} from '../steps/feed.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
-
-const LONG_NAME =
-  'Maximiliana Alexandrina Featherstonehaugh-Cholmondeley Smith';
+import {LONG_BUSINESS_NAME, LONG_SERVICE_NAME, LONG_USER_NAME} from '../support/testData.js';
 
 test('Feed', async ({phone, page, capturer}) => {
   const card = findPostCard(phone, 'Copper curls');
@@ -57,7 +48,7 @@ test('Feed for a new user', async ({server, phone, page, capturer}) => {
         json: {items: [], nextCursor: null},
       }),
   );
-  await page.getByRole('radio', {name: 'Nails'}).click();
+  await phone.selectOptions('Nails');
   await phone.expectText('No looks in Nails yet');
   await capturer.captureScreen('feed-empty-category');
 
@@ -69,13 +60,13 @@ test('Feed for a new user', async ({server, phone, page, capturer}) => {
 
 test('Post', async ({server, phone, capturer}) => {
   const {owner, service} = await createBookableBusiness(server, {
-    business: {name: LONG_NAME},
-    service: {name: 'Hand-painted gel extensions with a cuticle treatment'},
+    business: {name: LONG_BUSINESS_NAME},
+    service: {name: LONG_SERVICE_NAME},
   });
   const {login} = owner;
   await server.sendRequest('PATCH', '/me', {
     login,
-    body: {displayName: LONG_NAME},
+    body: {displayName: LONG_USER_NAME},
   });
   const post = await createPost(server, {
     login,
@@ -116,7 +107,7 @@ test('Post', async ({server, phone, capturer}) => {
 test('Comments', async ({server, phone, page, capturer}) => {
   const [post] = await listFeedPosts(server);
   const commenter = await createUser(server, {
-    displayName: LONG_NAME,
+    displayName: LONG_USER_NAME,
     handle: 'maximiliana',
   });
   await createComment(server, {

@@ -1,15 +1,9 @@
+import {CORRUPT_PHOTO, downloadPhotos, VIDEO_PATH} from '../factories/mediaFiles.js';
+import {chooseDemoPhotos, chooseFromLibrary, isUploadUrl} from '../steps/media.js';
+import {launchAfterAppointment, openNewPost} from '../steps/newPost.js';
 import {LOGINS, test} from '../support/fixtures.js';
-import {
-  chooseFromLibrary,
-  CORRUPT_PHOTO,
-  downloadPhotos,
-  isUploadUrl,
-  launchAfterAppointment,
-  openNewPost,
-  VIDEO_PATH,
-} from '../support/newPost.js';
 
-test('New post', async ({phone, page, server, capturer}) => {
+test('New post', async ({phone, capturer}) => {
   await phone.launchApp({login: LOGINS.owner});
   await openNewPost(phone);
   await phone.expectText('Show the finished look');
@@ -19,7 +13,7 @@ test('New post', async ({phone, page, server, capturer}) => {
   await phone.expectText('Add a photo or a video to share.');
   await capturer.captureScreen('new-post-invalid');
 
-  await chooseFromLibrary(phone, 'Add photos', await downloadPhotos(server, 2));
+  await chooseDemoPhotos(phone, 'Add photos', 2);
   await phone.fillField(
     'Caption',
     'Soft copper with a gloss finish. Three hours, no regrets.',
@@ -37,11 +31,11 @@ test('New post', async ({phone, page, server, capturer}) => {
   await phone.tapButton(/^Category/);
   await capturer.captureScreen('new-post-category-sheet');
 
-  await page.getByRole('radio', {name: 'Hair'}).click();
+  await phone.selectOptions('Hair');
   await phone.tapButton(/^Linked service/);
   await capturer.captureScreen('new-post-service-sheet');
 
-  await page.getByRole('radio', {name: 'Balayage'}).click();
+  await phone.selectOptions(/^Balayage/);
   await phone.findButton('View photo 1').scrollIntoViewIfNeeded();
   await capturer.captureScreen('new-post-full');
 
@@ -83,15 +77,15 @@ test('New post uploads', async ({phone, page, server, capturer}) => {
 
   await phone.tapButton('Discard draft');
   await chooseFromLibrary(phone, 'Add a video', VIDEO_PATH);
-  await phone.findButton('View video').waitFor();
+  await phone.expectButton('View video');
   await capturer.captureScreen('new-post-video');
 });
 
-test('New post after an appointment', async ({phone, server, capturer}) => {
+test('New post after an appointment', async ({phone, capturer}) => {
   const {appointmentLink} = await launchAfterAppointment(phone);
   await phone.tapButton('New post');
-  await chooseFromLibrary(phone, 'Add photos', await downloadPhotos(server, 2));
-  await phone.findButton('View photo 2').waitFor();
+  await chooseDemoPhotos(phone, 'Add photos', 2);
+  await phone.expectButton('View photo 2');
   await phone.fillField('Caption', 'Wash day results, and a bow for the party');
   await phone.tapButton('Back');
 

@@ -1,22 +1,18 @@
-import {createUser} from '../support/factories.js';
+import {createUser, fetchUser, followUser} from '../factories/users.js';
 import {LOGINS, test} from '../support/fixtures.js';
-import {LONG_NAME} from '../support/trustScenarios.js';
+import {LONG_USER_NAME} from '../support/testData.js';
 
 async function launchOnChats(phone, options) {
   await phone.launchApp(options);
   await phone.tapTab('Chats');
 }
 
-test('Activity and notification settings', async ({
-  phone,
-  server,
-  capturer,
-}) => {
+test('Activity and notification settings', async ({phone, server, capturer}) => {
   const {login} = await createUser(server, {
-    displayName: LONG_NAME,
+    displayName: LONG_USER_NAME,
   });
-  const owner = await server.sendRequest('GET', '/me', {login: LOGINS.owner});
-  await server.sendRequest('PUT', `/users/${owner.id}/follow`, {login});
+  const owner = await fetchUser(server, LOGINS.owner);
+  await followUser(server, {login}, owner);
   await launchOnChats(phone, {login: LOGINS.owner});
 
   await capturer.captureQueryStates('activity', {
@@ -34,11 +30,7 @@ test('Activity and notification settings', async ({
   await capturer.captureScreen('notification-settings-full');
 });
 
-test('Empty Activity and denied permission', async ({
-  phone,
-  server,
-  capturer,
-}) => {
+test('Empty Activity and denied permission', async ({phone, server, capturer}) => {
   const {login} = await createUser(server);
   await launchOnChats(phone, {login, areNotificationsAllowed: false});
   await phone.tapButton('Activity');

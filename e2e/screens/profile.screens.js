@@ -1,16 +1,14 @@
-import {createUser} from '../support/factories.js';
+import {createUser, fetchUser, followUser} from '../factories/users.js';
 import {LOGINS, test} from '../support/fixtures.js';
+import {LONG_USER_NAME} from '../support/testData.js';
 
 const LONG_PROFILE = {
-  displayName: 'Maximiliana Wolfeschlegelstein-Bergerdorff de la Cruz Santos',
+  displayName: LONG_USER_NAME,
   handle: 'maximiliana_wolfeschlegelstein',
 };
 
 function waitForGrid(phone) {
-  return phone
-    .findButton(/^(Photo|\d+ photos|Video):/)
-    .first()
-    .waitFor();
+  return phone.expectButton(/^(Photo|\d+ photos|Video):/);
 }
 
 test('Own profile', async ({phone, capturer}) => {
@@ -26,10 +24,7 @@ test('Own profile', async ({phone, capturer}) => {
     pathPattern: /\/followers$/,
     openScreen: () => phone.tapButton(/Followers/),
   });
-  await phone
-    .findButton(/^Follow /)
-    .first()
-    .waitFor();
+  await phone.expectButton(/^Follow /);
   await capturer.captureScreen('follow-list-full');
 
   await phone.tapButton('Back');
@@ -66,9 +61,9 @@ test('A new profile', async ({phone, server, capturer}) => {
 });
 
 test("Another user's profile", async ({phone, server, capturer}) => {
-  const owner = await server.sendRequest('GET', '/me', {login: LOGINS.owner});
+  const owner = await fetchUser(server, LOGINS.owner);
   const {login} = await createUser(server, LONG_PROFILE);
-  await server.sendRequest('PUT', `/users/${owner.id}/follow`, {login});
+  await followUser(server, {login}, owner);
   await phone.launchApp({login: LOGINS.client});
   await phone.tapTab('Profile');
   await waitForGrid(phone);
@@ -78,7 +73,7 @@ test("Another user's profile", async ({phone, server, capturer}) => {
     pathPattern: new RegExp(`^/users/${owner.id}$`),
     openScreen: () => phone.openLink(`preen://users/${owner.id}`),
   });
-  await phone.findButton('Book with Nora').waitFor();
+  await phone.expectButton('Book with Nora');
   await capturer.captureScreen('user-profile-professional');
 
   await phone.tapButton(/Followers/);
@@ -94,6 +89,6 @@ test("Another user's profile", async ({phone, server, capturer}) => {
 
   await phone.tapButton('Block account');
   await phone.tapButton('Block');
-  await phone.findButton('Unblock').waitFor();
+  await phone.expectButton('Unblock');
   await capturer.captureScreen('user-profile-blocked');
 });

@@ -1,13 +1,11 @@
-import {createBookableBusiness} from '../support/factories.js';
+import {createBookableBusiness} from '../factories/businesses.js';
+import {createCompletedScenario} from '../factories/scenarios.js';
+import {fetchDemoBusinessLink} from '../steps/provider.js';
 import {LOGINS, test} from '../support/fixtures.js';
-import {
-  createCompletedScenario,
-  getBusinessLink,
-  LONG_NAME,
-} from '../support/trustScenarios.js';
+import {LONG_BUSINESS_NAME, LONG_SERVICE_NAME} from '../support/testData.js';
 
-test('Provider for a client', async ({phone, page, server, capturer}) => {
-  const link = await getBusinessLink(server, LOGINS.owner);
+test('Provider for a client', async ({phone, server, capturer}) => {
+  const link = await fetchDemoBusinessLink(server);
   await capturer.captureQueryStates('provider', {
     pathPattern: /^\/businesses\/[^/]+$/,
     openScreen: () => phone.launchApp({login: LOGINS.client, link}),
@@ -33,10 +31,7 @@ test('Provider for a client', async ({phone, page, server, capturer}) => {
   await phone.expectText('Verified visit');
   await capturer.captureScreen('provider-reviews');
 
-  await page
-    .getByRole('button', {name: /^Options for/})
-    .first()
-    .click();
+  await phone.tapFirstButton(/^Options for/);
   await capturer.captureScreen('review-menu-sheet');
   await phone.tapButton('Report review');
   await capturer.captureScreen('report-reason');
@@ -48,26 +43,19 @@ test('Provider for a client', async ({phone, page, server, capturer}) => {
 });
 
 test('Provider for its owner', async ({phone, server, capturer}) => {
-  const link = await getBusinessLink(server, LOGINS.owner);
+  const link = await fetchDemoBusinessLink(server);
   await phone.launchApp({login: LOGINS.owner, link: `${link}?tab=reviews`});
   await phone.expectText('Verified visit');
   await capturer.captureScreen('provider-owner');
 
-  await phone
-    .findButton(/^Reply to/)
-    .first()
-    .click();
+  await phone.tapFirstButton(/^Reply to/);
   await capturer.captureScreen('review-reply-sheet');
 });
 
-test('Provider that is new, unlisted or closed', async ({
-  phone,
-  server,
-  capturer,
-}) => {
+test('Provider that is new, unlisted or closed', async ({phone, server, capturer}) => {
   const {owner, business, service} = await createBookableBusiness(server, {
-    business: {name: LONG_NAME, categories: ['nails', 'makeup', 'massage_spa']},
-    service: {name: LONG_NAME, priceCents: 129_950},
+    business: {name: LONG_BUSINESS_NAME, categories: ['nails', 'makeup', 'massage_spa']},
+    service: {name: LONG_SERVICE_NAME, priceCents: 129_950},
   });
   const {login} = owner;
   const link = `preen://businesses/${business.id}`;
@@ -97,7 +85,7 @@ test('Provider that is new, unlisted or closed', async ({
   await capturer.captureScreen('provider-closed');
 });
 
-test('Write a review', async ({phone, page, server, capturer}) => {
+test('Write a review', async ({phone, server, capturer}) => {
   const {client, appointment} = await createCompletedScenario(server);
   await capturer.captureQueryStates('write-review', {
     pathPattern: /^\/bookings\/[^/]+$/,
@@ -113,7 +101,7 @@ test('Write a review', async ({phone, page, server, capturer}) => {
   await phone.tapButton('Post review');
   await capturer.captureScreen('write-review-invalid');
 
-  await page.getByRole('radio', {name: '4 stars'}).click();
+  await phone.selectOptions('4 stars');
   await phone.fillField(
     'Comment (optional)',
     'Rosa listened, and the cut has grown out beautifully.',

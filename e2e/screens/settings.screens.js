@@ -1,6 +1,7 @@
-import {createUser} from '../support/factories.js';
+import {blockUser, createUser} from '../factories/users.js';
+import {launchSettings} from '../steps/settings.js';
 import {LOGINS, test} from '../support/fixtures.js';
-import {launchSettings, LONG_NAME} from '../support/trustScenarios.js';
+import {LONG_USER_NAME} from '../support/testData.js';
 
 test('Settings for a client', async ({phone, capturer}) => {
   await launchSettings(phone, LOGINS.client);
@@ -38,7 +39,7 @@ for (const [role, login] of [
 }
 
 test('Blocking as an owner', async ({phone, server, capturer}) => {
-  const {id} = await createUser(server, {displayName: LONG_NAME});
+  const {id} = await createUser(server, {displayName: LONG_USER_NAME});
   await phone.launchApp({login: LOGINS.owner, link: `preen://users/${id}`});
 
   await phone.tapButton('More options');
@@ -47,12 +48,10 @@ test('Blocking as an owner', async ({phone, server, capturer}) => {
 });
 
 test('Blocked accounts', async ({phone, server, capturer}) => {
-  const displayNames = ['Kim Lee', LONG_NAME];
+  const displayNames = ['Kim Lee', LONG_USER_NAME];
   for (const displayName of displayNames) {
-    const {id} = await createUser(server, {displayName});
-    await server.sendRequest('PUT', `/user-blocks/${id}`, {
-      login: LOGINS.client,
-    });
+    const user = await createUser(server, {displayName});
+ await blockUser(server, {login: LOGINS.client}, user);
   }
   await launchSettings(phone, LOGINS.client);
   await capturer.captureQueryStates('blocked-users', {
@@ -62,7 +61,7 @@ test('Blocked accounts', async ({phone, server, capturer}) => {
   await phone.expectText('Kim Lee');
   await capturer.captureScreen('blocked-users-full');
 
-  await phone.tapButton(`Unblock ${LONG_NAME}`);
+  await phone.tapButton(`Unblock ${LONG_USER_NAME}`);
   await capturer.captureScreen('unblock-sheet');
   await phone.tapButton('Unblock');
   await phone.tapButton('Unblock Kim Lee');

@@ -1,5 +1,5 @@
+import {requestCode} from '../steps/signIn.js';
 import {test} from '../support/fixtures.js';
-import {requestCode} from '../support/signIn.js';
 
 test('Welcome', async ({phone, page, capturer}) => {
   await phone.launchApp();
@@ -39,7 +39,7 @@ test('Code', async ({phone, page, capturer}) => {
 
   await page.route('**/auth/verify', route => route.abort(), {times: 1});
   await phone.fillField('Sign-in code', '123 456');
-  await phone.findButton('Retry').waitFor();
+  await phone.expectButton('Retry');
   await capturer.captureScreen('code-unreachable');
 
   for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {

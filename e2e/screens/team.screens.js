@@ -1,24 +1,18 @@
-import {
-  BUSINESS_SETTINGS_LINK,
-  inviteUser,
-  tapControl,
-  TEAM_INVITES_LINK,
-} from '../support/businessSteps.js';
-import {createUser} from '../support/factories.js';
+import {inviteUser} from '../factories/teamMembers.js';
+import {createUser, fetchUser} from '../factories/users.js';
+import {BUSINESS_SETTINGS_LINK, openTeam, TEAM_INVITES_LINK} from '../steps/business.js';
 import {LOGINS, test} from '../support/fixtures.js';
-
-const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz';
+import {LONG_USER_NAME} from '../support/testData.js';
 
 async function inviteToDemoBusiness(server, user) {
-  const owner = {login: LOGINS.owner};
-  const {business} = await server.sendRequest('GET', '/me', owner);
-  await inviteUser(server, {owner, business, user});
+  const owner = await fetchUser(server, LOGINS.owner);
+  await inviteUser(server, {owner, business: owner.business}, user);
 }
 
 test('Team list and member', async ({phone, server, capturer}) => {
   await inviteToDemoBusiness(
     server,
-    await createUser(server, {displayName: LONG_NAME}),
+    await createUser(server, {displayName: LONG_USER_NAME}),
   );
   await phone.launchApp({login: LOGINS.owner, link: BUSINESS_SETTINGS_LINK});
   await capturer.captureQueryStates('team', {
@@ -44,11 +38,7 @@ test('Team list and member', async ({phone, server, capturer}) => {
 });
 
 test('Team invite form', async ({phone, capturer}) => {
-  await phone.launchApp({
-    login: LOGINS.soloProfessional,
-    link: BUSINESS_SETTINGS_LINK,
-  });
-  await phone.tapButton(/^Team/);
+  await openTeam(phone, LOGINS.soloProfessional);
   await phone.expectText('Work with others?');
   await capturer.captureScreen('team-solo');
 
@@ -59,7 +49,7 @@ test('Team invite form', async ({phone, capturer}) => {
   await capturer.captureScreen('team-invite-invalid');
 
   await phone.fillField('Their handle', 'Maya');
-  await tapControl(phone, 'radio', /Maya Reed/);
+  await phone.selectOptions(/Maya Reed/);
   await capturer.captureScreen('team-invite-full');
 });
 
@@ -74,7 +64,7 @@ test('Team invites', async ({phone, server, capturer}) => {
   await capturer.captureScreen('team-invites-empty');
 
   await inviteToDemoBusiness(server, user);
-  await phone.findButton('Join the team').waitFor();
+  await phone.expectButton('Join the team');
   await capturer.captureScreen('team-invites-full');
   await phone.tapButton('Decline');
   await capturer.captureScreen('team-invites-decline-sheet');

@@ -1,5 +1,8 @@
 import {expect} from '@playwright/test';
 
+// Longer than the query cache's write throttle, 1 s.
+const CACHE_WRITE_DELAY_MS = 1500;
+
 /** One simulated phone: the preview in its own browser context. */
 export class Phone {
   /** Uncaught exceptions in the page. */
@@ -29,8 +32,21 @@ export class Phone {
 
   /** A cold start. Waits first for the cache's throttled write. */
   async restartApp() {
-    await this.page.waitForTimeout(1500);
+    // Under any load, a timer in the page fires after the throttle's, and a
+    // storage read queues behind the write.
+    await this.page.evaluate(
+      delayMs => new Promise(resolve => setTimeout(resolve, delayMs)),
+      CACHE_WRITE_DELAY_MS,
+    );
+    await this.readStorage();
     await this.page.reload();
+  }
+
+  /** Everything that the app has stored, as one JSON string. */
+  async readStorage() {
+    return JSON.stringify(
+      await this.page.context().storageState({indexedDB: true}),
+    );
   }
 
   updateSettings(changes) {
@@ -78,6 +94,11 @@ export class Phone {
     return this.page.getByRole('button', {name, exact: true});
   }
 
+  /** A radio button, such as a date, time, service or category. */
+  findOption(name) {
+    return this.page.getByRole('radio', {name, exact: true});
+  }
+
   /** Text on the current screen, and not on one behind it. */
   findText(text) {
     return this.page
@@ -90,6 +111,31 @@ export class Phone {
     return this.findButton(name).click();
   }
 
+  tapFirstButton(name) {
+    return this.findButton(name).first().click();
+  }
+
+  tapSheetButton(name) {
+    return this.page
+      .getByRole('dialog')
+      .getByRole('button', {name, exact: true})
+      .click();
+  }
+
+  async selectOptions(...names) {
+    for (const name of names) {
+      await this.findOption(name).click();
+    }
+  }
+
+  toggleCheckbox(name) {
+    return this.page.getByRole('checkbox', {name, exact: true}).click();
+  }
+
+  toggleSwitch(name) {
+    return this.page.getByRole('switch', {name, exact: true}).click();
+  }
+
   tapTab(name) {
     return this.page.getByRole('tab', {name}).click();
   }
@@ -100,6 +146,12 @@ export class Phone {
       .fill(text);
   }
 
+  /** Fills a field and presses the return key. */
+  async submitField(label, text) {
+    await this.fillField(label, text);
+    await this.page.keyboard.press('Enter');
+  }
+
   /** Answers with `files` the media picker that `openPicker` opens. */
   async pickFiles(files, openPicker) {
     const [fileChooser] = await Promise.all([
@@ -107,6 +159,10 @@ export class Phone {
       openPicker(),
     ]);
     await fileChooser.setFiles(files);
+  }
+
+  expectButton(name) {
+    return expect(this.findButton(name).first()).toBeVisible();
   }
 
   expectText(text) {

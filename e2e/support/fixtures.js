@@ -15,6 +15,7 @@ import {
   getDatabaseUrl,
 } from '../../server/dev/databases.js';
 import {TEST_LOGINS} from '../../server/dev/testLogins.js';
+import {createBookingScenario} from '../factories/scenarios.js';
 
 export {expect};
 
@@ -25,6 +26,7 @@ export const LOGINS = Object.fromEntries(
 
 export const test = baseTest.extend({
   shouldSaveScreenshots: [false, {option: true}],
+  hasDeposit: [false, {option: true}],
   templateName: [process.env.E2E_TEMPLATE_NAME, {option: true}],
 
   /** Each test has its own server and its own copy of the demo data. */
@@ -48,6 +50,11 @@ export const test = baseTest.extend({
       dropDatabases(databaseName),
       rm(mediaDirectory, {recursive: true}),
     ]);
+  },
+
+  /** A new `{owner, business, service, client}` beside the demo data. */
+  async scenario({server, hasDeposit}, provideFixture) {
+    await provideFixture(await createBookingScenario(server, {hasDeposit}));
   },
 
   async phone({server, page}, provideFixture) {

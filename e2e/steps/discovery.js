@@ -1,13 +1,8 @@
 export const SEARCH_LABEL = 'Salon, service or artist';
 
 /** The business cards that are mounted on the current screen. */
-export function findCards(phone) {
+export function findBusinessCards(phone) {
   return phone.findButton(/ km, (rated .*|new), /);
-}
-
-export async function submitField(phone, label, text) {
-  await phone.fillField(label, text);
-  await phone.page.keyboard.press('Enter');
 }
 
 export function openSearch(phone) {
@@ -18,7 +13,7 @@ export function openSearch(phone) {
 export async function changeLocation(phone, text) {
   await phone.tapButton(/^Filters/);
   await phone.tapButton(/^Location/);
-  await submitField(phone, 'City or postcode', text);
+  await phone.submitField('City or postcode', text);
   await phone.tapButton('Show results');
 }
 

@@ -2,8 +2,6 @@ import {randomUUID} from 'node:crypto';
 
 import {io} from 'socket.io-client';
 
-import {chooseFromLibrary, downloadPhotos} from './newPost.js';
-
 /** Sends each of `texts` from the user `sender` to the user `recipient`, and resolves to their thread. */
 export async function sendMessages(server, {sender, recipient, texts}) {
   const thread = await server.sendRequest('POST', '/threads', {
@@ -24,18 +22,4 @@ export async function sendMessages(server, {sender, recipient, texts}) {
   }
   socket.disconnect();
   return thread;
-}
-
-export async function submitMessage(phone, text) {
-  await phone.fillField('Message', text);
-  await phone.tapButton('Send');
-}
-
-export async function attachPhoto(phone) {
-  await chooseFromLibrary(
-    phone,
-    'Add a photo',
-    await downloadPhotos(phone.server, 1),
-  );
-  await phone.page.getByRole('img', {name: 'Photo to send'}).waitFor();
 }
