@@ -38,11 +38,16 @@ export function createBlock(server, {owner}, fields) {
 /** Moves the server's clock to the end of `appointment`, and completes it. */
 export async function completeAppointment(server, {login}, appointment) {
   await server.setClock(appointment.end);
-  await server.sendRequest('POST', `/bookings/${appointment.id}/complete`, {login});
+  await server.sendRequest('POST', `/bookings/${appointment.id}/complete`, {
+    login,
+  });
 }
 
 export function cancelAppointment(server, {login}, {id}) {
-  return server.sendRequest('POST', `/bookings/${id}/cancel`, {login, body: {}});
+  return server.sendRequest('POST', `/bookings/${id}/cancel`, {
+    login,
+    body: {},
+  });
 }
 
 export function fetchAppointment(server, {login}, {id}) {

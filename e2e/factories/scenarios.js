@@ -1,5 +1,17 @@
-import {cancelAppointment, completeAppointment, createAppointment, createPaidAppointment} from './appointments.js';
-import {createBookableBusiness, createService, enablePayouts, updateService} from './businesses.js';
+import {
+  cancelAppointment,
+  completeAppointment,
+  createAppointment,
+  createGuestBooking,
+  createPaidAppointment,
+} from './appointments.js';
+import {
+  createBookableBusiness,
+  createService,
+  enablePayouts,
+  updateService,
+} from './businesses.js';
+import {createTeamMember, removeTeamMember} from './teamMembers.js';
 import {createUser} from './users.js';
 import {buildInstant, MONDAY, TODAY} from '../support/testData.js';
 
@@ -57,4 +69,19 @@ export async function bookAsAnotherClient(server, {service}, time) {
     service,
     start: buildInstant(MONDAY, time),
   });
+}
+
+/** A guest booking for 11:00 today, with a team member who has since been removed. */
+export async function createUnassignedAppointment(
+  server,
+  scenario,
+  {staffName = 'Tess Moon', ...fields} = {},
+) {
+  const member = await createTeamMember(server, scenario, staffName);
+  await createGuestBooking(server, scenario, {
+    start: buildInstant(TODAY, '11:00'),
+    staffUserId: member.id,
+    ...fields,
+  });
+  await removeTeamMember(server, scenario, member);
 }

@@ -14,7 +14,10 @@ async function deleteAccount(phone, login) {
   await phone.expectText('Your account has been deleted');
 }
 
-test('a client who deletes their account signs in as a new user', async ({phone, server}) => {
+test('a client who deletes their account signs in as a new user', async ({
+  phone,
+  server,
+}) => {
   const {client} = await createUpcomingScenario(server);
 
   await deleteAccount(phone, client.login);
@@ -23,7 +26,10 @@ test('a client who deletes their account signs in as a new user', async ({phone,
   await phone.expectText('How will you use Preen?');
 });
 
-test("an owner's deletion closes the business and cancels its appointments", async ({phone, server}) => {
+test("an owner's deletion closes the business and cancels its appointments", async ({
+  phone,
+  server,
+}) => {
   const {owner, business, client, appointment} =
     await createUpcomingScenario(server);
   const {login} = client;
@@ -32,12 +38,16 @@ test("an owner's deletion closes the business and cancels its appointments", asy
 
   await phone.launchApp({login, link: `preen://businesses/${business.id}`});
   await phone.expectText('This provider is no longer on Preen.');
-  expect(
-    await fetchAppointment(server, client, appointment),
-  ).toMatchObject({status: 'cancelled'});
+  expect(await fetchAppointment(server, client, appointment)).toMatchObject({
+    status: 'cancelled',
+  });
 });
 
-test("signing out revokes the token and clears the phone's storage", async ({phone, page, server}) => {
+test("signing out revokes the token and clears the phone's storage", async ({
+  phone,
+  page,
+  server,
+}) => {
   const profileRequest = page.waitForRequest(`${server.url}/me`);
   await launchSettings(phone, LOGINS.client);
   const {authorization} = (await profileRequest).headers();
@@ -48,14 +58,18 @@ test("signing out revokes the token and clears the phone's storage", async ({pho
   await phone.tapButton('Sign out');
   await phone.expectButton('Send me a code');
 
-  await expect.poll(() => fetch(`${server.url}/me`, {headers: {authorization}})).toHaveProperty('status', 401);
+  await expect
+    .poll(() => fetch(`${server.url}/me`, {headers: {authorization}}))
+    .toHaveProperty('status', 401);
   await expect.poll(() => phone.readStorage()).not.toContain('Maya Reed');
 });
 
-test('a client becomes a professional and switches back', async ({phone, server}) => {
+test('a client becomes a professional and switches back', async ({
+  phone,
+  server,
+}) => {
   const login = LOGINS.client;
-  const fetchRole = async () =>
-    (await fetchUser(server, login)).role;
+  const fetchRole = async () => (await fetchUser(server, login)).role;
   await launchSettings(phone, login);
 
   await phone.tapButton(/^List your business/);

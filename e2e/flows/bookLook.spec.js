@@ -1,23 +1,23 @@
-import {createBookableBusiness} from '../factories/businesses.js';
+import {listUpcomingAppointments} from '../factories/appointments.js';
 import {createPost} from '../factories/posts.js';
-import {createUser, followUser} from '../factories/users.js';
+import {createBookingScenario} from '../factories/scenarios.js';
+import {followUser} from '../factories/users.js';
 import {findPostCard, openFeed, tapCardButton} from '../steps/feed.js';
 import {expect, test} from '../support/fixtures.js';
 
 const CAPTION = 'Soft layers';
 
 /** Publishes a post that links a service without a deposit, and opens a follower's feed. */
-async function openBookableLook(server, phone) {
-  const {owner, service} = await createBookableBusiness(server);
+async function openBookableLook(phone, server) {
+  const {owner, service, client} = await createBookingScenario(server);
   const post = await createPost(server, {
     login: owner.login,
     caption: CAPTION,
     serviceId: service.id,
   });
-  const {login} = await createUser(server);
-  await followUser(server, {login}, owner);
-  await openFeed(phone, login);
-  return {owner, service, post, login};
+  await followUser(server, client, owner);
+  await openFeed(phone, client.login);
+  return {owner, service, post, client};
 }
 
 async function bookLook(phone) {
@@ -27,16 +27,16 @@ async function bookLook(phone) {
   await phone.expectText("You're booked");
 }
 
-test('a look is booked in three taps, and its author sees the booking count', async ({server, phone, secondPhone}) => {
-  const {owner, service, post, login} = await openBookableLook(server, phone);
+test('a look is booked in three taps, and its author sees the booking count', async ({
+  phone,
+  secondPhone,
+  server,
+}) => {
+  const {owner, service, post, client} = await openBookableLook(phone, server);
 
   await bookLook(phone);
 
-  const {items} = await server.sendRequest('GET', '/bookings', {
-    login,
-    query: {scope: 'upcoming'},
-  });
-  expect(items).toMatchObject([
+  expect(await listUpcomingAppointments(server, client)).toMatchObject([
     {
       status: 'confirmed',
       serviceId: service.id,
@@ -48,8 +48,11 @@ test('a look is booked in three taps, and its author sees the booking count', as
   await expect(findPostCard(secondPhone, CAPTION)).toContainText('1 booking');
 });
 
-test('a booked look shows the opening after the booking', async ({server, phone}) => {
-  await openBookableLook(server, phone);
+test('a booked look shows the opening after the booking', async ({
+  phone,
+  server,
+}) => {
+  await openBookableLook(phone, server);
   await bookLook(phone);
 
   await phone.tapButton('Done');

@@ -1,10 +1,22 @@
-import {createAppointment, fetchAppointment, listUpcomingAppointments} from '../factories/appointments.js';
+import {
+  createAppointment,
+  fetchAppointment,
+  listUpcomingAppointments,
+} from '../factories/appointments.js';
 import {bookAsAnotherClient} from '../factories/scenarios.js';
-import {findTimeOptions, openBooking, openBookingDetails} from '../steps/booking.js';
+import {
+  findTimeOptions,
+  openBooking,
+  openBookingDetails,
+} from '../steps/booking.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
 import {buildInstant, MONDAY, MONDAY_LABEL} from '../support/testData.js';
 
-test('acceptance check 1: a new client sees empty Bookings with a link to Discover', async ({phone, page, scenario}) => {
+test('acceptance check 1: a new client sees empty Bookings with a link to Discover', async ({
+  phone,
+  page,
+  scenario,
+}) => {
   await phone.launchApp({login: scenario.client.login});
   await phone.tapTab('Bookings');
   await phone.expectText('No appointments yet — find a provider');
@@ -16,7 +28,10 @@ test('acceptance check 1: a new client sees empty Bookings with a link to Discov
   ).toBeVisible();
 });
 
-test('acceptance check 2: the last 60-minute slot of 09:00–17:00 is 16:00', async ({phone, scenario}) => {
+test('acceptance check 2: the last 60-minute slot of 09:00–17:00 is 16:00', async ({
+  phone,
+  scenario,
+}) => {
   await openBooking(phone, scenario);
 
   await phone.selectOptions(MONDAY_LABEL);
@@ -25,7 +40,11 @@ test('acceptance check 2: the last 60-minute slot of 09:00–17:00 is 16:00', as
   await expect(findTimeOptions(phone).last()).toHaveText('4:00 PM');
 });
 
-test('acceptance check 3: a 10:00–11:00 appointment removes the 10:30 slot', async ({phone, server, scenario}) => {
+test('acceptance check 3: a 10:00–11:00 appointment removes the 10:30 slot', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   await bookAsAnotherClient(server, scenario, '10:00');
   await openBooking(phone, scenario);
 
@@ -36,7 +55,11 @@ test('acceptance check 3: a 10:00–11:00 appointment removes the 10:30 slot', a
   await expect(phone.findOption('10:30 AM')).toHaveCount(0);
 });
 
-test('books with a note and a phone number, and lists the appointment', async ({phone, server, scenario}) => {
+test('books with a note and a phone number, and lists the appointment', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   await openBooking(phone, scenario);
   await phone.selectOptions(MONDAY_LABEL, '2:00 PM');
   await phone.tapButton('Add a note for Rosa');
@@ -57,7 +80,11 @@ test('books with a note and a phone number, and lists the appointment', async ({
   });
 });
 
-test("lists a professional's own booking under My bookings", async ({phone, page, scenario}) => {
+test("lists a professional's own booking under My bookings", async ({
+  phone,
+  page,
+  scenario,
+}) => {
   await openBooking(phone, {...scenario, client: {login: LOGINS.owner}});
   await phone.selectOptions(MONDAY_LABEL, '2:00 PM');
   await phone.tapButton('Confirm booking');
@@ -68,7 +95,10 @@ test("lists a professional's own booking under My bookings", async ({phone, page
   await phone.expectText('Mon, Jan 18 · 2:00 PM');
 });
 
-test('books a date months ahead through the month picker', async ({phone, scenario}) => {
+test('books a date months ahead through the month picker', async ({
+  phone,
+  scenario,
+}) => {
   await openBooking(phone, scenario);
   await phone.tapButton('Pick a date');
   for (const month of ['February', 'March', 'April', 'May']) {
@@ -84,7 +114,11 @@ test('books a date months ahead through the month picker', async ({phone, scenar
   await phone.expectText('Thursday, May 20');
 });
 
-test('a lost race says that the time was taken and refreshes the slots', async ({phone, server, scenario}) => {
+test('a lost race says that the time was taken and refreshes the slots', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   await openBooking(phone, scenario);
   await phone.selectOptions(MONDAY_LABEL, '2:00 PM');
   await bookAsAnotherClient(server, scenario, '14:00');
@@ -99,7 +133,12 @@ test('a lost race says that the time was taken and refreshes the slots', async (
   await phone.expectText("You're booked");
 });
 
-test('a retry after a lost response creates one appointment', async ({phone, page, server, scenario}) => {
+test('a retry after a lost response creates one appointment', async ({
+  phone,
+  page,
+  server,
+  scenario,
+}) => {
   await openBooking(phone, scenario);
   await phone.selectOptions(MONDAY_LABEL, '2:00 PM');
   await page.route(
@@ -118,7 +157,12 @@ test('a retry after a lost response creates one appointment', async ({phone, pag
   );
 });
 
-test('going back while booking keeps the previous screen under Confirmation', async ({phone, page, server, scenario}) => {
+test('going back while booking keeps the previous screen under Confirmation', async ({
+  phone,
+  page,
+  server,
+  scenario,
+}) => {
   await openBooking(phone, scenario);
   await phone.selectOptions(MONDAY_LABEL, '2:00 PM');
   const bookButton = phone.findButton(`Book ${scenario.service.name}`);
@@ -153,7 +197,11 @@ test('reschedules an appointment', async ({phone, server, scenario}) => {
   expect(start).toBe(buildInstant('2027-01-19', '11:00'));
 });
 
-test('opens a listed booking offline after a restart', async ({phone, server, scenario}) => {
+test('opens a listed booking offline after a restart', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   const {client, service} = scenario;
   await createAppointment(server, {
     client,

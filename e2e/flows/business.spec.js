@@ -1,8 +1,20 @@
-import {completePayoutOnboarding, createBookableBusiness, fetchBusiness} from '../factories/businesses.js';
-import {createBookingScenario} from '../factories/scenarios.js';
+import {
+  completePayoutOnboarding,
+  createBookableBusiness,
+  fetchBusiness,
+} from '../factories/businesses.js';
 import {findTimeOptions, openBooking} from '../steps/booking.js';
-import {BUSINESS_SETTINGS_LINK, fillBusinessDetails, pickTime, startPayoutOnboarding} from '../steps/business.js';
-import {findBusinessCards, openSearch, SEARCH_LABEL} from '../steps/discovery.js';
+import {
+  fillBusinessDetails,
+  launchBusinessSettings,
+  pickTime,
+  startPayoutOnboarding,
+} from '../steps/business.js';
+import {
+  findBusinessCards,
+  openSearch,
+  SEARCH_LABEL,
+} from '../steps/discovery.js';
 import {chooseDemoPhotos} from '../steps/media.js';
 import {signInWithCode} from '../steps/signIn.js';
 import {expect, test} from '../support/fixtures.js';
@@ -26,7 +38,10 @@ async function submitBusinessDetails(phone, address) {
   await phone.tapButton('Continue');
 }
 
-test('a new professional publishes a service that a new client finds and books', async ({phone, secondPhone}) => {
+test('a new professional publishes a service that a new client finds and books', async ({
+  phone,
+  secondPhone,
+}) => {
   await submitBusinessDetails(phone, '160 Grand St, Brooklyn, NY 11249');
   await phone.expectText('When are you open?');
   await phone.tapButton('Continue');
@@ -53,7 +68,9 @@ test('a new professional publishes a service that a new client finds and books',
   await secondPhone.expectText('Chrome set');
 });
 
-test('set-up resolves an ambiguous address and resumes after a restart', async ({phone}) => {
+test('set-up resolves an ambiguous address and resumes after a restart', async ({
+  phone,
+}) => {
   await submitBusinessDetails(phone, '12 Main St, Springfield');
   await phone.expectText('Several places have that name.');
   await phone.tapButton(/^Springfield Oregon/);
@@ -68,12 +85,12 @@ test('set-up resolves an ambiguous address and resumes after a restart', async (
   await phone.expectText('in Los Angeles time');
 });
 
-test('edited opening hours change the slots', async ({phone, secondPhone, server}) => {
-  const scenario = await createBookingScenario(server);
-  await phone.launchApp({
-    login: scenario.owner.login,
-    link: BUSINESS_SETTINGS_LINK,
-  });
+test('edited opening hours change the slots', async ({
+  phone,
+  secondPhone,
+  scenario,
+}) => {
+  await launchBusinessSettings(phone, scenario.owner.login);
   await phone.tapButton(/^Opening hours/);
   await pickTime(phone, /^Tuesday end/, '10:00 AM');
   await phone.tapButton('Add hours on Tuesday');
@@ -94,12 +111,13 @@ test('edited opening hours change the slots', async ({phone, secondPhone, server
   ]);
 });
 
-test('an owner sets up payouts, then requires a deposit', async ({phone, secondPhone, server}) => {
-  const scenario = await createBookingScenario(server);
-  await phone.launchApp({
-    login: scenario.owner.login,
-    link: BUSINESS_SETTINGS_LINK,
-  });
+test('an owner sets up payouts, then requires a deposit', async ({
+  phone,
+  secondPhone,
+  server,
+  scenario,
+}) => {
+  await launchBusinessSettings(phone, scenario.owner.login);
   await phone.tapButton(/^Payouts/);
   await startPayoutOnboarding(phone);
   await completePayoutOnboarding(server, scenario.business);
@@ -117,7 +135,10 @@ test('an owner sets up payouts, then requires a deposit', async ({phone, secondP
   await secondPhone.expectButton('Pay $24 deposit');
 });
 
-test('hiding the only service unlists the business until it is restored', async ({phone, server}) => {
+test('hiding the only service unlists the business until it is restored', async ({
+  phone,
+  server,
+}) => {
   async function toggleService() {
     await phone.tapButton(/^Services/);
     await phone.tapButton(/^Signature cut/);
@@ -127,7 +148,7 @@ test('hiding the only service unlists the business until it is restored', async 
     await phone.tapButton('Back');
   }
   const {owner} = await createBookableBusiness(server);
-  await phone.launchApp({login: owner.login, link: BUSINESS_SETTINGS_LINK});
+  await launchBusinessSettings(phone, owner.login);
 
   await toggleService();
   await phone.expectText('Not listed yet');
@@ -136,12 +157,12 @@ test('hiding the only service unlists the business until it is restored', async 
   await phone.expectText(/^Listed in Discover/);
 });
 
-test('an owner saves a cover photo, a moved address and booking rules', async ({phone, server}) => {
-  const scenario = await createBookableBusiness(server);
-  await phone.launchApp({
-    login: scenario.owner.login,
-    link: BUSINESS_SETTINGS_LINK,
-  });
+test('an owner saves a cover photo, a moved address and booking rules', async ({
+  phone,
+  server,
+  scenario,
+}) => {
+  await launchBusinessSettings(phone, scenario.owner.login);
 
   await phone.tapButton(/^Business profile/);
   await phone.fillField('Description', 'Curls and color');

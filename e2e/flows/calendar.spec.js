@@ -1,4 +1,8 @@
-import {createAppointment, createGuestBooking, fetchCalendar} from '../factories/appointments.js';
+import {
+  createAppointment,
+  createGuestBooking,
+  fetchCalendar,
+} from '../factories/appointments.js';
 import {createTeamMember} from '../factories/teamMembers.js';
 import {createUser} from '../factories/users.js';
 import {expect, test} from '../support/fixtures.js';
@@ -20,7 +24,12 @@ async function startTapCounter(page) {
   return () => page.evaluate(() => window.tapCount);
 }
 
-test('acceptance check 6: a guest booking appears on the calendar with source manual', async ({phone, page, server, scenario}) => {
+test('acceptance check 6: a guest booking appears on the calendar with source manual', async ({
+  phone,
+  page,
+  server,
+  scenario,
+}) => {
   await phone.launchApp({login: scenario.owner.login});
   const getTapCount = await startTapCounter(page);
 
@@ -38,7 +47,10 @@ test('acceptance check 6: a guest booking appears on the calendar with source ma
   ]);
 });
 
-test('the calendar moves to the day of a booking made with the add button', async ({phone, scenario}) => {
+test('the calendar moves to the day of a booking made with the add button', async ({
+  phone,
+  scenario,
+}) => {
   await phone.launchApp({login: scenario.owner.login});
   await phone.tapButton('Add to calendar');
   await phone.fillField("Guest's name", 'Sam');
@@ -54,8 +66,14 @@ test('the calendar moves to the day of a booking made with the add button', asyn
   await phone.expectText('No visits');
 });
 
-test('a calendar left open overnight moves to the new day', async ({phone, server, scenario}) => {
-  await createGuestBooking(server, scenario, {start: '2027-01-15T15:00:00.000Z'});
+test('a calendar left open overnight moves to the new day', async ({
+  phone,
+  server,
+  scenario,
+}) => {
+  await createGuestBooking(server, scenario, {
+    start: '2027-01-15T15:00:00.000Z',
+  });
   await phone.launchApp({login: scenario.owner.login});
   await phone.selectOptions('Wednesday, January 13');
   await phone.expectText('No visits');
@@ -66,7 +84,11 @@ test('a calendar left open overnight moves to the new day', async ({phone, serve
   await expect(phone.findButton(/^Sam/)).toBeInViewport();
 });
 
-test('a new booking appears on an open calendar without a refresh', async ({phone, server, scenario}) => {
+test('a new booking appears on an open calendar without a refresh', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   await phone.launchApp({login: scenario.owner.login});
   await phone.expectText('No visits');
 
@@ -79,8 +101,14 @@ test('a new booking appears on an open calendar without a refresh', async ({phon
   await phone.expectButton(/^Kim Lee, Signature cut, 11:00 AM/);
 });
 
-test('time off lists the appointments that it covers, and can be edited and removed', async ({phone, server, scenario}) => {
-  await createGuestBooking(server, scenario, {start: buildInstant(TODAY, '11:00')});
+test('time off lists the appointments that it covers, and can be edited and removed', async ({
+  phone,
+  server,
+  scenario,
+}) => {
+  await createGuestBooking(server, scenario, {
+    start: buildInstant(TODAY, '11:00'),
+  });
   await phone.launchApp({login: scenario.owner.login});
   await phone.tapButton('Add to calendar');
   await phone.tapTab('Blocked time');
@@ -115,7 +143,11 @@ test('time off lists the appointments that it covers, and can be edited and remo
   await expect(phone.findButton(/^Blocked/)).toBeHidden();
 });
 
-test('a team member sees only their own column', async ({phone, server, scenario}) => {
+test('a team member sees only their own column', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   const member = await createTeamMember(server, scenario, 'Tess Moon');
   const start = buildInstant(TODAY, '11:00');
   await createGuestBooking(server, scenario, {start, staffUserId: member.id});
@@ -127,8 +159,14 @@ test('a team member sees only their own column', async ({phone, server, scenario
   await expect(phone.findText(/Rosa|Olive/)).toBeHidden();
 });
 
-test('the calendar and its appointments open offline after a restart', async ({phone, server, scenario}) => {
-  await createGuestBooking(server, scenario, {start: buildInstant(TODAY, '11:00')});
+test('the calendar and its appointments open offline after a restart', async ({
+  phone,
+  server,
+  scenario,
+}) => {
+  await createGuestBooking(server, scenario, {
+    start: buildInstant(TODAY, '11:00'),
+  });
   await phone.launchApp({login: scenario.owner.login});
   await phone.expectText('Sam');
 

@@ -30,7 +30,9 @@ async function expectOfflineChat(phone) {
   await expect(phone.findButton('Add a photo')).toBeDisabled();
 }
 
-test('acceptance check 12: chats open offline with sending disabled, after a restart too', async ({phone}) => {
+test('acceptance check 12: chats open offline with sending disabled, after a restart too', async ({
+  phone,
+}) => {
   await phone.launchApp({login: LOGINS.client});
   await phone.tapTab('Chats');
   await phone.tapButton(/^Nora Lind/);
@@ -44,7 +46,10 @@ test('acceptance check 12: chats open offline with sending disabled, after a res
   await expectOfflineChat(phone);
 });
 
-test('two users exchange text and an image, with read marks', async ({phone, secondPhone}) => {
+test('two users exchange text and an image, with read marks', async ({
+  phone,
+  secondPhone,
+}) => {
   await phone.launchApp({login: LOGINS.client});
   await secondPhone.launchApp({login: LOGINS.soloProfessional});
   await secondPhone.tapTab('Chats');
@@ -70,7 +75,11 @@ test('two users exchange text and an image, with read marks', async ({phone, sec
   await secondPhone.expectText(/^Read 10:/);
 });
 
-test('messages sent during a disconnection arrive once and in order', async ({phone, page, server}) => {
+test('messages sent during a disconnection arrive once and in order', async ({
+  phone,
+  page,
+  server,
+}) => {
   const members = await launchInThread(phone, ['First']);
   await expect
     .poll(() =>
@@ -91,7 +100,10 @@ test('messages sent during a disconnection arrive once and in order', async ({ph
   ]);
 });
 
-test('a draft and a failed message survive a restart', async ({phone, page}) => {
+test('a draft and a failed message survive a restart', async ({
+  phone,
+  page,
+}) => {
   await launchInThread(phone, ['Send me a photo']);
   await page.route(isUploadUrl, route => route.abort());
   await attachPhoto(phone);
@@ -112,7 +124,10 @@ test('a draft and a failed message survive a restart', async ({phone, page}) => 
   await phone.expectText(/^Sent 10:/);
 });
 
-test('older messages load on scroll without moving the list', async ({phone, page}) => {
+test('older messages load on scroll without moving the list', async ({
+  phone,
+  page,
+}) => {
   const texts = Array.from({length: 70}, (_, index) => `Message ${index + 1}.`);
   let releaseResponse;
   const release = new Promise(resolve => {
@@ -129,10 +144,15 @@ test('older messages load on scroll without moving the list', async ({phone, pag
   releaseResponse();
 
   await phone.expectText('Message 1.');
-  await expect.poll(() => oldestLoadedMessage.boundingBox()).toEqual(expectedBox);
+  await expect
+    .poll(() => oldestLoadedMessage.boundingBox())
+    .toEqual(expectedBox);
 });
 
-test('blocking replaces the composer until the user unblocks', async ({phone, page}) => {
+test('blocking replaces the composer until the user unblocks', async ({
+  phone,
+  page,
+}) => {
   await launchInThread(phone, ['Hello']);
 
   await phone.tapButton('Chat options');

@@ -1,6 +1,16 @@
-import {createPaidAppointment, fetchAppointment, fetchRefundedCents, listUpcomingAppointments} from '../factories/appointments.js';
+import {
+  createPaidAppointment,
+  fetchAppointment,
+  fetchRefundedCents,
+  listUpcomingAppointments,
+} from '../factories/appointments.js';
 import {DEPOSIT_CENTS} from '../factories/scenarios.js';
-import {openBooking, openBookingDetails, PAY_LABEL, payWithTestCard} from '../steps/booking.js';
+import {
+  openBooking,
+  openBookingDetails,
+  PAY_LABEL,
+  payWithTestCard,
+} from '../steps/booking.js';
 import {expect, test} from '../support/fixtures.js';
 import {buildInstant, MONDAY, MONDAY_LABEL} from '../support/testData.js';
 
@@ -26,11 +36,15 @@ function createMondayAppointment(server, {client, service}) {
 }
 
 async function openCancelSheet(phone, client, appointment) {
- await openBookingDetails(phone, client, appointment);
+  await openBookingDetails(phone, client, appointment);
   await phone.tapButton('Cancel booking');
 }
 
-test('acceptance check 4: an abandoned hold is cancelled after 10 minutes and frees its slot', async ({phone, server, scenario}) => {
+test('acceptance check 4: an abandoned hold is cancelled after 10 minutes and frees its slot', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   const hold = await holdSlot(phone, scenario);
   await phone.tapSheetButton('Close');
   await phone.expectText(/Held for \d+:\d\d/);
@@ -46,7 +60,12 @@ test('acceptance check 4: an abandoned hold is cancelled after 10 minutes and fr
   await expect(phone.findOption('2:00 PM')).toBeVisible();
 });
 
-test("acceptance check 5: a paid deposit confirms the booking, and the professional's calendar shows it", async ({phone, secondPhone, server, scenario}) => {
+test("acceptance check 5: a paid deposit confirms the booking, and the professional's calendar shows it", async ({
+  phone,
+  secondPhone,
+  server,
+  scenario,
+}) => {
   await secondPhone.launchApp({login: scenario.owner.login});
   await secondPhone.selectOptions(MONDAY_LABEL);
   const hold = await holdSlot(phone, scenario);
@@ -62,11 +81,17 @@ test("acceptance check 5: a paid deposit confirms the booking, and the professio
   await secondPhone.expectText('Deposit paid');
 });
 
-test('a declined card frees the slot, and another card books the same time', async ({phone, server, scenario}) => {
+test('a declined card frees the slot, and another card books the same time', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   const hold = await holdSlot(phone, scenario);
   await payWithTestCard(phone, 'Declines');
   await phone.expectText('Your card was declined');
-  await expect.poll(() => listUpcomingAppointments(server, scenario.client)).toEqual([]);
+  await expect
+    .poll(() => listUpcomingAppointments(server, scenario.client))
+    .toEqual([]);
 
   await phone.tapButton('Try another card');
   await payWithTestCard(phone, 'Succeeds');
@@ -77,7 +102,10 @@ test('a declined card frees the slot, and another card books the same time', asy
   );
 });
 
-test('resumes a hold from Bookings after a restart, without storing its secret', async ({phone, scenario}) => {
+test('resumes a hold from Bookings after a restart, without storing its secret', async ({
+  phone,
+  scenario,
+}) => {
   const hold = await holdSlot(phone, scenario);
   await phone.restartApp();
   await phone.tapTab('Bookings');
@@ -91,17 +119,27 @@ test('resumes a hold from Bookings after a restart, without storing its secret',
   await phone.expectText("You're booked");
 });
 
-test('"Pick another time" releases the hold', async ({phone, server, scenario}) => {
+test('"Pick another time" releases the hold', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   await holdSlot(phone, scenario);
   await phone.tapSheetButton('Close');
 
   await phone.tapButton('Pick another time');
 
   await expect(phone.findOption(MONDAY_LABEL)).toBeVisible();
-  await expect.poll(() => listUpcomingAppointments(server, scenario.client)).toEqual([]);
+  await expect
+    .poll(() => listUpcomingAppointments(server, scenario.client))
+    .toEqual([]);
 });
 
-test('a cancellation before the deadline refunds the deposit', async ({phone, server, scenario}) => {
+test('a cancellation before the deadline refunds the deposit', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   const appointment = await createMondayAppointment(server, scenario);
   await openCancelSheet(phone, scenario.client, appointment);
   await phone.expectText('Your $20 deposit will be refunded.');
@@ -112,7 +150,11 @@ test('a cancellation before the deadline refunds the deposit', async ({phone, se
   expect(await fetchRefundedCents(server, appointment)).toBe(DEPOSIT_CENTS);
 });
 
-test('acceptance check 8: a cancellation 3 hours before the start keeps the deposit and says so', async ({phone, server, scenario}) => {
+test('acceptance check 8: a cancellation 3 hours before the start keeps the deposit and says so', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   const appointment = await createMondayAppointment(server, scenario);
   await server.setClock(buildInstant(MONDAY, '11:00'));
   await openCancelSheet(phone, scenario.client, appointment);
@@ -127,7 +169,11 @@ test('acceptance check 8: a cancellation 3 hours before the start keeps the depo
   expect(await fetchRefundedCents(server, appointment)).toBe(0);
 });
 
-test('asks again if the deadline passes while the cancel sheet is open', async ({phone, server, scenario}) => {
+test('asks again if the deadline passes while the cancel sheet is open', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   const appointment = await createMondayAppointment(server, scenario);
   await openCancelSheet(phone, scenario.client, appointment);
   await phone.expectText('Your $20 deposit will be refunded.');

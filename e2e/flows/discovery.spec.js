@@ -1,12 +1,23 @@
 import {listUpcomingAppointments} from '../factories/appointments.js';
-import {createBookableBusiness, fetchBusiness} from '../factories/businesses.js';
+import {
+  createBookableBusiness,
+  fetchBusiness,
+} from '../factories/businesses.js';
 import {createBookingScenario} from '../factories/scenarios.js';
 import {launchBusinessSettings} from '../steps/business.js';
-import {changeLocation, findBusinessCards, openSearch, panMapSouth, SEARCH_LABEL} from '../steps/discovery.js';
+import {
+  changeLocation,
+  findBusinessCards,
+  openSearch,
+  panMapSouth,
+  SEARCH_LABEL,
+} from '../steps/discovery.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
 import {buildInstant, TODAY} from '../support/testData.js';
 
-test('acceptance check 11: a denied location asks for a city or postcode, and results load after entry', async ({phone}) => {
+test('acceptance check 11: a denied location asks for a city or postcode, and results load after entry', async ({
+  phone,
+}) => {
   await phone.launchApp({login: LOGINS.client, isLocationAllowed: false});
 
   await phone.submitField('City or postcode', '11249');
@@ -50,7 +61,10 @@ test('widens the radius of an empty result in one tap', async ({phone}) => {
   await phone.expectButton('Filters, Newark, 25 km');
 });
 
-test('shows the card and openings of a tapped map pin', async ({phone, server}) => {
+test('shows the card and openings of a tapped map pin', async ({
+  phone,
+  server,
+}) => {
   await createBookableBusiness(server);
   await phone.launchApp({login: LOGINS.client});
   await phone.tapButton('Show map');
@@ -61,7 +75,10 @@ test('shows the card and openings of a tapped map pin', async ({phone, server}) 
   await expect(phone.findButton(/^Book Signature cut/)).toHaveCount(3);
 });
 
-test('reaches each business on one coordinate through their shared map pin', async ({phone, server}) => {
+test('reaches each business on one coordinate through their shared map pin', async ({
+  phone,
+  server,
+}) => {
   await createBookableBusiness(server);
   await createBookableBusiness(server, {business: {name: 'Vale Nails'}});
   await phone.launchApp({login: LOGINS.client});
@@ -77,7 +94,9 @@ test('reaches each business on one coordinate through their shared map pin', asy
   );
 });
 
-test('searches a panned map area, and returns to the device location', async ({phone}) => {
+test('searches a panned map area, and returns to the device location', async ({
+  phone,
+}) => {
   await phone.launchApp({login: LOGINS.client});
   await phone.tapButton('Show map');
   await phone.expectButton(/^Copper & Comb, from/);
@@ -99,7 +118,10 @@ test('searches a panned map area, and returns to the device location', async ({p
   await expect(phone.findButton(/^Copper & Comb, from/)).toBeInViewport();
 });
 
-test('opens offline on the cached list, without the openings that have passed', async ({phone, server}) => {
+test('opens offline on the cached list, without the openings that have passed', async ({
+  phone,
+  server,
+}) => {
   await createBookableBusiness(server);
   await phone.launchApp({login: LOGINS.client});
   await phone.expectButton(/^Book Signature cut/);
@@ -126,7 +148,12 @@ test('narrows the results with the distance slider', async ({phone, page}) => {
   );
 });
 
-test('saves the position of a dragged address pin', async ({phone, page, server, scenario}) => {
+test('saves the position of a dragged address pin', async ({
+  phone,
+  page,
+  server,
+  scenario,
+}) => {
   await launchBusinessSettings(phone, scenario.owner.login);
   await phone.tapButton(/^Contact and address/);
   const map = page.getByTestId('map');
@@ -138,10 +165,6 @@ test('saves the position of a dragged address pin', async ({phone, page, server,
   await phone.tapButton(/^Save/);
 
   await expect
-    .poll(
-      async () =>
-        (await fetchBusiness(server, scenario))
-          .lng,
-    )
+    .poll(async () => (await fetchBusiness(server, scenario)).lng)
     .toBeLessThan(scenario.business.lng - 0.002);
 });

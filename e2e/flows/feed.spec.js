@@ -1,10 +1,18 @@
 import {createPost, listFeedPosts} from '../factories/posts.js';
-import {findPostCard, openFeed, scrollToCard, tapCardButton} from '../steps/feed.js';
+import {
+  findPostCard,
+  openFeed,
+  scrollToCard,
+  tapCardButton,
+} from '../steps/feed.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
 
 const FIRST_CAPTION = 'Copper curls';
 
-test('acceptance check 10: a like and an unlike move the count by one and back', async ({server, phone}) => {
+test('acceptance check 10: a like and an unlike move the count by one and back', async ({
+  phone,
+  server,
+}) => {
   const [{id, likeCount}] = await listFeedPosts(server);
   const login = LOGINS.client;
   const fetchPost = () => server.sendRequest('GET', `/posts/${id}`, {login});
@@ -29,7 +37,10 @@ test('acceptance check 10: a like and an unlike move the count by one and back',
   await expect.poll(fetchPost).toMatchObject({isLiked: false, likeCount});
 });
 
-test('a double tap on Post shows as a like in the feed', async ({server, phone}) => {
+test('a double tap on Post shows as a like in the feed', async ({
+  phone,
+  server,
+}) => {
   const [post] = await listFeedPosts(server);
   await openFeed(phone);
   await phone.expectText(FIRST_CAPTION);
@@ -43,7 +54,11 @@ test('a double tap on Post shows as a like in the feed', async ({server, phone})
   await phone.expectButton(`Unlike, ${post.likeCount + 1} likes`);
 });
 
-test('a client comments, and the professional replies', async ({server, phone, secondPhone}) => {
+test('a client comments, and the professional replies', async ({
+  phone,
+  secondPhone,
+  server,
+}) => {
   const [post] = await listFeedPosts(server);
   await openFeed(phone);
   await tapCardButton(findPostCard(phone, FIRST_CAPTION), /^View all/);
@@ -74,7 +89,10 @@ test('a client comments, and the professional replies', async ({server, phone, s
   });
 });
 
-test("a post's author deletes another user's comment", async ({server, phone}) => {
+test("a post's author deletes another user's comment", async ({
+  phone,
+  server,
+}) => {
   const [post] = await listFeedPosts(server);
   await openFeed(phone, LOGINS.owner);
   await tapCardButton(findPostCard(phone, FIRST_CAPTION), /^View all/);
@@ -104,7 +122,10 @@ test('an edited caption shows in the feed, and expands', async ({phone}) => {
   await expect(card).toContainText('No spray');
 });
 
-test('a newer post appears at the top, but does not move a scrolled feed', async ({server, phone}) => {
+test('a newer post appears at the top, but does not move a scrolled feed', async ({
+  phone,
+  server,
+}) => {
   async function receivePost(caption) {
     await phone.setOffline(true);
     await phone.expectText('Offline');

@@ -1,7 +1,13 @@
 import {randomUUID} from 'node:crypto';
 
 import {listFeedPosts} from '../factories/posts.js';
-import {findPostCard, openFeed, scrollFeedBy, scrollToCard, tapCardButton} from '../steps/feed.js';
+import {
+  findPostCard,
+  openFeed,
+  scrollFeedBy,
+  scrollToCard,
+  tapCardButton,
+} from '../steps/feed.js';
 import {expect, test} from '../support/fixtures.js';
 
 const POST_COUNT = 1000;
@@ -58,7 +64,11 @@ async function pinchOutwards(page) {
   });
 }
 
-test('scrolling 1,000 posts keeps at most 15 mounted, and loads no full-size photo', async ({server, phone, page}) => {
+test('scrolling 1,000 posts keeps at most 15 mounted, and loads no full-size photo', async ({
+  phone,
+  page,
+  server,
+}) => {
   test.slow();
   const templates = await listFeedPosts(server);
   const requestedUrls = [];
@@ -82,7 +92,10 @@ test('scrolling 1,000 posts keeps at most 15 mounted, and loads no full-size pho
   expect(requestedUrls.filter(url => url.endsWith('/full.jpg'))).toEqual([]);
 });
 
-test('a video plays only while its post is visible and the feed is focused', async ({phone, page}) => {
+test('a video plays only while its post is visible and the feed is focused', async ({
+  phone,
+  page,
+}) => {
   const card = findPostCard(phone, 'Four sets');
   const video = page.locator('video');
   await page.emulateMedia({reducedMotion: 'no-preference'});
@@ -108,7 +121,10 @@ test('a video plays only while its post is visible and the feed is focused', asy
   await expect(video).toHaveJSProperty('muted', true);
 });
 
-test('under Reduce Motion a video plays only after a tap', async ({phone, page}) => {
+test('under Reduce Motion a video plays only after a tap', async ({
+  phone,
+  page,
+}) => {
   const video = page.locator('video');
   await openFeed(phone);
   await scrollToCard(phone, findPostCard(phone, 'Four sets'));
@@ -121,7 +137,10 @@ test('under Reduce Motion a video plays only after a tap', async ({phone, page})
   await expect(video).toHaveJSProperty('paused', false);
 });
 
-test('the viewer opens on the tapped photo, pages, and closes on a swipe down', async ({phone, page}) => {
+test('the viewer opens on the tapped photo, pages, and closes on a swipe down', async ({
+  phone,
+  page,
+}) => {
   await openFeed(phone);
   await phone.findButton('Photo by Nora Lind, 2 of 3').scrollIntoViewIfNeeded();
   await phone.expectText('2 / 3');
@@ -137,7 +156,10 @@ test('the viewer opens on the tapped photo, pages, and closes on a swipe down', 
   await phone.expectText('For you');
 });
 
-test('the viewer zooms on a pinch, pans, and resets on a double tap', async ({phone, page}) => {
+test('the viewer zooms on a pinch, pans, and resets on a double tap', async ({
+  phone,
+  page,
+}) => {
   const photo = page.getByRole('img', {name: 'Photo 1 of 3'});
   const pollBounds = name =>
     expect.poll(async () => (await photo.boundingBox())[name]);

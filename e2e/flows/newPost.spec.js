@@ -1,7 +1,19 @@
-import {CORRUPT_PHOTO, downloadPhotos, VIDEO_PATH} from '../factories/mediaFiles.js';
+import {
+  CORRUPT_PHOTO,
+  downloadPhotos,
+  VIDEO_PATH,
+} from '../factories/mediaFiles.js';
 import {createUser} from '../factories/users.js';
-import {chooseDemoPhotos, chooseFromLibrary, isUploadUrl} from '../steps/media.js';
-import {launchAfterAppointment, openNewPost, tagUser} from '../steps/newPost.js';
+import {
+  chooseDemoPhotos,
+  chooseFromLibrary,
+  isUploadUrl,
+} from '../steps/media.js';
+import {
+  launchAfterAppointment,
+  openNewPost,
+  tagUser,
+} from '../steps/newPost.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
 
 const CAPTION = 'Fresh from the chair';
@@ -35,7 +47,11 @@ async function failSecondUpload(page) {
   return () => uploadCount;
 }
 
-test('acceptance check 9: a tagged client is notified and has the post under Tagged', async ({phone, secondPhone, server}) => {
+test('acceptance check 9: a tagged client is notified and has the post under Tagged', async ({
+  phone,
+  secondPhone,
+  server,
+}) => {
   const client = await createUser(server, {handle: 'kim_lee'});
   await secondPhone.launchApp({login: client.login});
   await startPhotoDraft(phone, await downloadPhotos(server, 1));
@@ -72,7 +88,10 @@ test('a new post is first in the grid and in the feed', async ({phone}) => {
   await phone.expectText(CAPTION);
 });
 
-test('a post carries its category and linked service', async ({phone, server}) => {
+test('a post carries its category and linked service', async ({
+  phone,
+  server,
+}) => {
   await startPhotoDraft(phone, await downloadPhotos(server, 1));
 
   await phone.tapButton(/^Category/);
@@ -86,7 +105,11 @@ test('a post carries its category and linked service', async ({phone, server}) =
   });
 });
 
-test('a failed upload keeps the draft across a restart, and the retry sends only what is missing', async ({phone, page, server}) => {
+test('a failed upload keeps the draft across a restart, and the retry sends only what is missing', async ({
+  phone,
+  page,
+  server,
+}) => {
   const countUploads = await failSecondUpload(page);
   await startPhotoDraft(phone, await downloadPhotos(server, 3));
   await phone.tapButton('Share');
@@ -101,7 +124,11 @@ test('a failed upload keeps the draft across a restart, and the retry sends only
   await phone.expectButton(`3 photos: ${CAPTION}`);
 });
 
-test('a retry uploads again what the server has expired', async ({phone, page, server}) => {
+test('a retry uploads again what the server has expired', async ({
+  phone,
+  page,
+  server,
+}) => {
   const countUploads = await failSecondUpload(page);
   await startPhotoDraft(phone, await downloadPhotos(server, 2));
   await phone.tapButton('Share');
@@ -115,7 +142,10 @@ test('a retry uploads again what the server has expired', async ({phone, page, s
   await phone.expectButton(`2 photos: ${CAPTION}`);
 });
 
-test('a corrupt file is named, and the rest of the draft can be shared', async ({phone, server}) => {
+test('a corrupt file is named, and the rest of the draft can be shared', async ({
+  phone,
+  server,
+}) => {
   await startPhotoDraft(phone, [
     ...(await downloadPhotos(server, 1)),
     CORRUPT_PHOTO,
@@ -155,7 +185,9 @@ test('a video is posted with its poster frame', async ({phone}) => {
   await phone.expectButton('Video');
 });
 
-test("a client posts an appointment's look with its service and staff filled in", async ({phone}) => {
+test("a client posts an appointment's look with its service and staff filled in", async ({
+  phone,
+}) => {
   const {owner, service, appointmentLink} = await launchAfterAppointment(phone);
   await phone.openLink(appointmentLink);
 

@@ -2,14 +2,21 @@ import {createAppointment} from '../factories/appointments.js';
 import {sendMessages} from '../factories/messages.js';
 import {createUpcomingScenario} from '../factories/scenarios.js';
 import {createUser, followUser} from '../factories/users.js';
-import {findPushBanner, readNotificationCenter, waitForPushRegistration} from '../steps/notifications.js';
+import {
+  findPushBanner,
+  readNotificationCenter,
+  waitForPushRegistration,
+} from '../steps/notifications.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
 import {buildInstant, TODAY} from '../support/testData.js';
 
 const REMINDER_TITLE = 'Appointment reminder';
 
 async function launchWithAppointment(phone) {
-  const {client, owner, appointment} = await createUpcomingScenario(phone.server, '14:00');
+  const {client, owner, appointment} = await createUpcomingScenario(
+    phone.server,
+    '14:00',
+  );
   await Promise.all([
     waitForPushRegistration(phone),
     phone.launchApp({login: client.login}),
@@ -32,7 +39,10 @@ async function countDisplayedPushes(phone, title) {
   return displayedPushes.filter(push => push.title === title).length;
 }
 
-test('acceptance check 7: a reminder is pushed 2 hours before the start', async ({phone, server}) => {
+test('acceptance check 7: a reminder is pushed 2 hours before the start', async ({
+  phone,
+  server,
+}) => {
   await server.setClock('2027-01-14T16:55:00Z');
   await launchWithAppointment(phone);
   expect(await countDisplayedPushes(phone, REMINDER_TITLE)).toBe(0);
@@ -44,7 +54,11 @@ test('acceptance check 7: a reminder is pushed 2 hours before the start', async 
   await expect.poll(() => listScheduledTimes(phone)).toEqual([]);
 });
 
-test("a scheduled reminder fires offline, and the server's push does not repeat it", async ({phone, page, server}) => {
+test("a scheduled reminder fires offline, and the server's push does not repeat it", async ({
+  phone,
+  page,
+  server,
+}) => {
   const {client, owner} = await launchWithAppointment(phone);
   await phone.setOffline(true);
   await phone.restartApp();
@@ -60,7 +74,11 @@ test("a scheduled reminder fires offline, and the server's push does not repeat 
   expect(await countDisplayedPushes(phone, REMINDER_TITLE)).toBe(1);
 });
 
-test('background fetch displays and acknowledges a push that no socket delivered', async ({phone, page, server}) => {
+test('background fetch displays and acknowledges a push that no socket delivered', async ({
+  phone,
+  page,
+  server,
+}) => {
   const {client} = await launchWithAppointment(phone);
 
   await page.evaluate(() => window.runBackgroundFetch());
@@ -74,7 +92,10 @@ test('background fetch displays and acknowledges a push that no socket delivered
   expect(items).toEqual([]);
 });
 
-test('scheduled reminders follow a reschedule and the Reminders switch', async ({phone, server}) => {
+test('scheduled reminders follow a reschedule and the Reminders switch', async ({
+  phone,
+  server,
+}) => {
   const {owner, appointment} = await launchWithAppointment(phone);
 
   await server.sendRequest('POST', `/bookings/${appointment.id}/reschedule`, {
@@ -105,7 +126,11 @@ test('a tap on a push opens its subject', async ({phone, server}) => {
   await phone.expectButton(/^Rosa Vale: Ring the top bell/);
 });
 
-test('the bell counts a new notification until Activity is opened', async ({phone, server, scenario}) => {
+test('the bell counts a new notification until Activity is opened', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   const {client, owner, service} = scenario;
   await Promise.all([
     waitForPushRegistration(phone),
@@ -113,7 +138,11 @@ test('the bell counts a new notification until Activity is opened', async ({phon
   ]);
   await phone.tapTab('Chats');
 
-  await createAppointment(server, {client, service, start: buildInstant(TODAY, '14:00')});
+  await createAppointment(server, {
+    client,
+    service,
+    start: buildInstant(TODAY, '14:00'),
+  });
   await phone.tapButton('Activity, 1 unread');
   await phone.expectButton(/^Unread. New booking/);
   await phone.tapButton('Back');
@@ -136,7 +165,9 @@ test('a tap on an Activity row opens its subject', async ({phone, server}) => {
   await phone.expectText(`@${follower.handle}`);
 });
 
-test('Bookings shows a banner that opens the system settings while permission is denied', async ({phone}) => {
+test('Bookings shows a banner that opens the system settings while permission is denied', async ({
+  phone,
+}) => {
   await phone.launchApp({login: LOGINS.client, areNotificationsAllowed: false});
   await phone.tapTab('Bookings');
   await phone.expectText('Reminders are off.');

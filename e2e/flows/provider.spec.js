@@ -1,7 +1,11 @@
 import {fetchDemoBusinessLink} from '../steps/provider.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
 
-test('the tabs stay pinned while reviews page and when a shorter tab is selected', async ({phone, page, server}) => {
+test('the tabs stay pinned while reviews page and when a shorter tab is selected', async ({
+  phone,
+  page,
+  server,
+}) => {
   const link = await fetchDemoBusinessLink(server);
   const requestUrls = [];
   page.on('request', request => requestUrls.push(request.url()));

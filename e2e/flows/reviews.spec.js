@@ -1,7 +1,11 @@
 import {createCompletedScenario} from '../factories/scenarios.js';
 import {expect, test} from '../support/fixtures.js';
 
-test('a client reviews a completed appointment and the owner replies', async ({phone, secondPhone, server}) => {
+test('a client reviews a completed appointment and the owner replies', async ({
+  phone,
+  secondPhone,
+  server,
+}) => {
   const {owner, business, client, appointment} =
     await createCompletedScenario(server);
   const reviewsLink = `preen://businesses/${business.id}?tab=reviews`;

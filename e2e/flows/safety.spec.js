@@ -2,7 +2,10 @@ import {createBookableBusiness} from '../factories/businesses.js';
 import {fetchDemoBusinessLink} from '../steps/provider.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
 
-test("blocking an owner removes their business's Message button until they are unblocked", async ({phone, server}) => {
+test("blocking an owner removes their business's Message button until they are unblocked", async ({
+  phone,
+  server,
+}) => {
   const {business} = await createBookableBusiness(server);
   await phone.launchApp({
     login: LOGINS.client,

@@ -15,7 +15,10 @@ test('a new client signs up and reaches Discover', async ({phone, page}) => {
   ).toBeVisible();
 });
 
-test('a national phone number receives its code by SMS', async ({phone, server}) => {
+test('a national phone number receives its code by SMS', async ({
+  phone,
+  server,
+}) => {
   await phone.launchApp();
 
   await phone.fillField('E-mail or phone number', '(212) 555-0188');

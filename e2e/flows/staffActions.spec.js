@@ -1,10 +1,21 @@
-import {createGuestBooking, fetchCalendar, fetchRefundedCents} from '../factories/appointments.js';
-import {createLateCancellation, DEPOSIT_CENTS} from '../factories/scenarios.js';
-import {createTeamMember, removeTeamMember} from '../factories/teamMembers.js';
+import {
+  createGuestBooking,
+  fetchCalendar,
+  fetchRefundedCents,
+} from '../factories/appointments.js';
+import {
+  createLateCancellation,
+  createUnassignedAppointment,
+  DEPOSIT_CENTS,
+} from '../factories/scenarios.js';
 import {expect, test} from '../support/fixtures.js';
 import {buildInstant, TODAY} from '../support/testData.js';
 
-test('an appointment can be completed from its start, then corrected', async ({phone, server, scenario}) => {
+test('an appointment can be completed from its start, then corrected', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   const start = buildInstant(TODAY, '11:00');
   await createGuestBooking(server, scenario, {start});
   await phone.launchApp({login: scenario.owner.login});
@@ -23,13 +34,12 @@ test('an appointment can be completed from its start, then corrected', async ({p
   ]);
 });
 
-test("the owner reassigns a former team member's appointment", async ({phone, server, scenario}) => {
-  const member = await createTeamMember(server, scenario, 'Tess Moon');
-  await createGuestBooking(server, scenario, {
-    start: buildInstant(TODAY, '11:00'),
-    staffUserId: member.id,
-  });
-  await removeTeamMember(server, scenario, member);
+test("the owner reassigns a former team member's appointment", async ({
+  phone,
+  server,
+  scenario,
+}) => {
+  await createUnassignedAppointment(server, scenario);
   await phone.launchApp({login: scenario.owner.login});
 
   await phone.tapButton('Review');
@@ -41,7 +51,11 @@ test("the owner reassigns a former team member's appointment", async ({phone, se
   await phone.expectButton(/^Sam,.*with Rosa Vale/);
 });
 
-test('the owner refunds the kept deposit of a cancelled appointment', async ({phone, server, scenario}) => {
+test('the owner refunds the kept deposit of a cancelled appointment', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   const appointment = await createLateCancellation(server, scenario);
   await phone.launchApp({login: scenario.owner.login});
 
@@ -55,8 +69,14 @@ test('the owner refunds the kept deposit of a cancelled appointment', async ({ph
   expect(await fetchRefundedCents(server, appointment)).toBe(DEPOSIT_CENTS);
 });
 
-test('a cancelled appointment leaves the calendar', async ({phone, server, scenario}) => {
-  await createGuestBooking(server, scenario, {start: buildInstant(TODAY, '11:00')});
+test('a cancelled appointment leaves the calendar', async ({
+  phone,
+  server,
+  scenario,
+}) => {
+  await createGuestBooking(server, scenario, {
+    start: buildInstant(TODAY, '11:00'),
+  });
   await phone.launchApp({login: scenario.owner.login});
   await phone.tapButton(/^Sam/);
 
@@ -69,7 +89,11 @@ test('a cancelled appointment leaves the calendar', async ({phone, server, scena
   await phone.expectText('No visits');
 });
 
-test("Book again copies a guest's details", async ({phone, server, scenario}) => {
+test("Book again copies a guest's details", async ({
+  phone,
+  server,
+  scenario,
+}) => {
   const guest = {guestName: 'Sam', guestPhone: '+17185550142'};
   await createGuestBooking(server, scenario, {
     ...guest,

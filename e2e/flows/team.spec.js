@@ -7,7 +7,12 @@ import {openTeam, pickTime, TEAM_INVITES_LINK} from '../steps/business.js';
 import {expect, test} from '../support/fixtures.js';
 import {buildInstant, MONDAY, TODAY} from '../support/testData.js';
 
-test('an invited user accepts, gets booked and completes the appointment', async ({phone, secondPhone: memberPhone, server, scenario}) => {
+test('an invited user accepts, gets booked and completes the appointment', async ({
+  phone,
+  secondPhone: memberPhone,
+  server,
+  scenario,
+}) => {
   const member = await createUser(server, {
     displayName: 'Tess Moon',
     handle: 'tess_moon',
@@ -34,7 +39,12 @@ test('an invited user accepts, gets booked and completes the appointment', async
   await memberPhone.expectText(/^Completed$/);
 });
 
-test("a declined invite leaves the owner's open team list", async ({phone, secondPhone, server, scenario}) => {
+test("a declined invite leaves the owner's open team list", async ({
+  phone,
+  secondPhone,
+  server,
+  scenario,
+}) => {
   await inviteUser(server, scenario, scenario.client);
   await openTeam(phone, scenario.owner.login);
   await phone.expectText('Invited');
@@ -62,7 +72,11 @@ test('an owner withdraws an invite', async ({phone, server, scenario}) => {
   await phone.expectText('Work with others?');
 });
 
-test("the owner's new hours reach a member's open calendar", async ({phone, server, scenario}) => {
+test("the owner's new hours reach a member's open calendar", async ({
+  phone,
+  server,
+  scenario,
+}) => {
   const {login} = await createTeamMember(server, scenario, 'Tess Moon');
   await phone.launchApp({login});
   await phone.expectText('No visits');
@@ -72,7 +86,11 @@ test("the owner's new hours reach a member's open calendar", async ({phone, serv
   await phone.expectText('Day off');
 });
 
-test('removing a member leads to their appointments', async ({phone, server, scenario}) => {
+test('removing a member leads to their appointments', async ({
+  phone,
+  server,
+  scenario,
+}) => {
   const member = await createTeamMember(server, scenario, 'Tess Moon');
   await createGuestBooking(server, scenario, {
     start: buildInstant(TODAY, '11:00'),
@@ -89,7 +107,11 @@ test('removing a member leads to their appointments', async ({phone, server, sce
   await phone.expectButton(/^Sam/);
 });
 
-test("a member's own hours narrow their slots", async ({phone, server, scenario}) => {
+test("a member's own hours narrow their slots", async ({
+  phone,
+  server,
+  scenario,
+}) => {
   const {id, login} = await createTeamMember(server, scenario, 'Tess Moon');
   await phone.launchApp({login});
   await phone.tapTab('Profile');

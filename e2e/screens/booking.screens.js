@@ -1,9 +1,19 @@
 import {listUpcomingAppointments} from '../factories/appointments.js';
-import {bookAsAnotherClient, createBookingScenario} from '../factories/scenarios.js';
+import {updateService} from '../factories/businesses.js';
+import {
+  bookAsAnotherClient,
+  createBookingScenario,
+} from '../factories/scenarios.js';
 import {openBooking, PAY_LABEL, payWithTestCard} from '../steps/booking.js';
 import {fetchDemoBusinessLink} from '../steps/provider.js';
 import {LOGINS, test} from '../support/fixtures.js';
-import {LONG_BUSINESS_NAME, LONG_SERVICE_NAME} from '../support/testData.js';
+import {
+  buildInstant,
+  LONG_BUSINESS_NAME,
+  LONG_SERVICE_NAME,
+  MONDAY_LABEL,
+  TODAY,
+} from '../support/testData.js';
 
 test('Booking', async ({phone, server, capturer}) => {
   const link = await fetchDemoBusinessLink(server);
@@ -54,7 +64,7 @@ test.describe('on a phone in another time zone', () => {
     await phone.expectText('That time was just taken');
     await capturer.captureScreen('booking-taken');
 
-    await phone.findOption('11:00 AM').click();
+    await phone.selectOptions('11:00 AM');
     await phone.tapButton('Confirm booking');
     await phone.expectText("You're booked");
     await capturer.captureScreen('confirmation-long-names');
@@ -81,7 +91,7 @@ test('Confirmation', async ({phone, server, capturer}) => {
   await phone.expectText('non-refundable');
   await capturer.captureScreen('booking-non-refundable');
 
-  await phone.selectOptions('Monday, January 18', '2:00 PM');
+  await phone.selectOptions(MONDAY_LABEL, '2:00 PM');
   await phone.tapButton(PAY_LABEL);
   await phone.expectText('Test mode');
   await capturer.captureScreen('confirmation-card-sheet');
@@ -93,6 +103,7 @@ test('Confirmation', async ({phone, server, capturer}) => {
   await phone.tapButton('Try another card');
   await phone.tapSheetButton('Close');
   await capturer.captureScreen('confirmation-hold');
+  await capturer.captureOfflineScreen('confirmation-offline');
 
   const [hold] = await listUpcomingAppointments(server, scenario.client);
   await phone.setClock(hold.holdExpiresAt);
@@ -103,4 +114,23 @@ test('Confirmation', async ({phone, server, capturer}) => {
   await payWithTestCard(phone, 'Succeeds');
   await phone.expectText("We'll remind you");
   await capturer.captureScreen('confirmation-full');
+});
+
+test('Booking after the business is unlisted', async ({
+  phone,
+  server,
+  scenario,
+  capturer,
+}) => {
+  await openBooking(phone, scenario);
+  await phone.expectText('Pick a time');
+  await phone.tapButton('Back');
+  await updateService(server, scenario, {active: false});
+  await phone.expectButton('Book Signature cut');
+  // The cached business becomes stale.
+  await phone.setClock(buildInstant(TODAY, '10:30'));
+
+  await phone.tapButton('Book Signature cut');
+  await phone.expectText('Not taking bookings');
+  await capturer.captureScreen('booking-empty');
 });

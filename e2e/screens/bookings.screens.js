@@ -1,4 +1,9 @@
-import {createAppointment, createPaidAppointment, listUpcomingAppointments} from '../factories/appointments.js';
+import {
+  cancelAppointment,
+  createAppointment,
+  createPaidAppointment,
+  listUpcomingAppointments,
+} from '../factories/appointments.js';
 import {createBookingScenario} from '../factories/scenarios.js';
 import {openBookingDetails} from '../steps/booking.js';
 import {LOGINS, test} from '../support/fixtures.js';
@@ -6,7 +11,11 @@ import {buildInstant, MONDAY, TODAY} from '../support/testData.js';
 
 const DEMO_CLIENT = {login: LOGINS.client};
 
-test('Bookings, Booking details and Reschedule', async ({phone, server, capturer}) => {
+test('Bookings, Booking details and Reschedule', async ({
+  phone,
+  server,
+  capturer,
+}) => {
   const {service} = await createBookingScenario(server, {hasDeposit: true});
   await createAppointment(server, {
     client: DEMO_CLIENT,
@@ -39,13 +48,18 @@ test('Bookings, Booking details and Reschedule', async ({phone, server, capturer
     pathPattern: /\/slots$/,
     openScreen: () => phone.tapButton('Reschedule'),
   });
-  await phone.findOption(/[AP]M$/)
+  await phone
+    .findOption(/[AP]M$/)
     .first()
     .click();
   await capturer.captureScreen('reschedule-full');
 });
 
-test('empty Bookings and a late cancellation', async ({phone, server, capturer}) => {
+test('Empty Bookings and a late cancellation', async ({
+  phone,
+  server,
+  capturer,
+}) => {
   const {client, service} = await createBookingScenario(server, {
     hasDeposit: true,
   });
@@ -56,6 +70,9 @@ test('empty Bookings and a late cancellation', async ({phone, server, capturer})
   });
   await phone.expectText('No appointments yet');
   await capturer.captureScreen('bookings-empty');
+  await phone.tapTab('Past');
+  await phone.expectText('No past appointments');
+  await capturer.captureScreen('bookings-past-empty');
 
   const {id} = await createPaidAppointment(server, {
     client,
@@ -82,4 +99,44 @@ test('Booking details for staff', async ({phone, server, capturer}) => {
   });
   await phone.expectText('Maya Reed');
   await capturer.captureScreen('booking-details-staff');
+});
+
+test("A professional's own bookings", async ({
+  phone,
+  server,
+  scenario,
+  capturer,
+}) => {
+  const professional = {login: LOGINS.soloProfessional};
+  await createAppointment(server, {
+    client: professional,
+    service: scenario.service,
+    start: buildInstant(MONDAY, '11:00'),
+  });
+  await phone.launchApp(professional);
+  await phone.tapButton('More');
+  await phone.tapButton('My own bookings');
+  await phone.expectText('Vale Hair');
+  await capturer.captureScreen('my-bookings-full');
+});
+
+test('Reschedule after a cancellation', async ({
+  phone,
+  server,
+  scenario,
+  capturer,
+}) => {
+  const {client, owner, service} = scenario;
+  const appointment = await createAppointment(server, {
+    client,
+    service,
+    start: buildInstant(MONDAY, '11:00'),
+  });
+  await openBookingDetails(phone, client, appointment);
+  await phone.tapButton('Reschedule');
+  await phone.selectOptions('2:00 PM');
+
+  await cancelAppointment(server, owner, appointment);
+  await phone.expectText("This booking can't be moved now");
+  await capturer.captureScreen('reschedule-unavailable');
 });

@@ -1,5 +1,15 @@
-import {completePayoutOnboarding, createBookableBusiness} from '../factories/businesses.js';
-import {BUSINESS_SETTINGS_LINK, fillBusinessDetails, pickTime, startPayoutOnboarding} from '../steps/business.js';
+import {
+  completePayoutOnboarding,
+  createBookableBusiness,
+} from '../factories/businesses.js';
+import {
+  BUSINESS_PATH_PATTERN,
+  BUSINESS_SETTINGS_LINK,
+  fillBusinessDetails,
+  launchBusinessSettings,
+  pickTime,
+  startPayoutOnboarding,
+} from '../steps/business.js';
 import {LOGINS, test} from '../support/fixtures.js';
 import {LONG_BUSINESS_NAME, LONG_SERVICE_NAME} from '../support/testData.js';
 
@@ -14,7 +24,7 @@ test('Business set-up', async ({phone, capturer}) => {
   await phone.fillField('Your name', 'Rosa Vale');
   await phone.tapButton('Continue');
   await phone.expectText('About your business');
-  await capturer.captureScreen('business-setup-details');
+  await capturer.captureScreen('business-setup-empty');
 
   await phone.tapButton('Continue');
   await phone.expectText('Choose at least one category.');
@@ -29,7 +39,7 @@ test('Business set-up', async ({phone, capturer}) => {
 
   await phone.tapButton(/^Springfield Illinois/);
   await phone.findText('to mark your door').scrollIntoViewIfNeeded();
-  await capturer.captureScreen('business-setup-pin');
+  await capturer.captureScreen('business-setup-full');
 
   await phone.tapButton('Continue');
   await phone.expectText('When are you open?');
@@ -38,6 +48,7 @@ test('Business set-up', async ({phone, capturer}) => {
   await phone.tapButton('Continue');
   await phone.expectText('Add your first service');
   await capturer.captureScreen('business-setup-service');
+  await capturer.captureOfflineScreen('business-setup-offline');
 
   await phone.openLink(BUSINESS_SETTINGS_LINK);
   await phone.expectText('Get listed in Discover');
@@ -57,34 +68,37 @@ test('Business set-up', async ({phone, capturer}) => {
 
 test('Business settings', async ({phone, capturer}) => {
   await capturer.captureQueryStates('business-settings', {
-    pathPattern: /^\/businesses\/[^/]+$/,
-    openScreen: () =>
-      phone.launchApp({login: LOGINS.owner, link: BUSINESS_SETTINGS_LINK}),
+    pathPattern: BUSINESS_PATH_PATTERN,
+    openScreen: () => launchBusinessSettings(phone, LOGINS.owner),
   });
   await phone.expectText('Listed in Discover');
   await capturer.captureScreen('business-settings-full');
 
   await phone.tapButton(/^Business profile/);
   await capturer.captureScreen('business-profile-full');
+  await capturer.captureOfflineScreen('business-profile-offline');
   await phone.tapButton('Back');
 
   await phone.tapButton(/^Contact and address/);
   await phone.expectText('Found in');
   await capturer.captureScreen('business-contact-full');
+  await capturer.captureOfflineScreen('business-contact-offline');
   await phone.tapButton('Back');
 
   await phone.tapButton(/^Services/);
   await capturer.captureScreen('services-full');
   await phone.tapButton(/^Balayage/);
   await capturer.captureScreen('service-editor-full');
+  await capturer.captureOfflineScreen('service-editor-offline');
   await phone.page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
   await capturer.captureScreen('service-editor-staff');
 });
 
 test('Booking rules and opening hours', async ({phone, capturer}) => {
-  await phone.launchApp({login: LOGINS.owner, link: BUSINESS_SETTINGS_LINK});
+  await launchBusinessSettings(phone, LOGINS.owner);
   await phone.tapButton(/^Booking rules/);
   await capturer.captureScreen('booking-rules-full');
+  await capturer.captureOfflineScreen('booking-rules-offline');
   await phone.tapButton(/^Minimum notice/);
   await capturer.captureScreen('booking-rules-notice-sheet');
   await phone.selectOptions('2 h ahead');
@@ -95,6 +109,7 @@ test('Booking rules and opening hours', async ({phone, capturer}) => {
   await discardChanges(phone);
 
   await phone.tapButton(/^Opening hours/);
+  await capturer.captureScreen('business-hours-full');
   await pickTime(phone, /^Monday end/, '2:00 AM');
   await pickTime(phone, /^Tuesday end/, '1:00 PM');
   await phone.tapButton('Add hours on Tuesday');
@@ -118,7 +133,7 @@ test('Payouts and long names', async ({phone, server, capturer}) => {
     business: {name: LONG_BUSINESS_NAME},
     service: {name: LONG_SERVICE_NAME, priceCents: 120_050},
   });
-  await phone.launchApp({login: owner.login, link: BUSINESS_SETTINGS_LINK});
+  await launchBusinessSettings(phone, owner.login);
   await phone.expectText('Finish your profile');
   await capturer.captureScreen('business-settings-long-name');
   await phone.tapButton(/^Services/);

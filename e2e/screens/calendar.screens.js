@@ -1,7 +1,9 @@
 import {createGuestBooking} from '../factories/appointments.js';
 import {createBusiness} from '../factories/businesses.js';
-import {createLateCancellation} from '../factories/scenarios.js';
-import {createTeamMember, removeTeamMember} from '../factories/teamMembers.js';
+import {
+  createLateCancellation,
+  createUnassignedAppointment,
+} from '../factories/scenarios.js';
 import {createUser} from '../factories/users.js';
 import {LOGINS, test} from '../support/fixtures.js';
 import {buildInstant, LONG_USER_NAME, TODAY} from '../support/testData.js';
@@ -15,10 +17,10 @@ test('Calendar views', async ({phone, capturer}) => {
     },
   });
   await phone.expectText('Imani');
-  await capturer.captureScreen('calendar-day');
+  await capturer.captureScreen('calendar-full');
 
   await phone.selectOptions('Week');
-  await capturer.captureScreen('calendar-week');
+  await capturer.captureScreen('calendar-week-full');
   await phone.tapButton('Team member, Nora');
   await capturer.captureScreen('calendar-staff-filter');
   await phone.selectOptions('Everyone');
@@ -41,11 +43,11 @@ test('Calendar appointment sheet', async ({phone, capturer}) => {
     openScreen: () => phone.tapButton(/^Maya Reed, Balayage/),
   });
   await phone.expectText('Available once the appointment starts.');
-  await capturer.captureScreen('calendar-sheet-upcoming');
+  await capturer.captureScreen('calendar-sheet-full');
 
   await phone.tapButton('Move or reassign');
   await phone.expectText('Openings');
-  await capturer.captureScreen('calendar-move');
+  await capturer.captureScreen('move-appointment-full');
   await phone.tapButton('Back');
 
   await phone.selectOptions('Wednesday, January 13');
@@ -56,54 +58,18 @@ test('Calendar appointment sheet', async ({phone, capturer}) => {
   await capturer.captureScreen('calendar-no-show-sheet');
 });
 
-test('Calendar forms', async ({phone, capturer}) => {
-  await phone.launchApp({login: LOGINS.owner});
-  await phone.tapButton('Add to calendar');
-  await phone.expectText('Openings');
-  await capturer.captureScreen('calendar-add-booking');
-  await phone.tapButton(/^Service/);
-  await phone.selectOptions(/^Balayage/);
-  await phone.tapButton(/^Team member/);
-  await capturer.captureScreen('calendar-staff-picker');
-  await phone.selectOptions(/^Nora Lind/);
-  await phone.tapButton('Add booking');
-  await phone.expectText("Enter the guest's name.");
-  await capturer.captureScreen('calendar-add-booking-invalid');
-
-  await phone.tapTab('Blocked time');
-  await capturer.captureScreen('calendar-add-block');
-  await phone.toggleSwitch('All day');
-  await phone.fillField('Reason (optional)', 'Color course');
-  await phone.tapButton('Block time');
-  await phone.expectText('still booked');
-  await capturer.captureScreen('calendar-block-details');
-  await phone.tapButton('Edit');
-  await capturer.captureScreen('calendar-edit-block');
-  await phone.tapButton('Back');
-  await phone.tapButton('Remove');
-  await capturer.captureScreen('calendar-remove-block');
-  await phone.tapButton('Keep it blocked');
-  await phone.tapButton('Back');
-  await phone.expectText('Color course');
-  await phone.setOffline(true);
-  await capturer.captureScreen('calendar-covered-offline');
-});
-
-test('Calendar lists', async ({phone, server, capturer, scenario}) => {
-  const member = await createTeamMember(server, scenario, LONG_USER_NAME);
-  await createGuestBooking(server, scenario, {
-    staffUserId: member.id,
-    start: buildInstant(TODAY, '11:00'),
+test('Calendar lists', async ({phone, server, scenario, capturer}) => {
+  await createUnassignedAppointment(server, scenario, {
+    staffName: LONG_USER_NAME,
     guestName: LONG_USER_NAME,
     guestPhone: '+17185550142',
   });
   await createLateCancellation(server, scenario);
-  await removeTeamMember(server, scenario, member);
   await phone.launchApp({login: scenario.owner.login});
   await phone.expectText('Left team');
   await capturer.captureScreen('calendar-former-staff');
   await phone.tapButton('Review');
-  await capturer.captureScreen('calendar-unassigned');
+  await capturer.captureScreen('unassigned-full');
   await phone.tapButton(/Maximiliana/);
   await phone.expectText('Move or reassign');
   await capturer.captureScreen('calendar-sheet-long-name');
@@ -126,8 +92,15 @@ test('Calendar lists', async ({phone, server, capturer, scenario}) => {
   await capturer.captureScreen('calendar-refund-sheet');
 });
 
-test('Calendar of a solo professional', async ({phone, server, capturer, scenario}) => {
-  await createGuestBooking(server, scenario, {start: buildInstant(TODAY, '10:00')});
+test('Calendar of a solo professional', async ({
+  phone,
+  server,
+  scenario,
+  capturer,
+}) => {
+  await createGuestBooking(server, scenario, {
+    start: buildInstant(TODAY, '10:00'),
+  });
   await phone.launchApp({login: scenario.owner.login});
   await phone.tapButton(/^Sam/);
   await phone.tapButton('Complete');
@@ -158,5 +131,5 @@ test('Calendar before listing', async ({phone, server, capturer}) => {
   await capturer.captureScreen('calendar-unlisted');
   await phone.tapButton('Add to calendar');
   await phone.expectText('No services yet');
-  await capturer.captureScreen('calendar-no-services');
+  await capturer.captureScreen('add-to-calendar-empty');
 });

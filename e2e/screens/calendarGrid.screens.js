@@ -1,12 +1,14 @@
 import {createBlock, createGuestBooking} from '../factories/appointments.js';
-import {createBookableBusiness, createService} from '../factories/businesses.js';
+import {
+  createBookableBusiness,
+  createService,
+} from '../factories/businesses.js';
 import {createTeamMember} from '../factories/teamMembers.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
 import {buildInstant, TODAY} from '../support/testData.js';
 
-const NAMES = 'Ada Bea Cruz Dev Eli Fatima Gus Hana Ines Jo Konstantin'.split(
-  ' ',
-);
+const FIRST_NAMES =
+  'Ada Bea Cruz Dev Eli Fatima Gus Hana Ines Jo Konstantin'.split(' ');
 const QUARTER_HOUR_MS = 15 * 60_000;
 
 test('Grid with one staff member', async ({phone, capturer}) => {
@@ -15,21 +17,26 @@ test('Grid with one staff member', async ({phone, capturer}) => {
   await capturer.captureScreen('calendar-solo');
 });
 
-test('Grid with 12 staff and short appointments', async ({phone, server, capturer, scenario}) => {
-  const trim = await createService(server, scenario, {
+test('Grid with 12 staff and short appointments', async ({
+  phone,
+  server,
+  scenario,
+  capturer,
+}) => {
+  const shortService = await createService(server, scenario, {
     name: 'Fringe trim',
     durationMin: 15,
   });
-  for (const [index, name] of NAMES.entries()) {
+  for (const [index, name] of FIRST_NAMES.entries()) {
     const member = await createTeamMember(server, scenario, `${name} Stone`);
     const start = new Date(
       Date.parse(buildInstant(TODAY, '09:00')) + index * QUARTER_HOUR_MS,
     );
-    const guestName = `${NAMES.at(-1 - index)} Ray`;
+    const guestName = `${FIRST_NAMES.at(-1 - index)} Ray`;
     await createGuestBooking(server, scenario, {
       start,
       guestName,
-      serviceId: trim.id,
+      serviceId: shortService.id,
     });
     await createGuestBooking(server, scenario, {
       start,
@@ -54,7 +61,11 @@ for (const [hourCount, now, starts] of [
     ['2027-11-07T03:30Z', '2027-11-07T05:00Z', '2027-11-07T06:00Z'],
   ],
 ]) {
-  test(`Grid with overnight hours on a ${hourCount}-hour day`, async ({phone, server, capturer}) => {
+  test(`Grid with overnight hours on a ${hourCount}-hour day`, async ({
+    phone,
+    server,
+    capturer,
+  }) => {
     await server.setClock(now);
     const scenario = await createBookableBusiness(server, {
       business: {hours: {6: [{start: '22:00', end: '05:00'}]}},
@@ -62,7 +73,7 @@ for (const [hourCount, now, starts] of [
     for (const [index, start] of starts.entries()) {
       await createGuestBooking(server, scenario, {
         start: new Date(start),
-        guestName: NAMES[index],
+        guestName: FIRST_NAMES[index],
       });
     }
     const date = now.slice(0, 10);

@@ -101,8 +101,15 @@ test('New, long and blocked threads', async ({phone, server, capturer}) => {
   await capturer.captureScreen('chats-long');
 });
 
-test('Message on an appointment after a user block', async ({phone, server, capturer}) => {
-  const {client, owner, appointment} = await createUpcomingScenario(server, '14:00');
+test('Message on an appointment after a user block', async ({
+  phone,
+  server,
+  capturer,
+}) => {
+  const {client, owner, appointment} = await createUpcomingScenario(
+    server,
+    '14:00',
+  );
   await blockUser(server, owner, client);
   await openBookingDetails(phone, client, appointment);
   await phone.expectText('Need another time?');

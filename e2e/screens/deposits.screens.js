@@ -1,6 +1,13 @@
-import {cancelAppointment, createAppointment} from '../factories/appointments.js';
+import {
+  cancelAppointment,
+  createAppointment,
+} from '../factories/appointments.js';
 import {createBookingScenario} from '../factories/scenarios.js';
-import {openBookingDetails, PAY_LABEL, payWithTestCard} from '../steps/booking.js';
+import {
+  openBookingDetails,
+  PAY_LABEL,
+  payWithTestCard,
+} from '../steps/booking.js';
 import {expect, test} from '../support/fixtures.js';
 import {buildInstant, TODAY} from '../support/testData.js';
 
@@ -17,7 +24,12 @@ function deferPaymentWebhooks(page) {
   );
 }
 
-test('A deposit from its hold to its refund', async ({phone, page, server, capturer}) => {
+test('A deposit from its hold to its refund', async ({
+  phone,
+  page,
+  server,
+  capturer,
+}) => {
   const {client, owner, service} = await createBookingScenario(server, {
     hasDeposit: true,
   });

@@ -1,5 +1,11 @@
 import {createBookableBusiness} from '../factories/businesses.js';
-import {changeLocation, findBusinessCards, openSearch, panMapSouth, SEARCH_LABEL} from '../steps/discovery.js';
+import {
+  changeLocation,
+  findBusinessCards,
+  openSearch,
+  panMapSouth,
+  SEARCH_LABEL,
+} from '../steps/discovery.js';
 import {LOGINS, test} from '../support/fixtures.js';
 import {LONG_BUSINESS_NAME, LONG_SERVICE_NAME} from '../support/testData.js';
 
@@ -80,16 +86,19 @@ test('Discover map', async ({phone, capturer}) => {
 test('Search', async ({phone, capturer}) => {
   await phone.launchApp({login: LOGINS.client});
   await openSearch(phone);
-  await phone.fillField(SEARCH_LABEL, 'ma');
+  await capturer.captureQueryStates('search-suggestions', {
+    pathPattern: /^\/search-suggestions$/,
+    openScreen: () => phone.fillField(SEARCH_LABEL, 'ma'),
+  });
   await phone.expectText('People');
-  await capturer.captureScreen('search-suggestions');
+  await capturer.captureScreen('search-suggestions-full');
 
   await capturer.captureQueryStates('search', {
     pathPattern: /^\/businesses$/,
     openScreen: () => phone.submitField(SEARCH_LABEL, 'balayage'),
   });
   await findBusinessCards(phone).first().waitFor();
-  await capturer.captureScreen('search-results');
+  await capturer.captureScreen('search-full');
 
   await phone.submitField(SEARCH_LABEL, 'Maya');
   await phone.expectText('Maya Reed');

@@ -1,9 +1,19 @@
 import {createBookableBusiness} from '../factories/businesses.js';
 import {createComment, createPost, listFeedPosts} from '../factories/posts.js';
 import {createUser} from '../factories/users.js';
-import {findPostCard, openFeed, scrollFeedBy, scrollToCard, tapCardButton} from '../steps/feed.js';
+import {
+  findPostCard,
+  openFeed,
+  scrollFeedBy,
+  scrollToCard,
+  tapCardButton,
+} from '../steps/feed.js';
 import {expect, LOGINS, test} from '../support/fixtures.js';
-import {LONG_BUSINESS_NAME, LONG_SERVICE_NAME, LONG_USER_NAME} from '../support/testData.js';
+import {
+  LONG_BUSINESS_NAME,
+  LONG_SERVICE_NAME,
+  LONG_USER_NAME,
+} from '../support/testData.js';
 
 test('Feed', async ({phone, page, capturer}) => {
   const card = findPostCard(phone, 'Copper curls');
@@ -21,9 +31,7 @@ test('Feed', async ({phone, page, capturer}) => {
   await capturer.captureScreen('remove-tag-sheet');
   await phone.tapButton('Keep tag');
 
-  await phone.setOffline(true);
-  await capturer.captureScreen('feed-cached');
-  await phone.setOffline(false);
+  await capturer.captureOfflineScreen('feed-cached');
 
   await scrollToCard(phone, findPostCard(phone, 'Four sets'));
   await capturer.captureScreen('feed-video-reduced-motion');
@@ -32,7 +40,7 @@ test('Feed', async ({phone, page, capturer}) => {
   await capturer.captureScreen('feed-video');
 });
 
-test('Feed for a new user', async ({server, phone, page, capturer}) => {
+test('Feed for a new user', async ({phone, page, server, capturer}) => {
   const {login} = await createUser(server);
   await openFeed(phone, login);
   await phone.expectText('People to follow');
@@ -58,7 +66,7 @@ test('Feed for a new user', async ({server, phone, page, capturer}) => {
   await capturer.captureScreen('feed-empty');
 });
 
-test('Post', async ({server, phone, capturer}) => {
+test('Post', async ({phone, server, capturer}) => {
   const {owner, service} = await createBookableBusiness(server, {
     business: {name: LONG_BUSINESS_NAME},
     service: {name: LONG_SERVICE_NAME},
@@ -87,11 +95,12 @@ test('Post', async ({server, phone, capturer}) => {
     openScreen: () => phone.openLink(`preen://posts/${post.id}`),
   });
   await phone.expectText('0 bookings');
-  await capturer.captureScreen('post-own');
+  await capturer.captureScreen('post-full');
 
   await tapCardButton(card, 'Post options');
   await phone.tapButton('Edit caption');
   await capturer.captureScreen('edit-caption-full');
+  await capturer.captureOfflineScreen('edit-caption-offline');
   await phone.tapButton('Back');
 
   await tapCardButton(card, 'Post options');
@@ -104,7 +113,7 @@ test('Post', async ({server, phone, capturer}) => {
   await capturer.captureScreen('post-missing');
 });
 
-test('Comments', async ({server, phone, page, capturer}) => {
+test('Comments', async ({phone, page, server, capturer}) => {
   const [post] = await listFeedPosts(server);
   const commenter = await createUser(server, {
     displayName: LONG_USER_NAME,
@@ -155,7 +164,7 @@ test('Media viewer', async ({phone, page, capturer}) => {
   await openFeed(phone);
   await phone.tapButton('Photo by Nora Lind, 1 of 3');
   await phone.expectText('1 of 3');
-  await capturer.captureScreen('media-viewer-photo');
+  await capturer.captureScreen('media-viewer-full');
   await page.getByRole('img', {name: 'Photo 1 of 3'}).dblclick();
   await capturer.captureScreen('media-viewer-zoomed');
   await phone.tapButton('Close');

@@ -1,5 +1,13 @@
-import {CORRUPT_PHOTO, downloadPhotos, VIDEO_PATH} from '../factories/mediaFiles.js';
-import {chooseDemoPhotos, chooseFromLibrary, isUploadUrl} from '../steps/media.js';
+import {
+  CORRUPT_PHOTO,
+  downloadPhotos,
+  VIDEO_PATH,
+} from '../factories/mediaFiles.js';
+import {
+  chooseDemoPhotos,
+  chooseFromLibrary,
+  isUploadUrl,
+} from '../steps/media.js';
 import {launchAfterAppointment, openNewPost} from '../steps/newPost.js';
 import {LOGINS, test} from '../support/fixtures.js';
 

@@ -7,12 +7,14 @@ async function launchOnChats(phone, options) {
   await phone.tapTab('Chats');
 }
 
-test('Activity and notification settings', async ({phone, server, capturer}) => {
-  const {login} = await createUser(server, {
-    displayName: LONG_USER_NAME,
-  });
+test('Activity and notification settings', async ({
+  phone,
+  server,
+  capturer,
+}) => {
+  const follower = await createUser(server, {displayName: LONG_USER_NAME});
   const owner = await fetchUser(server, LOGINS.owner);
-  await followUser(server, {login}, owner);
+  await followUser(server, follower, owner);
   await launchOnChats(phone, {login: LOGINS.owner});
 
   await capturer.captureQueryStates('activity', {
@@ -30,7 +32,11 @@ test('Activity and notification settings', async ({phone, server, capturer}) => 
   await capturer.captureScreen('notification-settings-full');
 });
 
-test('Empty Activity and denied permission', async ({phone, server, capturer}) => {
+test('Empty Activity and denied permission', async ({
+  phone,
+  server,
+  capturer,
+}) => {
   const {login} = await createUser(server);
   await launchOnChats(phone, {login, areNotificationsAllowed: false});
   await phone.tapButton('Activity');

@@ -18,7 +18,7 @@ test('Own profile', async ({phone, capturer}) => {
     openScreen: () => phone.tapTab('Profile'),
   });
   await waitForGrid(phone);
-  await capturer.captureScreen('profile-owner');
+  await capturer.captureScreen('profile-full');
 
   await capturer.captureQueryStates('follow-list', {
     pathPattern: /\/followers$/,
@@ -30,6 +30,7 @@ test('Own profile', async ({phone, capturer}) => {
   await phone.tapButton('Back');
   await phone.tapButton('Edit profile');
   await capturer.captureScreen('edit-profile-full');
+  await capturer.captureOfflineScreen('edit-profile-offline');
 
   await phone.fillField('Phone number (optional)', '555');
   await phone.tapButton('Save');
@@ -62,8 +63,7 @@ test('A new profile', async ({phone, server, capturer}) => {
 
 test("Another user's profile", async ({phone, server, capturer}) => {
   const owner = await fetchUser(server, LOGINS.owner);
-  const {login} = await createUser(server, LONG_PROFILE);
-  await followUser(server, {login}, owner);
+  await followUser(server, await createUser(server, LONG_PROFILE), owner);
   await phone.launchApp({login: LOGINS.client});
   await phone.tapTab('Profile');
   await waitForGrid(phone);
@@ -74,7 +74,7 @@ test("Another user's profile", async ({phone, server, capturer}) => {
     openScreen: () => phone.openLink(`preen://users/${owner.id}`),
   });
   await phone.expectButton('Book with Nora');
-  await capturer.captureScreen('user-profile-professional');
+  await capturer.captureScreen('user-profile-full');
 
   await phone.tapButton(/Followers/);
   await phone.expectText(LONG_PROFILE.displayName);

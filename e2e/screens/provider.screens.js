@@ -1,5 +1,9 @@
 import {createBookableBusiness} from '../factories/businesses.js';
-import {createCompletedScenario} from '../factories/scenarios.js';
+import {
+  createCompletedScenario,
+  createUpcomingScenario,
+} from '../factories/scenarios.js';
+import {BUSINESS_PATH_PATTERN} from '../steps/business.js';
 import {fetchDemoBusinessLink} from '../steps/provider.js';
 import {LOGINS, test} from '../support/fixtures.js';
 import {LONG_BUSINESS_NAME, LONG_SERVICE_NAME} from '../support/testData.js';
@@ -7,15 +11,13 @@ import {LONG_BUSINESS_NAME, LONG_SERVICE_NAME} from '../support/testData.js';
 test('Provider for a client', async ({phone, server, capturer}) => {
   const link = await fetchDemoBusinessLink(server);
   await capturer.captureQueryStates('provider', {
-    pathPattern: /^\/businesses\/[^/]+$/,
+    pathPattern: BUSINESS_PATH_PATTERN,
     openScreen: () => phone.launchApp({login: LOGINS.client, link}),
   });
   await phone.expectText('verified reviews');
-  await capturer.captureScreen('provider-services');
+  await capturer.captureScreen('provider-full');
 
-  await phone.setOffline(true);
-  await capturer.captureScreen('provider-cached');
-  await phone.setOffline(false);
+  await capturer.captureOfflineScreen('provider-cached');
 
   for (const tabName of ['Looks', 'Team', 'About']) {
     await phone.tapTab(tabName);
@@ -29,7 +31,7 @@ test('Provider for a client', async ({phone, server, capturer}) => {
     openScreen: () => phone.tapTab('Reviews'),
   });
   await phone.expectText('Verified visit');
-  await capturer.captureScreen('provider-reviews');
+  await capturer.captureScreen('provider-reviews-full');
 
   await phone.tapFirstButton(/^Options for/);
   await capturer.captureScreen('review-menu-sheet');
@@ -42,6 +44,17 @@ test('Provider for a client', async ({phone, server, capturer}) => {
   await capturer.captureScreen('report-result');
 });
 
+test("A provider's looks", async ({phone, server, capturer}) => {
+  const link = `${await fetchDemoBusinessLink(server)}?tab=looks`;
+  await capturer.captureQueryStates('provider-looks', {
+    pathPattern: /^\/businesses\/.+\/posts$/,
+    async openScreen() {
+      await phone.launchApp({login: LOGINS.client, link});
+      await phone.expectText('verified reviews');
+    },
+  });
+});
+
 test('Provider for its owner', async ({phone, server, capturer}) => {
   const link = await fetchDemoBusinessLink(server);
   await phone.launchApp({login: LOGINS.owner, link: `${link}?tab=reviews`});
@@ -52,9 +65,16 @@ test('Provider for its owner', async ({phone, server, capturer}) => {
   await capturer.captureScreen('review-reply-sheet');
 });
 
-test('Provider that is new, unlisted or closed', async ({phone, server, capturer}) => {
+test('Provider that is new, unlisted or closed', async ({
+  phone,
+  server,
+  capturer,
+}) => {
   const {owner, business, service} = await createBookableBusiness(server, {
-    business: {name: LONG_BUSINESS_NAME, categories: ['nails', 'makeup', 'massage_spa']},
+    business: {
+      name: LONG_BUSINESS_NAME,
+      categories: ['nails', 'makeup', 'massage_spa'],
+    },
     service: {name: LONG_SERVICE_NAME, priceCents: 129_950},
   });
   const {login} = owner;
@@ -111,4 +131,18 @@ test('Write a review', async ({phone, server, capturer}) => {
   await phone.tapButton('Post review');
   await phone.expectText('Thanks for your review');
   await capturer.captureScreen('write-review-result');
+});
+
+test('Write a review before the appointment', async ({
+  phone,
+  server,
+  capturer,
+}) => {
+  const {client, appointment} = await createUpcomingScenario(server);
+  await phone.launchApp({
+    login: client.login,
+    link: `preen://bookings/${appointment.id}/review`,
+  });
+  await phone.expectText('Nothing to review');
+  await capturer.captureScreen('write-review-unavailable');
 });

@@ -5,7 +5,8 @@ import {LONG_USER_NAME} from '../support/testData.js';
 
 test('Settings for a client', async ({phone, capturer}) => {
   await launchSettings(phone, LOGINS.client);
-  await capturer.captureScreen('settings-client');
+  await capturer.captureScreen('settings-full');
+  await capturer.captureOfflineScreen('settings-offline');
 
   await phone.tapButton(/^List your business/);
   await capturer.captureScreen('settings-role-sheet');
@@ -19,7 +20,7 @@ test('Settings for a client', async ({phone, capturer}) => {
     openScreen: () => phone.tapButton('Delete account'),
   });
   await phone.expectText('Before you go');
-  await capturer.captureScreen('delete-account-client');
+  await capturer.captureScreen('delete-account-full');
   await phone.tapButton('Delete my account');
   await capturer.captureScreen('delete-account-sheet');
 });
@@ -51,7 +52,7 @@ test('Blocked accounts', async ({phone, server, capturer}) => {
   const displayNames = ['Kim Lee', LONG_USER_NAME];
   for (const displayName of displayNames) {
     const user = await createUser(server, {displayName});
- await blockUser(server, {login: LOGINS.client}, user);
+    await blockUser(server, {login: LOGINS.client}, user);
   }
   await launchSettings(phone, LOGINS.client);
   await capturer.captureQueryStates('blocked-users', {

@@ -11,8 +11,10 @@ test('Welcome', async ({phone, page, capturer}) => {
   await phone.expectText('Enter a full e-mail address');
   await capturer.captureScreen('welcome-invalid');
 
-  await page.route('**/auth/request', route => route.abort());
   await phone.fillField('E-mail or phone number', 'maya@example.com');
+  await capturer.captureScreen('welcome-full');
+
+  await page.route('**/auth/request', route => route.abort());
   await phone.tapButton('Send me a code');
   await phone.expectText("We can't reach Preen");
   await capturer.captureScreen('welcome-error');
@@ -33,6 +35,10 @@ test('Code', async ({phone, page, capturer}) => {
   await phone.launchApp();
   await requestCode(phone, 'zoe@example.com');
   await capturer.captureScreen('code-empty');
+  await capturer.captureOfflineScreen('code-offline');
+
+  await phone.fillField('Sign-in code', '4821');
+  await capturer.captureScreen('code-full');
 
   await enterWrongCode();
   await capturer.captureScreen('code-wrong');
@@ -67,6 +73,7 @@ test('Role choice and profile set-up', async ({phone, capturer}) => {
   await phone.fillField('Your name', 'Zoë Quinn');
   await phone.expectText('is available');
   await capturer.captureScreen('profile-setup-full');
+  await capturer.captureOfflineScreen('profile-setup-offline');
 
   await phone.tapButton('Add a photo');
   await capturer.captureScreen('photo-source-sheet');

@@ -1,6 +1,11 @@
 import {inviteUser} from '../factories/teamMembers.js';
 import {createUser, fetchUser} from '../factories/users.js';
-import {BUSINESS_SETTINGS_LINK, openTeam, TEAM_INVITES_LINK} from '../steps/business.js';
+import {
+  BUSINESS_SETTINGS_LINK,
+  launchBusinessSettings,
+  openTeam,
+  TEAM_INVITES_LINK,
+} from '../steps/business.js';
 import {LOGINS, test} from '../support/fixtures.js';
 import {LONG_USER_NAME} from '../support/testData.js';
 
@@ -14,7 +19,7 @@ test('Team list and member', async ({phone, server, capturer}) => {
     server,
     await createUser(server, {displayName: LONG_USER_NAME}),
   );
-  await phone.launchApp({login: LOGINS.owner, link: BUSINESS_SETTINGS_LINK});
+  await launchBusinessSettings(phone, LOGINS.owner);
   await capturer.captureQueryStates('team', {
     pathPattern: /team-members$/,
     openScreen: () => phone.tapButton(/^Team/),
@@ -51,6 +56,7 @@ test('Team invite form', async ({phone, capturer}) => {
   await phone.fillField('Their handle', 'Maya');
   await phone.selectOptions(/Maya Reed/);
   await capturer.captureScreen('team-invite-full');
+  await capturer.captureOfflineScreen('team-invite-offline');
 });
 
 test('Team invites', async ({phone, server, capturer}) => {
@@ -72,4 +78,21 @@ test('Team invites', async ({phone, server, capturer}) => {
   await phone.openLink(BUSINESS_SETTINGS_LINK);
   await phone.expectText('For business owners');
   await capturer.captureScreen('business-settings-forbidden');
+});
+
+test("A member's own services and hours", async ({phone, capturer}) => {
+  await phone.launchApp({login: LOGINS.teamMember});
+  await phone.tapButton('More');
+  await capturer.captureQueryStates('team-member', {
+    pathPattern: /^\/team-members\//,
+    openScreen: () => phone.tapButton('My services and hours'),
+  });
+  await phone.expectText('Working hours');
+  await capturer.captureScreen('team-member-full');
+
+  await phone.tapButton('Leave team');
+  await capturer.captureScreen('team-member-leave-sheet');
+  await phone.tapSheetButton('Leave team');
+  await phone.expectText("You're no longer at");
+  await capturer.captureScreen('team-member-left');
 });

@@ -1,5 +1,6 @@
 export const BUSINESS_SETTINGS_LINK = 'preen://business-settings';
 export const TEAM_INVITES_LINK = 'preen://team-invites';
+export const BUSINESS_PATH_PATTERN = /^\/businesses\/[^/]+$/;
 
 export function launchBusinessSettings(phone, login) {
   return phone.launchApp({login, link: BUSINESS_SETTINGS_LINK});

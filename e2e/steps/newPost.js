@@ -13,8 +13,14 @@ export async function tagUser(phone, handle) {
 
 /** Signs in a client whose appointment with `owner` has just been completed. */
 export async function launchAfterAppointment(phone) {
-  const {owner, service, client, appointment} = await createCompletedScenario(phone.server);
+  const {owner, service, client, appointment} = await createCompletedScenario(
+    phone.server,
+  );
   await phone.launchApp({login: client.login});
   await phone.tapTab('Profile');
-  return {owner, service, appointmentLink: `preen://bookings/${appointment.id}`};
+  return {
+    owner,
+    service,
+    appointmentLink: `preen://bookings/${appointment.id}`,
+  };
 }

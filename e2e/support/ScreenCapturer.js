@@ -3,10 +3,12 @@ import path from 'node:path';
 import {AxeBuilder} from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 
+import {enlargeText} from './enlargeText.js';
 import {PROJECT_DIRECTORY} from './serverProcess.js';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 const LAYOUT_DELAY_MS = 300;
+const LARGE_FONT_SCALE = 1.3;
 
 // The default variant comes last, so that the test continues in it.
 const VARIANTS = [
@@ -15,6 +17,8 @@ const VARIANTS = [
   {colorScheme: 'dark', width: 390, height: 844},
   {colorScheme: 'light', width: 390, height: 844},
 ];
+
+const WIDE_VARIANT = {colorScheme: 'light', width: 430, height: 932};
 
 /** Checks a screen's accessibility or, under `npm run screenshots`, saves its screenshots. */
 export class ScreenCapturer {
@@ -33,18 +37,26 @@ export class ScreenCapturer {
     );
   }
 
-  async #saveScreenshots(name) {
-    for (const {colorScheme, width, height} of VARIANTS) {
+  async #saveScreenshot(fileName) {
+    await this.#waitForLayout();
+    await this.page.screenshot({
+      style: '.notification-banner {display: none}',
+      path: path.join(OUTPUT_DIRECTORY, fileName),
+    });
+  }
+
+  async #saveVariants(name) {
+    const isFullState = name.endsWith('-full');
+    const variants = isFullState ? [WIDE_VARIANT, ...VARIANTS] : VARIANTS;
+    for (const {colorScheme, width, height} of variants) {
       await this.page.emulateMedia({colorScheme});
       await this.page.setViewportSize({width, height});
-      await this.#waitForLayout();
-      await this.page.screenshot({
-        style: '.notification-banner {display: none}',
-        path: path.join(
-          OUTPUT_DIRECTORY,
-          `${name}.${width}-${colorScheme}.png`,
-        ),
-      });
+      await this.#saveScreenshot(`${name}.${width}-${colorScheme}.png`);
+    }
+    if (isFullState) {
+      const restoreText = await enlargeText(this.page, LARGE_FONT_SCALE);
+      await this.#saveScreenshot(`${name}.large-text.png`);
+      await restoreText();
     }
   }
 
@@ -65,11 +77,35 @@ export class ScreenCapturer {
     expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
   }
 
-  /** `name` is "<screen>-<state>". */
-  captureScreen(name) {
+  #captureState(name) {
     return this.shouldSaveScreenshots
-      ? this.#saveScreenshots(name)
+      ? this.#saveVariants(name)
       : this.#checkAccessibility(name);
+  }
+
+  /**
+   * Captures the current screen once it has loaded. `name` is "<screen>-<state>".
+   * The state "full" is also saved 430 wide and in large text.
+   */
+  async captureScreen(name) {
+    await expect
+      .soft(this.page.getByRole('progressbar', {name: 'Loading', exact: true}))
+      .toHaveCount(0);
+    await this.#captureState(name);
+  }
+
+  /** Captures the current screen without a connection, and ends online. */
+  async captureOfflineScreen(name) {
+    const offlineBar = this.page.getByRole('alert', {
+      name: 'Offline',
+      exact: true,
+      includeHidden: true,
+    });
+    await this.phone.setOffline(true);
+    await expect(offlineBar).toBeVisible();
+    await this.captureScreen(name);
+    await this.phone.setOffline(false);
+    await expect(offlineBar).toBeHidden();
   }
 
   /**
@@ -90,15 +126,15 @@ export class ScreenCapturer {
 
     await openScreen();
     await expect(this.page.getByRole('progressbar').first()).toBeVisible();
-    await this.captureScreen(`${name}-loading`);
+    await this.#captureState(`${name}-loading`);
 
     failRequests();
     await expect(this.phone.findButton('Retry').first()).toBeVisible();
-    await this.captureScreen(`${name}-error`);
+    await this.#captureState(`${name}-error`);
 
     await this.phone.setOffline(true);
     await this.phone.expectText('Offline');
-    await this.captureScreen(`${name}-offline`);
+    await this.#captureState(`${name}-offline`);
 
     await this.page.unroute(isScreenRequest);
     await this.phone.setOffline(false);
