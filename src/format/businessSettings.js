@@ -33,3 +33,8 @@ export function formatMinNotice(minNoticeMinutes) {
 export function formatTimezoneCity(timezone) {
   return timezone.split('/').at(-1).replaceAll('_', ' ');
 }
+
+/** "America/Argentina/San_Juan" gives "Argentina", and "UTC" gives undefined. */
+export function formatTimezoneRegion(timezone) {
+  return timezone.split('/').at(-2)?.replaceAll('_', ' ');
+}

@@ -1,4 +1,8 @@
-import {formatMinNotice, formatOpenWeekdays} from './businessSettings';
+import {
+  formatMinNotice,
+  formatOpenWeekdays,
+  formatTimezoneRegion,
+} from './businessSettings';
 
 it.each([
   [[], 'No hours set'],
@@ -19,4 +23,13 @@ it.each([
   [2880, '2 days ahead'],
 ])('formats a notice of %i minutes as %j', (minutes, expectedText) => {
   expect(formatMinNotice(minutes)).toBe(expectedText);
+});
+
+it.each([
+  ['America/New_York', 'America'],
+  ['America/Argentina/San_Juan', 'Argentina'],
+  ['America/North_Dakota/Center', 'North Dakota'],
+  ['UTC', undefined],
+])('formats the region of %s as %s', (timezone, expectedText) => {
+  expect(formatTimezoneRegion(timezone)).toBe(expectedText);
 });

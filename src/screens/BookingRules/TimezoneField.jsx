@@ -8,7 +8,10 @@ import {EmptyState} from '../../components/EmptyState';
 import {SelectField} from '../../components/form/SelectField';
 import {OptionRow} from '../../components/OptionRow';
 import {SearchField} from '../../components/SearchField';
-import {formatTimezoneCity} from '../../format/businessSettings';
+import {
+  formatTimezoneCity,
+  formatTimezoneRegion,
+} from '../../format/businessSettings';
 import {joinDetails} from '../../format/text';
 import {formatTime, MINUTE_MS} from '../../format/time';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
@@ -32,7 +35,7 @@ function TimezoneSearch({timezone, countryCode, now, onSelect}) {
             key={name}
             title={formatTimezoneCity(name)}
             subtitle={joinDetails(
-              name.split('/')[0],
+              formatTimezoneRegion(name),
               `${formatTime(now, name)} now`,
             )}
             isSelected={name === timezone}
