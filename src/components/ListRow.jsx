@@ -12,6 +12,7 @@ export function ListRow({
   leading,
   title,
   subtitle,
+  subtitleLineCount = 3,
   color = 'text',
   onPress,
   trailing = onPress && <Chevron />,
@@ -30,7 +31,10 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="small" color="textMuted" numberOfLines={3}>
+          <Text
+            variant="small"
+            color="textMuted"
+            numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}

@@ -4,7 +4,11 @@ import {Skeleton, SkeletonBox} from './Skeleton';
 import {GUTTER, RADIUS, SPACING} from '../../theme';
 
 /** Rows of two lines, after an avatar unless `avatarSize` is 0. */
-export function RowListSkeleton({rowCount = 7, avatarSize = 44}) {
+export function RowListSkeleton({
+  rowCount = 7,
+  avatarSize = 44,
+  avatarRadius = RADIUS.full,
+}) {
   return (
     <Skeleton>
       {Array.from({length: rowCount}, (_, index) => (
@@ -13,7 +17,7 @@ export function RowListSkeleton({rowCount = 7, avatarSize = 44}) {
             <SkeletonBox
               width={avatarSize}
               height={avatarSize}
-              radius={RADIUS.full}
+              radius={avatarRadius}
             />
           )}
           <View style={styles.lines}>

@@ -39,7 +39,7 @@ const useStyles = createThemedStyles(colors => ({
     gap: SPACING.sm,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: GUTTER,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
     backgroundColor: colors.brandSurface,
   },
   text: {

@@ -17,7 +17,11 @@ export function PostSummaryRow({postQuery}) {
   return (
     <View style={styles.container}>
       {postQuery.isLoading && (
-        <RowListSkeleton rowCount={1} avatarSize={COVER_SIZE} />
+        <RowListSkeleton
+          rowCount={1}
+          avatarSize={COVER_SIZE}
+          avatarRadius={RADIUS.control}
+        />
       )}
       {hasDisplayableData(postQuery) && (
         <ListRow

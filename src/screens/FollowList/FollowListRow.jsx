@@ -14,6 +14,7 @@ export function FollowListRow({user}) {
         leading={<Avatar user={user} size={44} />}
         title={user.displayName}
         subtitle={user.business?.name ?? `@${user.handle}`}
+        subtitleLineCount={1}
         trailing={null}
         style={styles.profileLink}
         onPress={() => navigation.navigate('UserProfile', {userId: user.id})}

@@ -2,7 +2,6 @@ import {useRef, useState} from 'react';
 import {
   Animated,
   ScrollView,
-  StatusBar,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -19,6 +18,7 @@ import {ScreenHeader} from '../../components/ScreenHeader';
 import {Text} from '../../components/Text';
 import {SoundButton} from '../../components/VideoPlayer';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {usePlatform} from '../../platform/PlatformContext';
 import {createThemedStyles} from '../../theme';
 
 /**
@@ -28,6 +28,7 @@ import {createThemedStyles} from '../../theme';
 export function MediaViewerScreen({navigation, route}) {
   const {items, initialIndex = 0, isInitiallyMuted = true} = route.params;
   const styles = useStyles();
+  const {StatusBar} = usePlatform();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const {width, height: windowHeight} = useWindowDimensions();

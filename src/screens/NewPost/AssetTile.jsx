@@ -9,7 +9,7 @@ import {Touchable} from '../../components/Touchable';
 import {formatCountdown, SECOND_MS} from '../../format/time';
 import {createThemedStyles, RADIUS, SPACING} from '../../theme';
 
-export const ASSET_TILE_WIDTH = 140;
+export const ASSET_TILE_WIDTH = 134;
 
 const STATUS_ICONS = {
   uploaded: {name: 'checkmark-circle', color: 'brand'},

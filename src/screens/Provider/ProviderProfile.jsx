@@ -89,7 +89,10 @@ export function ProviderProfile({businessQuery, postsQuery}) {
 
   return (
     <Screen isUnderStatusBar>
-      <ProviderTopBar business={business} isCollapsed={isCollapsed}>
+      <ProviderTopBar
+        business={business}
+        hasPhoto={Boolean(business.cover || postsQuery.data?.length)}
+        isCollapsed={isCollapsed}>
         {areTabsPinned && tabBar}
       </ProviderTopBar>
       <PaginatedList

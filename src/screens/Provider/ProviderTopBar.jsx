@@ -50,13 +50,18 @@ function StatusBarScrim() {
 }
 
 /** Floats over the gallery, and becomes an opaque, titled bar when `isCollapsed`. `children` go below it. */
-export function ProviderTopBar({business, isCollapsed = false, children}) {
+export function ProviderTopBar({
+  business,
+  hasPhoto,
+  isCollapsed = false,
+  children,
+}) {
   const styles = useStyles();
   const {shareLink} = useExternalLinks();
   const {topInset, topBarHeight} = useHeaderMetrics();
   const opacity = useFadeOpacity(isCollapsed);
   // topInset is 0 below the Offline bar, where no photo is under the status bar.
-  const hasScrim = Boolean(business) && !isCollapsed && topInset > 0;
+  const hasScrim = hasPhoto && !isCollapsed && topInset > 0;
 
   return (
     <View style={styles.overlay}>
