@@ -1,5 +1,6 @@
 import {and, eq, isNotNull, sql} from 'drizzle-orm';
 
+import {acquireAdvisoryLock} from '../db/advisoryLock.js';
 import {definePreparedQuery} from '../db/preparedQuery.js';
 import {sessions, users} from '../db/schema/accounts.js';
 import {runTransaction} from '../db/transaction.js';
@@ -24,9 +25,7 @@ export const listPushSessions = definePreparedQuery(
 export function assignPushToken(db, {token, sessionId}) {
   return runTransaction(db, async tx => {
     // Concurrent assignments of one token would violate its unique constraint.
-    await tx.execute(
-      sql`select pg_advisory_xact_lock(hashtextextended(${`push_token:${token}`}, 0))`,
-    );
+    await acquireAdvisoryLock(tx, `push_token:${token}`);
     await tx
       .update(sessions)
       .set({pushToken: null})

@@ -1,5 +1,6 @@
-import {eq, sql} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 
+import {acquireAdvisoryLock} from '../../db/advisoryLock.js';
 import {findBusinessOfUser, listStaffUserIds} from './deletionScope.js';
 import {accounts, users} from '../../db/schema/accounts.js';
 import {lockStaffCalendar} from '../appointments/locks.js';
@@ -7,9 +8,7 @@ import {lockBusiness} from '../businesses/businessAccess.js';
 
 // Users who follow each other would deadlock on each other's counts.
 async function serializeDeletions(tx) {
-  await tx.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended('account_deletion', 0))`,
-  );
+  await acquireAdvisoryLock(tx, 'account_deletion');
 }
 
 /** Locks the user's calendar or, for an owner, the business and all of its calendars. */
