@@ -75,17 +75,15 @@ async function insertBusinesses({lat, lng, lngSpread}) {
     .insert(businesses)
     .values(values)
     .returning();
-  await testServer.db
-    .insert(services)
-    .values(
-      rows.map(row => ({
-        businessId: row.id,
-        name: 'Cut',
-        durationMin: 60,
-        priceCents: row.minPriceCents,
-        currency: 'USD',
-      })),
-    );
+  await testServer.db.insert(services).values(
+    rows.map(row => ({
+      businessId: row.id,
+      name: 'Cut',
+      durationMin: 60,
+      priceCents: row.minPriceCents,
+      currency: 'USD',
+    })),
+  );
   return rows;
 }
 

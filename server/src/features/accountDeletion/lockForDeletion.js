@@ -1,7 +1,7 @@
 import {eq} from 'drizzle-orm';
 
-import {acquireAdvisoryLock} from '../../db/advisoryLock.js';
 import {findBusinessOfUser, listStaffUserIds} from './deletionScope.js';
+import {acquireAdvisoryLock} from '../../db/advisoryLock.js';
 import {accounts, users} from '../../db/schema/accounts.js';
 import {lockStaffCalendar} from '../appointments/locks.js';
 import {lockBusiness} from '../businesses/businessAccess.js';
