@@ -1,3 +1,5 @@
+import {availableParallelism} from 'node:os';
+
 import {defineConfig} from '@playwright/test';
 
 import {CHROMIUM_LAUNCH_OPTIONS} from './support/chromium.js';
@@ -5,6 +7,8 @@ import {CHROMIUM_LAUNCH_OPTIONS} from './support/chromium.js';
 export default defineConfig({
   globalSetup: './support/globalSetup.js',
   outputDir: '../test-results',
+  // Each worker's server takes up to 17 of PostgreSQL's default 100 connections.
+  workers: Math.min(4, availableParallelism()),
   reporter: 'list',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
