@@ -17,7 +17,7 @@ function listAmounts(appointment, isClient) {
   const {status, depositStatus, depositCents, priceCents, end} = appointment;
   const isHold = status === 'pending_payment';
   const depositLabel = isHold
-    ? 'Deposit due now'
+    ? 'Deposit'
     : LABEL_BY_DEPOSIT_STATUS[depositStatus];
   const deposits = depositLabel
     ? [{label: depositLabel, amountCents: depositCents}]

@@ -24,7 +24,11 @@ function EmptyGrid({user, tab, isOwnProfile}) {
       <EmptyState
         icon="pricetag-outline"
         title="No tagged looks yet"
-        message={`When someone tags ${isOwnProfile ? 'you' : firstName} in a look, it shows up here.`}
+        message={
+          isOwnProfile
+            ? `Ask your provider to tag @${user.handle}, and the look shows up here.`
+            : `When someone tags ${firstName} in a look, it shows up here.`
+        }
       />
     );
   }

@@ -65,7 +65,7 @@ function MonthlyCancellations({business: {id, timezone}}) {
           <EmptyState
             icon="checkmark-done-outline"
             title={`None in ${formatDate(dateRange.startDate, 'month')}`}
-            message="Cancelled appointments and no-shows are listed here, with what happened to each deposit."
+            message="Cancelled appointments and no-shows are listed here, with what happened to each deposit. Use the arrows to see another month."
           />
         }
       />

@@ -5,7 +5,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {FormSkeleton} from '../../components/skeleton/FormSkeleton';
+import {RowListSkeleton} from '../../components/skeleton/RowListSkeleton';
 import {useToast} from '../../components/ToastProvider';
 import {useCurrentUser} from '../../queries/currentUser';
 import {useTeamMemberQuery} from '../../queries/team';
@@ -67,7 +67,7 @@ export function TeamMemberScreen({navigation, route}) {
       <ScreenHeader
         title={isOwnMembership ? 'My services and hours' : 'Team member'}
       />
-      <QueryBoundary query={teamMemberQuery} skeleton={<FormSkeleton />}>
+      <QueryBoundary query={teamMemberQuery} skeleton={<RowListSkeleton />}>
         {renderTeamMember}
       </QueryBoundary>
     </Screen>
